@@ -1,0 +1,3 @@
+import type { CareDependencies } from '../../types/dependencies/care';
+
+export const createCareAdapters = (): CareDependencies => ({});

@@ -1,0 +1,3 @@
+import type { PremiumDependencies } from '../../types/dependencies/premium';
+
+export const createPremiumAdapters = (): PremiumDependencies => ({});

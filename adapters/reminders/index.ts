@@ -1,0 +1,3 @@
+import type { ReminderDependencies } from '../../types/dependencies/reminders';
+
+export const createReminderAdapters = (): ReminderDependencies => ({});

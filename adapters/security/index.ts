@@ -1,0 +1,3 @@
+import type { SecurityDependencies } from '../../types/dependencies/security';
+
+export const createSecurityAdapters = (): SecurityDependencies => ({});

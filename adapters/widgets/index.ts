@@ -1,0 +1,3 @@
+import type { WidgetDependencies } from '../../types/dependencies/widgets';
+
+export const createWidgetAdapters = (): WidgetDependencies => ({});

@@ -1,0 +1,20 @@
+export const profile = {
+  title: 'Profile',
+  pronouns: 'Your pronouns',
+  ownPronouns: 'Your own pronouns',
+  pronounChoices: { she: 'she/her', he: 'he/him', they: 'they/them' },
+  bleedingTerm: 'Your word for bleeding',
+  ownBleedingTerm: 'Your own word',
+  bleedingTerms: { period: 'Period', bleeding: 'Bleeding', menstruation: 'Menstruation' },
+  example: '{{term}} estimated around {{date}}',
+  exampleCaption: 'An example of how it will read',
+  cycleFeatures: 'Cycle features',
+  cycleFeaturesHint: 'Cycle day and estimates. Turning this off hides them and deletes nothing.',
+  lifeStage: 'Life stage',
+  lifeStages: {
+    cycling: { title: 'I have a cycle', hint: 'See your cycle day and the next estimate' },
+    tryingToConceive: { title: 'Trying to conceive', hint: 'Adds an estimated fertile window' },
+    menopause: { title: 'Menopause or perimenopause', hint: 'A hot-flash counter, and no predictions' },
+    none: { title: 'None of these', hint: 'Reminders, journal and care' },
+  },
+} as const;

@@ -1,0 +1,19 @@
+import type { SqlExecutor } from '../types/sql';
+import { NewerSchemaError } from './errors';
+import { MIGRATIONS } from './migrations';
+import { runTransaction } from './runTransaction';
+
+/** Applies each pending migration in its own transaction, together with its version number. */
+export const migrateDatabase = async (
+  sql: SqlExecutor,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> => {
+  const [row] = await sql.getAll<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > migrations.length) throw new NewerSchemaError(storedVersion, migrations.length);
+
+  for (const [index, script] of migrations.entries()) {
+    if (index < storedVersion) continue;
+    await runTransaction(sql, () => sql.executeScript(`${script}\nPRAGMA user_version = ${index + 1};`));
+  }
+};

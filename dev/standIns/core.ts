@@ -1,0 +1,3 @@
+import type { CoreFakes } from '../../test/fakes/core';
+
+export type CoreStandIns = CoreFakes;

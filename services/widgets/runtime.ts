@@ -1,0 +1,2 @@
+/** In-memory state that lives as long as the process. */
+export const createWidgetRuntime = () => ({});

@@ -1,0 +1,3 @@
+import type { CoreFakes } from '../core';
+
+export const createCareFakes = (_core: CoreFakes) => ({});

@@ -1,0 +1,3 @@
+import type { CoreFakes } from '../core';
+
+export const createPremiumFakes = (_core: CoreFakes) => ({});

@@ -1,0 +1,1 @@
+export type CareDependencies = Record<never, never>;

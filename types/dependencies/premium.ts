@@ -1,0 +1,1 @@
+export type PremiumDependencies = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SecurityDependencies = Record<never, never>;
