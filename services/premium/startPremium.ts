@@ -1,3 +1,12 @@
 import type { Services } from '../createServices';
+import { refreshPremiumStatus } from './subscription';
 
-export const startPremium = async (_services: Services): Promise<void> => {};
+/** Follows the store from now on. The app's start does not wait for its answer. */
+export const startPremium = async (services: Services): Promise<void> => {
+  const requestRefresh = () => void refreshPremiumStatus(services);
+  services.billing.subscribe(requestRefresh);
+  services.lifecycle.subscribe((state) => {
+    if (state === 'active') requestRefresh();
+  });
+  requestRefresh();
+};

@@ -1,3 +1,10 @@
 import type { CoreFakes } from '../core';
+import { createFakeBilling } from './createFakeBilling';
+import { createFakePhotoPicker } from './createFakePhotoPicker';
+import { createFakeTextRecognizer } from './createFakeTextRecognizer';
 
-export const createPremiumFakes = (_core: CoreFakes) => ({});
+export const createPremiumFakes = ({ clock, fileStore }: CoreFakes) => ({
+  billing: createFakeBilling(clock),
+  textRecognizer: createFakeTextRecognizer(fileStore),
+  photoPicker: createFakePhotoPicker(fileStore),
+});

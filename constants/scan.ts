@@ -1,0 +1,3 @@
+export const MAX_SCAN_MEGABYTES = 25;
+export const MAX_SCAN_BYTE_LENGTH = MAX_SCAN_MEGABYTES * 1024 * 1024;
+export const MAX_SCAN_PAGE_COUNT = 30;
