@@ -1,1 +1,3 @@
-export const cycle = {} as const;
+export const cycle = {
+  bleedingLevels: { spotting: 'Spotting', light: 'Light', medium: 'Medium', heavy: 'Heavy' },
+} as const;
