@@ -1,3 +1,5 @@
 import type { CareDependencies } from '../../types/dependencies/care';
+import { HtmlPreview } from './HtmlPreview';
+import { pdfPrinter } from './pdfPrinter';
 
-export const createCareAdapters = (): CareDependencies => ({});
+export const createCareAdapters = (): CareDependencies => ({ pdfPrinter, HtmlPreview });
