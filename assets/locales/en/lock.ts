@@ -1,1 +1,4 @@
-export const lock = {} as const;
+export const lock = {
+  biometricPrompt: 'Unlock Rondel',
+  usePin: 'Use PIN',
+} as const;
