@@ -1,0 +1,3 @@
+<resources>
+  <color name="brand">#39722A</color>
+</resources>
