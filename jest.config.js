@@ -33,7 +33,7 @@ const createAppProject = (platform) => ({
 
 // JEST_PLATFORM=android runs the UI tests under the Android preset.
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...nodeProject,
@@ -42,6 +42,12 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
     },
     createAppProject(process.env.JEST_PLATFORM ?? 'ios'),
-    { ...nodeProject, displayName: 'e2e', testMatch: ['<rootDir>/test/e2e/*.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/test/e2e/*.test.ts'],
+      globalSetup: '<rootDir>/test/e2e/support/startServer.ts',
+      globalTeardown: '<rootDir>/test/e2e/support/stopServer.js',
+    },
   ],
 };

@@ -32,7 +32,7 @@ export const createServices = (dependencies: Dependencies) => {
     synchronizationQueue: createSerialQueue(),
     reminderRuntime: createReminderRuntime(),
     lockRuntime: createLockRuntime(),
-    backupRuntime: createBackupRuntime(),
+    backupRuntime: createBackupRuntime(events),
     premiumRuntime: createPremiumRuntime(),
     widgetRuntime: createWidgetRuntime(),
   };

@@ -38,7 +38,8 @@ export const waitForSynchronization = async (services: Services) => {
 export const restartServices = async (services: TestServices) => {
   await waitForSynchronization(services);
   await services.database.close();
-  services.lifecycle.removeAllListeners();
+  // The fakes outlive the process, but its subscriptions do not.
+  for (const dependency of Object.values(services)) dependency?.removeAllListeners?.();
   return createTrackedServices(services);
 };
 

@@ -8,3 +8,6 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+afterEach(() => jest.clearAllTimers());

@@ -30,6 +30,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   clearField: 'Clear {{label}}',
+  outOfRange: 'Enter a number from {{minimum}} to {{maximum}}.',
   stepProgress: 'Step {{stepNumber}} of {{stepCount}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',

@@ -1,0 +1,51 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { Query } from '../hooks/useServiceQuery';
+import { SPACING } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+const SPINNER_DELAY_MS = 300;
+
+/** Appears after a delay, so a fast load does not flash it. */
+export const LoadingIndicator = () => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isVisible) return null;
+  return <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.spinner} />;
+};
+
+export const LoadError = ({ onRetry }: { onRetry: () => void }) => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="change"
+      title={t('common.errors.loadTitle')}
+      message={t('common.errors.loadMessage')}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+};
+
+type Props<Data> = { query: Query<Data>; children: (data: Data) => ReactNode };
+
+/** Shows the loading and error states of `query`, and otherwise its data. */
+export const QueryView = <Data,>({ query, children }: Props<Data>) => {
+  if (query.hasFailed) return <LoadError onRetry={query.reload} />;
+  if (query.data === undefined) return <LoadingIndicator />;
+  return children(query.data);
+};
+
+const styles = StyleSheet.create({ spinner: { padding: SPACING.xxl } });

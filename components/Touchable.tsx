@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+type Props = Omit<PressableProps, 'style' | 'children' | 'onPress' | 'role' | 'disabled'> & {
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab' | 'link';
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+/** The base of everything that can be tapped: it requires a name and shows the press. */
+export const Touchable = ({
+  label,
+  onPress,
+  role = 'button',
+  isDisabled = false,
+  style,
+  ...props
+}: Props) => (
+  <Pressable
+    role={role}
+    aria-label={label}
+    disabled={isDisabled}
+    onPress={() => onPress()}
+    style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });

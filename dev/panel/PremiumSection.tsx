@@ -1,0 +1,3 @@
+import type { SectionProps } from './PanelSection';
+
+export const PremiumSection = (_props: SectionProps) => null;

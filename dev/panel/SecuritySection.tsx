@@ -1,0 +1,3 @@
+import type { SectionProps } from './PanelSection';
+
+export const SecuritySection = (_props: SectionProps) => null;

@@ -1,0 +1,3 @@
+import type { SectionProps } from './PanelSection';
+
+export const WidgetSection = (_props: SectionProps) => null;

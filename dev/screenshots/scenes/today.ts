@@ -1,0 +1,3 @@
+import type { Scene } from '../types';
+
+export const TODAY_SCENES: Scene[] = [];

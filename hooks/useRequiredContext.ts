@@ -1,0 +1,7 @@
+import { useContext, type Context } from 'react';
+
+export const useRequiredContext = <Value>(context: Context<Value | null>, providerName: string): Value => {
+  const value = useContext(context);
+  if (value === null) throw new Error(`No ancestor provides the context: providerName=${providerName}`);
+  return value;
+};

@@ -1,0 +1,6 @@
+import type { LocalDate } from '../../types/time';
+
+export type CycleRoutes = {
+  JournalEditor: { entryId?: string; date?: LocalDate } | undefined;
+  CycleHistory: undefined;
+};

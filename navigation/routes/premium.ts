@@ -1,0 +1,1 @@
+export type PremiumRoutes = { Premium: undefined; Insights: undefined; LabScan: undefined };

@@ -1,0 +1,4 @@
+export type RoutineRoutes = {
+  SourceForm: { sourceId?: string } | undefined;
+  SourceDetail: { sourceId: string };
+};

@@ -1,0 +1,6 @@
+export type SecurityRoutes = {
+  LockSettings: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  DeleteData: undefined;
+};

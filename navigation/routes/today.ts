@@ -1,0 +1,1 @@
+export type TodayRoutes = { InjectionSites: { sourceId?: string } | undefined; ReminderSettings: undefined };

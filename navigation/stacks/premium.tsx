@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../routes';
+import type { PremiumRoutes } from '../routes/premium';
+
+export const PREMIUM_SCREENS: ScreenMap<PremiumRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../routes';
+import type { TodayRoutes } from '../routes/today';
+
+export const TODAY_SCREENS: ScreenMap<TodayRoutes> = {};

@@ -1,0 +1,4 @@
+import type { ScreenMap } from '../routes';
+import type { WidgetRoutes } from '../routes/widgets';
+
+export const WIDGETS_SCREENS: ScreenMap<WidgetRoutes> = {};
