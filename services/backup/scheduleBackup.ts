@@ -1,3 +1,18 @@
+import { BACKUP_DEBOUNCE_MILLISECONDS } from '../../constants/backup';
 import type { Services } from '../createServices';
+import { isBackupDue, readBackupSettings, readBackupStatus, recordDataChange } from './backupState';
+import { runBackupInBackground } from './runBackup';
+import { cancelScheduledBackup } from './runtime';
 
-export const scheduleBackup = async (_services: Services): Promise<void> => {};
+/** A synchronization step. It restarts the debounce timer when a backup is due, and never waits for an upload. */
+export const scheduleBackup = async (services: Services): Promise<void> => {
+  const change = await recordDataChange(services);
+  if (!(await readBackupSettings(services))) return;
+  if (!isBackupDue(await readBackupStatus(services), change)) return;
+
+  cancelScheduledBackup(services.backupRuntime);
+  services.backupRuntime.debounceTimer = setTimeout(
+    () => runBackupInBackground(services),
+    BACKUP_DEBOUNCE_MILLISECONDS,
+  );
+};

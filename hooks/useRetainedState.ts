@@ -1,0 +1,12 @@
+import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useLockDraft } from './useLockDraft';
+
+/** Like useState, but the value survives locking and unlocking. `name` must be unique within the screen. */
+export const useRetainedState = <Value>(
+  name: string,
+  initialValue: Value | (() => Value),
+): [Value, Dispatch<SetStateAction<Value>>] => {
+  const draft = useLockDraft(name, (): { value: Value } => ({ value }));
+  const [value, setValue] = useState(draft ? () => draft.value : initialValue);
+  return [value, setValue];
+};

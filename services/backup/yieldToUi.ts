@@ -1,0 +1,6 @@
+import type { Services } from '../createServices';
+
+/** Lets touches and drawing run. In the background it returns at once, because Android pauses timers there. */
+export const yieldToUi = async ({ lifecycle }: Services): Promise<void> => {
+  if (lifecycle.getState() === 'active') await new Promise((resolve) => setTimeout(resolve, 0));
+};
