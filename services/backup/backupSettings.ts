@@ -17,7 +17,11 @@ export const createSyncCode = (services: Services): string =>
   encodeSyncCode(services.getRandomBytes(SYNC_SECRET_BYTE_LENGTH));
 
 /** Throws for an address that is not HTTPS. */
-export const createWebDavTarget = ({ url, username, password }: Omit<WebDavTarget, 'kind'>): WebDavTarget => ({
+export const createWebDavTarget = ({
+  url,
+  username,
+  password,
+}: Omit<WebDavTarget, 'kind'>): WebDavTarget => ({
   kind: 'webDav',
   url: normalizeWebDavUrl(url),
   username: username.trim(),

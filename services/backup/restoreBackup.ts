@@ -1,4 +1,4 @@
-import { SECRET_KEYS } from '../../constants/secretKeys';
+import { SECRET_KEYS_EXCEPT_DATABASE } from '../../constants/secretKeys';
 import { replaceDataset } from '../../database/replaceDataset';
 import type { BackupContents, BackupSettings } from '../../types/backup';
 import type { Services } from '../createServices';
@@ -15,7 +15,7 @@ export type RestoreOptions = {
 /** Creating a database clears the secure store, so the lock, backup and Premium items are written back. */
 const recreateDatabase = async ({ database, secretStore }: Services): Promise<void> => {
   const secrets = await Promise.all(
-    SECRET_KEYS.filter((key) => key !== 'databaseKey').map(async (key) => ({
+    SECRET_KEYS_EXCEPT_DATABASE.map(async (key) => ({
       key,
       value: await secretStore.getSecret(key),
     })),

@@ -30,7 +30,11 @@ const uploadBackup = async (services: Services, settings: BackupSettings, status
   let createdAt = services.clock.getNow();
   // The time is part of the file name, and no file is ever overwritten.
   while (storedTimes.includes(createdAt)) createdAt += 1;
-  const bytes = await createBackupBytes(services, { createdAt, dataset: snapshot.dataset }, settings.syncCode);
+  const bytes = await createBackupBytes(
+    services,
+    { createdAt, dataset: snapshot.dataset },
+    settings.syncCode,
+  );
   await store.put({ installationId, createdAt, bytes });
 
   const intactTimes = status.verifiedTimes.filter((time) => storedTimes.includes(time));

@@ -4,6 +4,7 @@ import { runBackupInBackground } from './runBackup';
 /** Timers stop in the background, so leaving the app starts a scheduled backup at once. */
 export const startBackup = async (services: Services): Promise<void> => {
   services.lifecycle.subscribe((state) => {
-    if (state === 'background' && services.backupRuntime.debounceTimer !== null) runBackupInBackground(services);
+    if (state === 'background' && services.backupRuntime.debounceTimer !== null)
+      runBackupInBackground(services);
   });
 };
