@@ -1,3 +1,6 @@
 import type { Services } from '../createServices';
 
-export const startReminders = async (_services: Services): Promise<void> => {};
+/** Applies a Done or a Snooze that arrives while the app runs. */
+export const startReminders = async ({ actionQueue, events }: Services): Promise<void> => {
+  actionQueue.subscribe(() => events.emit('dataChanged'));
+};

@@ -1,0 +1,53 @@
+import type { DoseCourse, Occurrence, SourceHistory } from '../../types/dose';
+import type { ScheduleContext } from '../../types/schedule';
+import type { Source } from '../../types/source';
+import type { DateRange, Instant } from '../../types/time';
+import { isDateInRange, joinDateTime } from '../../utils/localDate';
+import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
+import { createOccurrence, getDueFields } from './createOccurrence';
+import { getCurrentPhase, isPaused } from './phases';
+
+const DOSE_INTERVAL = 24 * MILLISECONDS_PER_HOUR;
+
+const listDoseTimes = ({ startedAt, remindAt, additionalDoseCount }: DoseCourse): Instant[] => {
+  if (startedAt === null) return remindAt === null ? [] : [remindAt];
+  return Array.from({ length: additionalDoseCount + 1 }, (_, index) => startedAt + index * DOSE_INTERVAL);
+};
+
+export const createCourseOccurrence = (
+  source: Source,
+  { courseId, index, dueAt }: { courseId: string; index: number; dueAt: Instant },
+  context: ScheduleContext,
+): Occurrence => {
+  const dueFields = getDueFields(dueAt, context);
+  const { dose } = getCurrentPhase(source, joinDateTime(dueFields.dueDate, dueFields.dueTime));
+  return createOccurrence(
+    source,
+    { ...dueFields, stepId: String(index), cadence: 'onDemand', dose, courseId },
+    context,
+  );
+};
+
+/** `history.courses` is in order of start. A start ends the course before it. */
+export const listOnDemandOccurrences = (
+  { source, courses }: SourceHistory,
+  range: DateRange,
+  context: ScheduleContext,
+): Occurrence[] =>
+  courses.flatMap((course, courseIndex) => {
+    const endsAt = (course.startedAt === null ? null : courses[courseIndex + 1]?.startedAt) ?? Infinity;
+    return listDoseTimes(course)
+      .filter((dueAt) => dueAt < endsAt)
+      .map((dueAt, index) => createCourseOccurrence(source, { courseId: course.id, index, dueAt }, context))
+      .filter(
+        ({ dueDate, dueTime }) =>
+          isDateInRange(dueDate, range) && !isPaused(source, joinDateTime(dueDate, dueTime)),
+      );
+  });
+
+/** The latest course while "Add a day" can extend it: until the dose that it would add is a day overdue. */
+export const findExtendableCourse = ({ courses }: SourceHistory, now: Instant): DoseCourse | null => {
+  const course = courses.at(-1);
+  if (!course || course.startedAt === null || course.additionalDoseCount === 0) return null;
+  return now < course.startedAt + (course.additionalDoseCount + 2) * DOSE_INTERVAL ? course : null;
+};

@@ -1,0 +1,1 @@
+export { DoseError, type DoseErrorCode } from '../../domain/doses/errors';

@@ -1,0 +1,1 @@
+export { SourceError, type SourceErrorCode } from '../../domain/sources/errors';
