@@ -5,4 +5,7 @@ import type { Services } from './createServices';
 export const loadProfile = (services: Services): Promise<Profile> => services.database.read(readProfile);
 
 export const updateProfile = (services: Services, changes: Partial<Profile>): Promise<void> =>
-  services.database.write(async (sql) => writeProfile(sql, { ...(await readProfile(sql)), ...changes }));
+  services.database.write(async (sql) => {
+    const profile = { ...(await readProfile(sql)), ...changes };
+    await writeProfile(sql, { ...profile, pronouns: profile.pronouns.trim(), bleedingTerm: profile.bleedingTerm.trim() });
+  });
