@@ -10,6 +10,7 @@ export const useProfileDraft = () => {
     profile: { ...storedProfile, ...changes },
     changes,
     isDirty: Object.entries(changes).some(([key, value]) => storedProfile[key as keyof Profile] !== value),
-    changeProfile: (nextChanges: Partial<Profile>) => setChanges((previous) => ({ ...previous, ...nextChanges })),
+    changeProfile: (nextChanges: Partial<Profile>) =>
+      setChanges((previous) => ({ ...previous, ...nextChanges })),
   };
 };

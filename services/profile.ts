@@ -7,5 +7,9 @@ export const loadProfile = (services: Services): Promise<Profile> => services.da
 export const updateProfile = (services: Services, changes: Partial<Profile>): Promise<void> =>
   services.database.write(async (sql) => {
     const profile = { ...(await readProfile(sql)), ...changes };
-    await writeProfile(sql, { ...profile, pronouns: profile.pronouns.trim(), bleedingTerm: profile.bleedingTerm.trim() });
+    await writeProfile(sql, {
+      ...profile,
+      pronouns: profile.pronouns.trim(),
+      bleedingTerm: profile.bleedingTerm.trim(),
+    });
   });

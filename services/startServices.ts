@@ -5,7 +5,6 @@ import { loadPreferences } from './preferences';
 import { startPremium } from './premium/startPremium';
 import { startReminders } from './reminders/startReminders';
 import { createSynchronizationTrigger } from './synchronize';
-import { startWidgets } from './widgets/startWidgets';
 
 /**
  * Opens the database and starts the background work of the foreground app.
@@ -23,7 +22,6 @@ export const startServices = async (services: Services): Promise<void> => {
   for (const [stepName, start] of Object.entries({
     startReminders,
     startPremium,
-    startWidgets,
     startBackup,
   })) {
     await start(services).catch(logFailure(stepName));

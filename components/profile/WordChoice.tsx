@@ -19,7 +19,9 @@ type Props = {
 /** Suggested words, or the user's own. Pressing the selected word again clears it. */
 export const WordChoice = ({ title, ownWordLabel, choices, value, onChange }: Props) => {
   const { t } = useTranslation();
-  const [isOwnWord, setIsOwnWord] = useState(value !== '' && !choices.some((choice) => choice.value === value));
+  const [isOwnWord, setIsOwnWord] = useState(
+    value !== '' && !choices.some((choice) => choice.value === value),
+  );
 
   const selectWord = (word: string) => {
     setIsOwnWord(false);
@@ -35,11 +37,30 @@ export const WordChoice = ({ title, ownWordLabel, choices, value, onChange }: Pr
     <Card title={title}>
       <ChipGroup>
         {choices.map((choice) => (
-          <Chip key={choice.label} label={choice.label} isSelected={!isOwnWord && choice.value === value} onPress={() => selectWord(choice.value)} />
+          <Chip
+            key={choice.label}
+            label={choice.label}
+            isSelected={!isOwnWord && choice.value === value}
+            onPress={() => selectWord(choice.value)}
+          />
         ))}
-        <Chip label={t('common.yourOwn')} accessibilityLabel={ownWordLabel} icon={Plus} isSelected={isOwnWord} onPress={selectOwnWord} />
+        <Chip
+          label={t('common.yourOwn')}
+          accessibilityLabel={ownWordLabel}
+          icon={Plus}
+          isSelected={isOwnWord}
+          onPress={selectOwnWord}
+        />
       </ChipGroup>
-      {isOwnWord && <TextField label={ownWordLabel} value={value} onChangeText={onChange} maxLength={MAX_WORD_LENGTH} autoCorrect={false} />}
+      {isOwnWord && (
+        <TextField
+          label={ownWordLabel}
+          value={value}
+          onChangeText={onChange}
+          maxLength={MAX_WORD_LENGTH}
+          autoCorrect={false}
+        />
+      )}
     </Card>
   );
 };

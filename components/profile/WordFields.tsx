@@ -41,7 +41,11 @@ export const WordFields = ({ profile, onChange }: ProfileFieldsProps) => {
       />
       {profile.cycleFeatures && (
         <View style={styles.example}>
-          <NoticePill icon={Droplet} tone="bleeding" label={t('profile.example', { term: getBleedingTerm(profile, t), date: exampleDate })} />
+          <NoticePill
+            icon={Droplet}
+            tone="bleeding"
+            label={t('profile.example', { term: getBleedingTerm(profile, t), date: exampleDate })}
+          />
           <Text variant="caption" align="center">
             {t('profile.exampleCaption')}
           </Text>

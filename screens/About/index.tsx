@@ -30,7 +30,11 @@ export const AboutScreen = ({ navigation }: ScreenProps<'About'>) => {
         </View>
       }
     >
-      <Banner icon={Info} title={t('settings.about.disclaimerTitle')} message={t('settings.about.disclaimer')} />
+      <Banner
+        icon={Info}
+        title={t('settings.about.disclaimerTitle')}
+        message={t('settings.about.disclaimer')}
+      />
       <Card title={t('settings.about.privacyTitle')}>
         {PRIVACY_TOPICS.map((topic) => (
           <Text key={topic} variant="secondary">
@@ -38,8 +42,18 @@ export const AboutScreen = ({ navigation }: ScreenProps<'About'>) => {
           </Text>
         ))}
       </Card>
-      <ListCard icon={FileText} title={t('settings.about.licenses')} subtitle={t('settings.about.licensesHint')} onPress={() => navigation.navigate('Licenses')} />
-      <ListCard icon={Wrench} title={t('settings.about.diagnostics')} subtitle={t('settings.about.diagnosticsHint')} onPress={() => navigation.navigate('Diagnostics')} />
+      <ListCard
+        icon={FileText}
+        title={t('settings.about.licenses')}
+        subtitle={t('settings.about.licensesHint')}
+        onPress={() => navigation.navigate('Licenses')}
+      />
+      <ListCard
+        icon={Wrench}
+        title={t('settings.about.diagnostics')}
+        subtitle={t('settings.about.diagnosticsHint')}
+        onPress={() => navigation.navigate('Diagnostics')}
+      />
     </Screen>
   );
 };

@@ -16,7 +16,10 @@ const LANGUAGE_CHOICES: Choice<Language>[] = [
   { value: 'es', label: 'Español' },
 ];
 
-type PreferenceCardProps<Name extends keyof Preferences> = { name: Name; choices: Choice<Preferences[Name]>[] };
+type PreferenceCardProps<Name extends keyof Preferences> = {
+  name: Name;
+  choices: Choice<Preferences[Name]>[];
+};
 
 const PreferenceCard = <Name extends keyof Preferences>({ name, choices }: PreferenceCardProps<Name>) => {
   const { t } = useTranslation();
@@ -39,10 +42,28 @@ export const AppearanceSettingsScreen = () => {
   const { formatWeekday } = useFormatter();
   return (
     <Screen header={<StackHeader title={t('settings.rows.appearance.title')} />}>
-      <PreferenceCard name="theme" choices={(['light', 'dark'] as const).map((value) => ({ value, label: t(`settings.appearance.theme.${value}`) }))} />
-      <PreferenceCard name="textSize" choices={(['large', 'larger', 'largest'] as const).map((value) => ({ value, label: t(`settings.appearance.textSize.${value}`) }))} />
+      <PreferenceCard
+        name="theme"
+        choices={(['light', 'dark'] as const).map((value) => ({
+          value,
+          label: t(`settings.appearance.theme.${value}`),
+        }))}
+      />
+      <PreferenceCard
+        name="textSize"
+        choices={(['large', 'larger', 'largest'] as const).map((value) => ({
+          value,
+          label: t(`settings.appearance.textSize.${value}`),
+        }))}
+      />
       <PreferenceCard name="language" choices={LANGUAGE_CHOICES} />
-      <PreferenceCard name="clockFormat" choices={(['twelveHour', 'twentyFourHour'] as const).map((value) => ({ value, label: t(`settings.appearance.clockFormat.${value}`) }))} />
+      <PreferenceCard
+        name="clockFormat"
+        choices={(['twelveHour', 'twentyFourHour'] as const).map((value) => ({
+          value,
+          label: t(`settings.appearance.clockFormat.${value}`),
+        }))}
+      />
       <PreferenceCard
         name="firstWeekday"
         choices={[
@@ -51,7 +72,13 @@ export const AppearanceSettingsScreen = () => {
           { value: 'sunday', label: formatWeekday(0, 'weekday') },
         ]}
       />
-      <PreferenceCard name="temperatureUnit" choices={(['celsius', 'fahrenheit'] as const).map((value) => ({ value, label: t(`settings.appearance.temperatureUnit.${value}`) }))} />
+      <PreferenceCard
+        name="temperatureUnit"
+        choices={(['celsius', 'fahrenheit'] as const).map((value) => ({
+          value,
+          label: t(`settings.appearance.temperatureUnit.${value}`),
+        }))}
+      />
     </Screen>
   );
 };

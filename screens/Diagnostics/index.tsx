@@ -31,13 +31,21 @@ export const DiagnosticsScreen = () => {
   return (
     <Screen
       header={<StackHeader title={t('settings.about.diagnostics')} />}
-      footer={query.data?.length ? <Button label={t('settings.diagnostics.clear')} variant="tonal" onPress={clearLog} /> : null}
+      footer={
+        query.data?.length ? (
+          <Button label={t('settings.diagnostics.clear')} variant="tonal" onPress={clearLog} />
+        ) : null
+      }
     >
       <Hint text={t('settings.diagnostics.hint')} />
       <QueryView query={query}>
         {(entries) =>
           entries.length === 0 ? (
-            <EmptyState icon={CircleCheckBig} title={t('settings.diagnostics.emptyTitle')} message={t('settings.diagnostics.emptyMessage')} />
+            <EmptyState
+              icon={CircleCheckBig}
+              title={t('settings.diagnostics.emptyTitle')}
+              message={t('settings.diagnostics.emptyMessage')}
+            />
           ) : (
             entries.map((entry, index) => <LogEntryCard key={index} entry={entry} />).reverse()
           )

@@ -21,7 +21,9 @@ export const LicensesScreen = () => {
         data={licenses}
         keyExtractor={({ name }) => name}
         contentContainerStyle={contentStyle}
-        renderItem={({ item }) => <ListCard title={item.name} subtitle={item.license} onPress={() => setOpenNotice(item)} />}
+        renderItem={({ item }) => (
+          <ListCard title={item.name} subtitle={item.license} onPress={() => setOpenNotice(item)} />
+        )}
       />
       {openNotice && (
         <Sheet title={openNotice.name} onClose={() => setOpenNotice(null)}>

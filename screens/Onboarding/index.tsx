@@ -52,7 +52,11 @@ export const OnboardingScreen = () => {
         <>
           <StackHeader
             onBack={showPreviousStep}
-            trailing={!isLastStep && <Button label={t('common.skip')} variant="plain" isCompact onPress={showNextStep} />}
+            trailing={
+              !isLastStep && (
+                <Button label={t('common.skip')} variant="plain" isCompact onPress={showNextStep} />
+              )
+            }
           />
           <StepProgress stepNumber={stepIndex + 1} stepCount={STEPS.length} />
         </>
@@ -62,7 +66,11 @@ export const OnboardingScreen = () => {
         isLastStep ? (
           <>
             <Button label={t('onboarding.notifications.allow')} onPress={() => finish(true)} />
-            <Button label={t('onboarding.notifications.notNow')} variant="plain" onPress={() => finish(false)} />
+            <Button
+              label={t('onboarding.notifications.notNow')}
+              variant="plain"
+              onPress={() => finish(false)}
+            />
           </>
         ) : (
           <Button label={t('common.next')} onPress={showNextStep} />

@@ -28,7 +28,10 @@ export const ProfileSettingsScreen = ({ navigation }: ScreenProps<'ProfileSettin
     });
 
   return (
-    <Screen header={<StackHeader title={t('profile.title')} />} footer={<Button label={t('common.save')} onPress={save} />}>
+    <Screen
+      header={<StackHeader title={t('profile.title')} />}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
       <WordFields profile={profile} onChange={changeProfile} />
       <SectionHeader title={t('profile.lifeStage')} />
       <LifeStageFields profile={profile} onChange={changeProfile} />

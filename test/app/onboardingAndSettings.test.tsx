@@ -4,7 +4,10 @@ import { DARK_COLORS } from '../../theme/colors';
 import { getControl, press, queryControls, renderApp, restartApp, typeText } from '../support/renderApp';
 
 const renderFreshInstall = () =>
-  renderApp({ profile: null, arrange: async (services) => services.reminderScheduler.setPermission('undetermined') });
+  renderApp({
+    profile: null,
+    arrange: async (services) => services.reminderScheduler.setPermission('undetermined'),
+  });
 
 describe('onboarding', () => {
   test('stores the chosen words, life stage and cycle features', async () => {

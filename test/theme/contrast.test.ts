@@ -15,8 +15,14 @@ const getContrast = (first, second) => {
 };
 
 const TEXT_PAIRS = [
-  ...['text', 'secondaryText', ...TONES].flatMap((text) => ['background', 'panel', 'card'].map((surface) => [text, surface])),
-  ...TONES.flatMap((tone) => [[tone, `${tone}Tint`], ['text', `${tone}Tint`], ['onAccent', tone]]),
+  ...['text', 'secondaryText', ...TONES].flatMap((text) =>
+    ['background', 'panel', 'card'].map((surface) => [text, surface]),
+  ),
+  ...TONES.flatMap((tone) => [
+    [tone, `${tone}Tint`],
+    ['text', `${tone}Tint`],
+    ['onAccent', tone],
+  ]),
   ['onInverse', 'inverse'],
   ['inverseAccent', 'inverse'],
 ];
@@ -25,5 +31,7 @@ test.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
 ])('every text color reaches a contrast of 4.5 in the %s theme', (_name, colors) => {
-  expect(TEXT_PAIRS.filter(([text, surface]) => getContrast(colors[text], colors[surface]) < 4.5)).toEqual([]);
+  expect(TEXT_PAIRS.filter(([text, surface]) => getContrast(colors[text], colors[surface]) < 4.5)).toEqual(
+    [],
+  );
 });

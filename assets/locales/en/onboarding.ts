@@ -28,7 +28,8 @@ export const onboarding = {
   },
   notifications: {
     title: 'Reminders that say nothing',
-    message: 'Rondel needs your permission to remind you on time. Reminders are made on this phone and never name what they are for.',
+    message:
+      'Rondel needs your permission to remind you on time. Reminders are made on this phone and never name what they are for.',
     exampleText: 'Time for your reminder',
     exampleTime: 'now',
     exampleHint: 'Tap Done right in the notification, also on a paired watch.',

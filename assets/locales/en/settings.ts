@@ -25,13 +25,17 @@ export const settings = {
   about: {
     version: 'Version {{version}}',
     disclaimerTitle: 'Not a medical device or a contraceptive',
-    disclaimer: 'Rondel shows dates and what you recorded. Predictions are estimates. For advice, check your leaflet or ask a pharmacist or clinician.',
+    disclaimer:
+      'Rondel shows dates and what you recorded. Predictions are estimates. For advice, check your leaflet or ask a pharmacist or clinician.',
     privacyTitle: 'Privacy',
     privacy: {
-      storage: 'Everything you enter is stored encrypted on this phone. There is no account, no advertising and no analytics, and we receive none of your data.',
-      backup: 'If you turn on backup, an encrypted file goes to the storage you choose. Only your sync code opens it.',
+      storage:
+        'Everything you enter is stored encrypted on this phone. There is no account, no advertising and no analytics, and we receive none of your data.',
+      backup:
+        'If you turn on backup, an encrypted file goes to the storage you choose. Only your sync code opens it.',
       sharing: 'A PDF or an export is not encrypted. It leaves this phone only when you share it.',
-      surfaces: 'Notifications never name a method or a health term. Widgets and the watch show details only if you choose that.',
+      surfaces:
+        'Notifications never name a method or a health term. Widgets and the watch show details only if you choose that.',
       billing: 'Premium is bought through your app store, which learns nothing about your entries.',
     },
     licenses: 'Licences',

@@ -20,7 +20,12 @@ export const FirstMethodStep = () => {
       {(summaries) => (
         <>
           {summaries.map(({ source }) => (
-            <ListCard key={source.id} {...getSourceAppearance(source)} title={getSourceName(source, t)} trailing={<Badge label={t('onboarding.method.added')} />} />
+            <ListCard
+              key={source.id}
+              {...getSourceAppearance(source)}
+              title={getSourceName(source, t)}
+              trailing={<Badge label={t('onboarding.method.added')} />}
+            />
           ))}
           <ListCard
             icon={Plus}

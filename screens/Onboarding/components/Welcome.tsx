@@ -37,12 +37,22 @@ export const Welcome = ({ onStart }: { onStart: () => void }) => {
       footer={
         <>
           <Button label={t('onboarding.welcome.start')} onPress={onStart} />
-          <Button label={t('onboarding.welcome.restore')} variant="plain" onPress={() => navigation.navigate('Restore')} />
+          <Button
+            label={t('onboarding.welcome.restore')}
+            variant="plain"
+            onPress={() => navigation.navigate('Restore')}
+          />
         </>
       }
     >
       {HIGHLIGHTS.map(({ key, icon, tone }) => (
-        <ListCard key={key} icon={icon} tone={tone} title={t(`onboarding.welcome.${key}.title`)} subtitle={t(`onboarding.welcome.${key}.message`)} />
+        <ListCard
+          key={key}
+          icon={icon}
+          tone={tone}
+          title={t(`onboarding.welcome.${key}.title`)}
+          subtitle={t(`onboarding.welcome.${key}.message`)}
+        />
       ))}
     </Screen>
   );
