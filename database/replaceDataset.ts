@@ -10,6 +10,12 @@ export class InvalidDatasetError extends Error {
   override name = 'InvalidDatasetError';
 }
 
+type ReplaceOptions = {
+  migrations?: readonly string[];
+  /** Called after each table with the fraction of all rows that has been inserted. */
+  onProgress?: (fraction: number) => void;
+};
+
 const assertSameNames = (subject: string, actualNames: string[], expectedNames: string[]): void => {
   const actual = JSON.stringify([...actualNames].sort());
   const expected = JSON.stringify([...expectedNames].sort());
@@ -23,31 +29,35 @@ const dropSchemaObjects = async (sql: SqlExecutor, type: 'table' | 'view' | 'tri
   return objects;
 };
 
-const insertTables = async (sql: SqlExecutor, tables: Dataset['tables']): Promise<void> => {
+const insertTables = async (sql: SqlExecutor, { tables }: Dataset, { onProgress }: ReplaceOptions) => {
   const tableNames = (await listSchemaObjects(sql, 'table')).map(({ name }) => name);
   assertSameNames('tables', Object.keys(tables), tableNames);
   // The dataset already contains the rows that triggers derived.
   const triggers = await dropSchemaObjects(sql, 'trigger');
 
+  const totalRowCount = Object.values(tables).reduce((sum, { rows }) => sum + rows.length, 0);
+  let insertedRowCount = 0;
   for (const [tableName, { columns, rows }] of Object.entries(tables)) {
     assertSameNames(`columns of table=${tableName}`, columns, await listColumnNames(sql, tableName));
     const table = quoteIdentifier(tableName);
     // A migration can insert default rows.
     await sql.run(`DELETE FROM ${table}`);
-    await insertRows(sql, { table, columns: columns.map(quoteIdentifier), rows });
+    insertedRowCount += await insertRows(sql, { table, columns: columns.map(quoteIdentifier), rows });
+    onProgress?.(insertedRowCount / Math.max(1, totalRowCount));
   }
   for (const trigger of triggers) await sql.executeScript(trigger.sql);
 };
 
 /** Creates the schema of the dataset's version, fills it, and applies the later migrations to those rows. */
-const rebuildDatabase = async (sql: SqlExecutor, dataset: Dataset, migrations: readonly string[]) => {
-  const { schemaVersion, tables } = dataset;
+const rebuildDatabase = async (sql: SqlExecutor, dataset: Dataset, options: ReplaceOptions) => {
+  const { schemaVersion } = dataset;
+  const { migrations = MIGRATIONS } = options;
   if (schemaVersion > migrations.length) throw new NewerSchemaError(schemaVersion, migrations.length);
 
   await dropSchemaObjects(sql, 'view');
   await dropSchemaObjects(sql, 'table');
   for (const script of migrations.slice(0, schemaVersion)) await sql.executeScript(script);
-  await insertTables(sql, tables);
+  await insertTables(sql, dataset, options);
   for (const script of migrations.slice(schemaVersion)) await sql.executeScript(script);
 
   const violations = await sql.getAll('PRAGMA foreign_key_check');
@@ -65,19 +75,15 @@ const runWithoutForeignKeys = async (sql: SqlExecutor, operation: () => Promise<
 };
 
 /** Replaces every table in one transaction of its own, so call it from `database.read`. */
-export const replaceDataset = (sql: SqlExecutor, dataset: Dataset, migrations = MIGRATIONS): Promise<void> =>
-  runWithoutForeignKeys(sql, () => runTransaction(sql, () => rebuildDatabase(sql, dataset, migrations)));
+export const replaceDataset = (sql: SqlExecutor, dataset: Dataset, options: ReplaceOptions = {}): Promise<void> =>
+  runWithoutForeignKeys(sql, () => runTransaction(sql, () => rebuildDatabase(sql, dataset, options)));
 
 /** Rejects when `replaceDataset` would. It runs the same statements and rolls them back. */
-export const validateDataset = (sql: SqlExecutor, dataset: Dataset): Promise<void> =>
-  runWithoutForeignKeys(sql, async () => {
-    await sql.executeScript('BEGIN IMMEDIATE');
-    await rebuildDatabase(sql, dataset, MIGRATIONS).then(
-      () => sql.executeScript('ROLLBACK'),
-      async (error: unknown) => {
-        // After SQLITE_FULL or SQLITE_IOERR, SQLite has already rolled back and ROLLBACK fails.
-        await sql.executeScript('ROLLBACK').catch(() => undefined);
-        throw error;
-      },
-    );
-  });
+export const validateDataset = (sql: SqlExecutor, dataset: Dataset, options: ReplaceOptions = {}): Promise<void> =>
+  runWithoutForeignKeys(sql, () =>
+    runTransaction(sql, async () => {
+      await sql.executeScript('SAVEPOINT validation');
+      await rebuildDatabase(sql, dataset, options);
+      await sql.executeScript('ROLLBACK TO validation');
+    }),
+  );

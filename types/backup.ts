@@ -13,7 +13,11 @@ export type WebDavTarget = { kind: 'webDav'; url: string; username: string; pass
 export type BackupTarget =
   { kind: 'iCloud' } | { kind: 'directory'; uri: string; name: string } | WebDavTarget;
 
-export type BackupSettings = { syncCode: string; target: BackupTarget };
+export type BackupSettings = {
+  syncCode: string;
+  /** Null when the user only shares backup files by hand. */
+  target: BackupTarget | null;
+};
 
 /** Identifies one backup file. Its name is derived from both fields. */
 export type BackupFile = { installationId: string; createdAt: Instant };

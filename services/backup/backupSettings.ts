@@ -42,11 +42,20 @@ export const writeBackupSettings = async (services: Services, settings: BackupSe
   await writeJsonSecret(services, 'backupSettings', settings);
 };
 
-/** Turns backup on, or moves it to another target. A backup is due afterwards. */
+/** Turns backup on. A backup is due afterwards. */
 export const saveBackupSettings = async (services: Services, settings: BackupSettings): Promise<void> => {
   await services.synchronizationQueue(() => writeBackupSettings(services, settings));
   services.events.emit('statusChanged');
 };
+
+export const loadSyncCode = async (services: Services): Promise<string> => {
+  const settings = await readBackupSettings(services);
+  if (!settings) throw new Error('No sync code is stored while backup is off');
+  return settings.syncCode;
+};
+
+export const changeBackupTarget = async (services: Services, target: BackupTarget | null): Promise<void> =>
+  saveBackupSettings(services, { syncCode: await loadSyncCode(services), target });
 
 /** Forgets the target and the sync code. The stored backups stay. */
 export const disableBackup = async (services: Services): Promise<void> => {

@@ -8,7 +8,7 @@ import { readBackupSettings, readBackupStatus } from './backupState';
  */
 export const deleteStoredBackups = async (services: Services): Promise<void> => {
   const settings = await readBackupSettings(services);
-  if (!settings) return;
+  if (!settings?.target) return;
   const { installationId } = await readBackupStatus(services);
   const store = services.backupTargets.openStore(settings.target);
 

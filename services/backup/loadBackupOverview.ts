@@ -5,7 +5,7 @@ import type { Services } from '../createServices';
 import { isBackupDue, readBackupSettings, readBackupStatus, readDataChange } from './backupState';
 
 export type BackupOverview = {
-  target: BackupTarget;
+  target: BackupTarget | null;
   lastBackupAt: Instant | null;
   state: 'upToDate' | 'queued' | 'running';
   failureReason: BackupErrorReason | null;
@@ -22,7 +22,7 @@ export const loadBackupOverview = async (services: Services): Promise<BackupOver
   const idleState = isQueued ? 'queued' : 'upToDate';
   return {
     target: settings.target,
-    lastBackupAt: status.verifiedTimes.at(-1) ?? null,
+    lastBackupAt: (settings.target && status.verifiedTimes.at(-1)) ?? null,
     state: isRunning ? 'running' : idleState,
     failureReason: status.failure?.reason ?? null,
     isFailingForWeek:

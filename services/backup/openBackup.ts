@@ -9,7 +9,7 @@ import type { Instant } from '../../types/time';
 import type { Services } from '../createServices';
 import { isStorageFullError } from '../isStorageFullError';
 import { runWithoutAutoLock } from '../lock/runWithoutAutoLock';
-import { readDataChange } from './backupState';
+import { readBackupStatus, readDataChange } from './backupState';
 import { yieldToUi } from './yieldToUi';
 
 export type OpenedBackup = { contents: BackupContents; localChangedAt: Instant | null };
@@ -18,14 +18,17 @@ export type OpenOptions = {
   syncCode: string;
   /** When true, the local database cannot be opened, so only the structure of the backup is checked. */
   isRecovery?: boolean;
+  /** Decryption reports the first half, and validation the second. */
   onProgress?: (fraction: number) => void;
 };
 
-/** The share of the progress that decryption takes. Validation takes the rest. */
-const DECRYPTION_FRACTION = 0.7;
+export type ListedBackup = BackupFile & { isFromThisInstallation: boolean };
 
-export const listBackups = (services: Services, target: BackupTarget): Promise<BackupFile[]> =>
-  services.backupTargets.openStore(target).listBackups();
+export const listBackups = async (services: Services, target: BackupTarget): Promise<ListedBackup[]> => {
+  const { installationId } = await readBackupStatus(services);
+  const files = await services.backupTargets.openStore(target).listBackups();
+  return files.map((file) => ({ ...file, isFromThisInstallation: file.installationId === installationId }));
+};
 
 /** Rejects for a file that no sync code can open. */
 export const downloadBackup = async (
@@ -54,9 +57,9 @@ export const pickBackupFile = async (services: Services): Promise<Uint8Array | n
   }
 };
 
-const validateContents = async (services: Services, { dataset }: BackupContents): Promise<void> => {
+const validateContents = async (services: Services, { dataset }: BackupContents, onProgress: (fraction: number) => void): Promise<void> => {
   try {
-    await services.database.read((sql) => validateDataset(sql, dataset));
+    await services.database.read((sql) => validateDataset(sql, dataset, { onProgress }));
   } catch (error) {
     if (isStorageFullError(error)) throw error;
     throw new BackupError('damaged', `schemaVersion=${dataset.schemaVersion}`, error);
@@ -73,14 +76,13 @@ export const openBackup = async (
     syncCode,
     cipher: services.cipher,
     onChunk: (fraction) => {
-      onProgress?.(fraction * DECRYPTION_FRACTION);
+      onProgress?.(fraction / 2);
       return yieldToUi(services);
     },
   });
   const { schemaVersion } = contents.dataset;
   if (schemaVersion > SCHEMA_VERSION) throw new NewerSchemaError(schemaVersion, SCHEMA_VERSION);
 
-  onProgress?.(DECRYPTION_FRACTION);
-  if (!isRecovery) await validateContents(services, contents);
+  if (!isRecovery) await validateContents(services, contents, (fraction) => onProgress?.((1 + fraction) / 2));
   return { contents, localChangedAt: (await readDataChange(services)).changedAt };
 };

@@ -10,6 +10,7 @@ export type RestoreOptions = {
   isRecovery?: boolean;
   /** Turns backup on with these settings after the restore. */
   backupSettings?: BackupSettings;
+  onProgress?: (fraction: number) => void;
 };
 
 /** Creating a database clears the secure store, so the lock, backup and Premium items are written back. */
@@ -32,11 +33,11 @@ const recreateDatabase = async ({ database, secretStore }: Services): Promise<vo
 export const restoreBackup = (
   services: Services,
   { dataset }: BackupContents,
-  { isRecovery = false, backupSettings }: RestoreOptions = {},
+  { isRecovery = false, backupSettings, onProgress }: RestoreOptions = {},
 ): Promise<void> =>
   services.synchronizationQueue(async () => {
     if (isRecovery) await recreateDatabase(services);
-    await services.database.read((sql) => replaceDataset(sql, dataset));
+    await services.database.read((sql) => replaceDataset(sql, dataset, { onProgress }));
 
     // The restore has been committed, so a later failure must not be reported as its failure.
     if (backupSettings) {

@@ -15,6 +15,7 @@ const runWhileCurrent = <Result>(services: Services, settings: BackupSettings, t
 
 /** Writes a new file, reads it back, records it, and only then deletes this installation's surplus files. */
 const uploadBackup = async (services: Services, settings: BackupSettings, status: BackupStatus) => {
+  if (!settings.target) return;
   const { installationId } = status;
   const store = services.backupTargets.openStore(settings.target);
   const ownFiles = (await store.listBackups()).filter((file) => file.installationId === installationId);

@@ -7,7 +7,7 @@ import { cancelScheduledBackup } from './runtime';
 /** A synchronization step. It restarts the debounce timer when a backup is due, and never waits for an upload. */
 export const scheduleBackup = async (services: Services): Promise<void> => {
   const change = await recordDataChange(services);
-  if (!(await readBackupSettings(services))) return;
+  if (!(await readBackupSettings(services))?.target) return;
   if (!isBackupDue(await readBackupStatus(services), change)) return;
 
   cancelScheduledBackup(services.backupRuntime);

@@ -3,10 +3,12 @@ import { readDataset } from '../../database/dataset';
 import { formatBackupFileName } from '../../domain/backup/fileName';
 import type { Services } from '../createServices';
 import { runWithoutAutoLock } from '../lock/runWithoutAutoLock';
+import { loadSyncCode } from './backupSettings';
 import { createInstallationId } from './backupState';
 import { createBackupBytes } from './createBackupBytes';
 
-export const shareBackupFile = async (services: Services, syncCode: string): Promise<void> => {
+export const shareBackupFile = async (services: Services): Promise<void> => {
+  const syncCode = await loadSyncCode(services);
   const createdAt = services.clock.getNow();
   const dataset = await services.database.read(readDataset);
   const bytes = await createBackupBytes(services, { createdAt, dataset }, syncCode);

@@ -1,16 +1,9 @@
 import type { BiometricKind } from '../../types/lock';
 import type { Services } from '../createServices';
-import { verifyPin, type PinResult } from './verifyPin';
 
 /** An unlock that completes after the app has left the foreground is discarded. */
-const unlockApp = ({ lifecycle, lockRuntime }: Services): void => {
+export const unlockApp = ({ lifecycle, lockRuntime }: Services): void => {
   if (lifecycle.getState() !== 'background') lockRuntime.store.setState({ isLocked: false });
-};
-
-export const unlockWithPin = async (services: Services, pin: string): Promise<PinResult> => {
-  const result = await verifyPin(services, pin);
-  if (result.isCorrect) unlockApp(services);
-  return result;
 };
 
 /** Returns null when biometrics are unavailable for any reason, because the PIN must still work. */

@@ -10,7 +10,7 @@ import type { Services } from '../createServices';
 import { readJsonSecret, writeJsonSecret } from '../jsonSecrets';
 import { readLockSettings } from './lockSettings';
 
-export type PinResult = { isCorrect: boolean; attempts: PinAttempts };
+export type PinStatus = { failureCount: number; remainingDelaySeconds: number };
 
 const readPinAttempts = async (services: Services): Promise<PinAttempts> => {
   const stored = (await readJsonSecret<PinAttempts>(services, 'pinAttempts')) ?? NO_PIN_ATTEMPTS;
@@ -19,24 +19,27 @@ const readPinAttempts = async (services: Services): Promise<PinAttempts> => {
   return attempts;
 };
 
-export const loadPinAttempts = (services: Services): Promise<PinAttempts> =>
-  services.lockRuntime.attemptQueue(() => readPinAttempts(services));
+export const loadPinStatus = (services: Services): Promise<PinStatus> =>
+  services.lockRuntime.attemptQueue(async () => {
+    const attempts = await readPinAttempts(services);
+    return {
+      failureCount: attempts.failureCount,
+      remainingDelaySeconds: getRemainingDelaySeconds(attempts, services.clock.getNow()),
+    };
+  });
 
 /** During the delay, every PIN is refused and none is counted. */
-export const verifyPin = (services: Services, pin: string): Promise<PinResult> =>
+export const verifyPin = (services: Services, pin: string): Promise<boolean> =>
   services.lockRuntime.attemptQueue(async () => {
     const settings = await readLockSettings(services);
-    const previousAttempts = await readPinAttempts(services);
+    const attempts = await readPinAttempts(services);
     const now = services.clock.getNow();
-    if (!settings || getRemainingDelaySeconds(previousAttempts, now) > 0) {
-      return { isCorrect: false, attempts: previousAttempts };
-    }
+    if (!settings || getRemainingDelaySeconds(attempts, now) > 0) return false;
 
     // The failure is stored before the comparison, so ending the process cannot erase it.
-    const attempts = addPinFailure(previousAttempts, now);
-    await writeJsonSecret(services, 'pinAttempts', attempts);
-    if (!isMatchingPin(pin, settings.pinHash)) return { isCorrect: false, attempts };
+    await writeJsonSecret(services, 'pinAttempts', addPinFailure(attempts, now));
+    if (!isMatchingPin(pin, settings.pinHash)) return false;
 
     await services.secretStore.deleteSecret('pinAttempts');
-    return { isCorrect: true, attempts: NO_PIN_ATTEMPTS };
+    return true;
   });
