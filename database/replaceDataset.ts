@@ -75,11 +75,19 @@ const runWithoutForeignKeys = async (sql: SqlExecutor, operation: () => Promise<
 };
 
 /** Replaces every table in one transaction of its own, so call it from `database.read`. */
-export const replaceDataset = (sql: SqlExecutor, dataset: Dataset, options: ReplaceOptions = {}): Promise<void> =>
+export const replaceDataset = (
+  sql: SqlExecutor,
+  dataset: Dataset,
+  options: ReplaceOptions = {},
+): Promise<void> =>
   runWithoutForeignKeys(sql, () => runTransaction(sql, () => rebuildDatabase(sql, dataset, options)));
 
 /** Rejects when `replaceDataset` would. It runs the same statements and rolls them back. */
-export const validateDataset = (sql: SqlExecutor, dataset: Dataset, options: ReplaceOptions = {}): Promise<void> =>
+export const validateDataset = (
+  sql: SqlExecutor,
+  dataset: Dataset,
+  options: ReplaceOptions = {},
+): Promise<void> =>
   runWithoutForeignKeys(sql, () =>
     runTransaction(sql, async () => {
       await sql.executeScript('SAVEPOINT validation');

@@ -14,8 +14,17 @@ export const BackupNotice = () => {
   if (!overview?.isFailingForWeek || !overview.failureReason) return null;
 
   return (
-    <Banner icon={CloudAlert} title={t('backup.notice.title')} message={t(`backup.errors.${overview.failureReason}`)}>
-      <Button label={t('backup.notice.open')} tone="change" isCompact onPress={() => navigation.navigate('Backup')} />
+    <Banner
+      icon={CloudAlert}
+      title={t('backup.notice.title')}
+      message={t(`backup.errors.${overview.failureReason}`)}
+    >
+      <Button
+        label={t('backup.notice.open')}
+        tone="change"
+        isCompact
+        onPress={() => navigation.navigate('Backup')}
+      />
     </Banner>
   );
 };

@@ -12,7 +12,12 @@ import { TARGET_ICONS } from './targetAppearance';
 import { useBackupAction } from './useBackupAction';
 import { WebDavStep } from './WebDavStep';
 
-export type TargetOption = { icon: IconComponent; title: string; subtitle: string; select: () => Promise<void> };
+export type TargetOption = {
+  icon: IconComponent;
+  title: string;
+  subtitle: string;
+  select: () => Promise<void>;
+};
 
 type Props = {
   frame: StepFrame;
@@ -26,7 +31,15 @@ type Props = {
 };
 
 /** Lets the user choose this platform's target or a WebDAV server. */
-export const TargetStep = ({ frame, title, message, previousTarget, firstOption, lastOption, onConnect }: Props) => {
+export const TargetStep = ({
+  frame,
+  title,
+  message,
+  previousTarget,
+  firstOption,
+  lastOption,
+  onConnect,
+}: Props) => {
   const { t } = useTranslation();
   const { platformKind } = useServices().backupTargets;
   const { runBackupAction, isRunning, errorMessage } = useBackupAction();

@@ -85,10 +85,22 @@ export const PinPage = (props: PinPageProps) => {
 
 const useStyles = createStyleHook((colors) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.lg, padding: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+  },
   compactContent: { gap: SPACING.sm, paddingVertical: SPACING.sm },
   dots: { flexDirection: 'row', gap: SPACING.lg, paddingTop: SPACING.sm },
-  dot: { width: 14, height: 14, borderRadius: RADIUS.pill, borderWidth: 1.5, borderColor: colors.controlOutline },
+  dot: {
+    width: 14,
+    height: 14,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.controlOutline,
+  },
   filledDot: { borderColor: colors.accent, backgroundColor: colors.accent },
   // Two lines are reserved, so the keys stay where they are when a message appears.
   message: { minHeight: 38, justifyContent: 'center' },

@@ -20,19 +20,26 @@ const BackupPanel = ({ overview: { target, state, failureReason } }: { overview:
   const { t } = useTranslation();
   const showToast = useToast();
   const { runAction } = useServiceAction();
-  const failureMessage = failureReason && state !== 'running' ? t(`backup.errors.${failureReason}`) : undefined;
+  const failureMessage =
+    failureReason && state !== 'running' ? t(`backup.errors.${failureReason}`) : undefined;
   useAnnouncement(failureMessage);
 
   const backUpNow = () =>
     runAction(async (services) => {
       const reason = await runBackup(services);
-      showToast(reason ? { message: t('backup.status.failed'), isError: true } : { message: t('backup.status.done') });
+      showToast(
+        reason ? { message: t('backup.status.failed'), isError: true } : { message: t('backup.status.done') },
+      );
     });
 
   return (
     <>
-      {failureMessage && <Banner icon={CircleAlert} title={failureMessage} message={t('backup.status.retry')} />}
-      {target && <Button label={t('backup.status.runNow')} isBusy={state === 'running'} onPress={backUpNow} />}
+      {failureMessage && (
+        <Banner icon={CircleAlert} title={failureMessage} message={t('backup.status.retry')} />
+      )}
+      {target && (
+        <Button label={t('backup.status.runNow')} isBusy={state === 'running'} onPress={backUpNow} />
+      )}
       <BackupActions target={target} />
       {target && <Hint text={t('backup.status.retention')} />}
       {target?.kind === 'iCloud' && <Hint text={t('backup.status.iCloudUpload')} />}

@@ -49,7 +49,9 @@ export const DatabaseErrorScreen = ({ error, onRetry }: Props) => {
     });
 
   if (isRestoring) {
-    return <RestoreFlow localDataState="unreadable" onCancel={() => setIsRestoring(false)} onRestored={onRetry} />;
+    return (
+      <RestoreFlow localDataState="unreadable" onCancel={() => setIsRestoring(false)} onRestored={onRetry} />
+    );
   }
   return (
     <PinRequestHost>
@@ -59,7 +61,10 @@ export const DatabaseErrorScreen = ({ error, onRetry }: Props) => {
             <View style={styles.icon}>
               <IconTile icon={ShieldAlert} tone="change" size={64} />
             </View>
-            <PageTitle title={t('lock.databaseError.title')} message={t(`lock.databaseError.${getCause(error)}`)} />
+            <PageTitle
+              title={t('lock.databaseError.title')}
+              message={t(`lock.databaseError.${getCause(error)}`)}
+            />
           </>
         }
         footer={<Button label={t('common.retry')} onPress={onRetry} />}

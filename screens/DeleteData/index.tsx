@@ -39,7 +39,9 @@ export const DeleteDataScreen = () => {
     <Screen
       header={<StackHeader title={t('lock.erase.title')} />}
       hero={<PageTitle title={t('lock.erase.headline')} message={t('lock.erase.message')} />}
-      footer={<Button label={t('lock.erase.title')} tone="bleeding" isBusy={isRunning} onPress={deleteData} />}
+      footer={
+        <Button label={t('lock.erase.title')} tone="bleeding" isBusy={isRunning} onPress={deleteData} />
+      }
     >
       <BackupErrorBanner title={t('lock.erase.failed')} message={errorMessage} />
       <FactList

@@ -58,7 +58,12 @@ export const LockScreen = () => {
           : undefined
       }
       footer={
-        <Button label={t('lock.forgot.link')} variant="plain" isCompact onPress={() => setHasForgottenPin(true)} />
+        <Button
+          label={t('lock.forgot.link')}
+          variant="plain"
+          isCompact
+          onPress={() => setHasForgottenPin(true)}
+        />
       }
     />
   );

@@ -45,7 +45,9 @@ export const RestoreFlow = ({ localDataState, onCancel, onRestored }: Props) => 
         frame={createFrame(() => setSelection({ listing, bytes }))}
         backup={opened.backup}
         localDataState={localDataState}
-        offeredSettings={listing && !settings ? { target: listing.target, syncCode: opened.syncCode } : undefined}
+        offeredSettings={
+          listing && !settings ? { target: listing.target, syncCode: opened.syncCode } : undefined
+        }
         onRestored={onRestored}
       />
     );

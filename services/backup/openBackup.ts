@@ -57,7 +57,11 @@ export const pickBackupFile = async (services: Services): Promise<Uint8Array | n
   }
 };
 
-const validateContents = async (services: Services, { dataset }: BackupContents, onProgress: (fraction: number) => void): Promise<void> => {
+const validateContents = async (
+  services: Services,
+  { dataset }: BackupContents,
+  onProgress: (fraction: number) => void,
+): Promise<void> => {
   try {
     await services.database.read((sql) => validateDataset(sql, dataset, { onProgress }));
   } catch (error) {

@@ -86,7 +86,8 @@ export const backup = {
     codeTitle: 'Save your sync code',
     codeMessage: 'It’s the only key to your backups. Nobody can recover it for you, not even us.',
     codeAdvice: 'Write it down or put it in a password manager, somewhere other than just this phone.',
-    existing: 'This location already holds a backup from {{date}}. It stays as it is, and keeps its own code.',
+    existing:
+      'This location already holds a backup from {{date}}. It stays as it is, and keeps its own code.',
     saved: 'I’ve saved it',
     confirmTitle: 'Check what you saved',
     confirmMessage: 'Look at your saved copy and enter its last group.',
@@ -115,7 +116,8 @@ export const backup = {
     thisPhone: 'From this phone',
     otherPhone: 'From another phone or an earlier setup',
     emptyTitle: 'No backups here',
-    emptyMessage: 'Check that this is the right place. On a new phone, cloud files can take a few minutes to appear.',
+    emptyMessage:
+      'Check that this is the right place. On a new phone, cloud files can take a few minutes to appear.',
     lookAgain: 'Look again',
     codeTitle: 'Enter your sync code',
     codeMessage: 'The code you saved when you set up this backup.',
@@ -153,11 +155,14 @@ export const backup = {
     unauthorized: 'The server didn’t accept your user name or password.',
     refused: 'Rondel isn’t allowed to use this folder. Check its permissions or choose another.',
     storageFull: 'The backup location is full. Free some space there.',
-    directoryMissing: 'The backup folder doesn’t exist or is no longer available. Create it or choose another.',
+    directoryMissing:
+      'The backup folder doesn’t exist or is no longer available. Create it or choose another.',
     fileMissing: 'That backup is no longer there.',
-    notWebDav: 'That address isn’t a WebDAV folder. Copy the WebDAV address from your server’s file settings.',
+    notWebDav:
+      'That address isn’t a WebDAV folder. Copy the WebDAV address from your server’s file settings.',
     iCloudUnavailable: 'iCloud isn’t available. Sign in and turn on iCloud Drive in your phone’s settings.',
-    verificationFailed: 'The backup didn’t arrive intact, so it was discarded. Earlier backups are unchanged.',
+    verificationFailed:
+      'The backup didn’t arrive intact, so it was discarded. Earlier backups are unchanged.',
     notBackup: 'That file isn’t a Rondel backup.',
     newerVersion: 'That backup was made by a newer version of Rondel. Update the app to open it.',
     tooLarge: 'That is larger than a Rondel backup can be.',

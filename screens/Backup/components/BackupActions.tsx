@@ -69,7 +69,12 @@ export const BackupActions = ({ target }: { target: BackupTarget | null }) => {
         title={t('backup.actions.restore')}
         onPress={() => navigation.navigate('Restore')}
       />
-      <ListCard icon={CloudOff} tone="bleeding" title={t('backup.actions.turnOff')} onPress={() => runWithPin(turnOff)} />
+      <ListCard
+        icon={CloudOff}
+        tone="bleeding"
+        title={t('backup.actions.turnOff')}
+        onPress={() => runWithPin(turnOff)}
+      />
       {shownCode !== null && (
         <Sheet title={t('backup.code.label')} onClose={() => setShownCode(null)}>
           <SyncCodeView syncCode={shownCode} />

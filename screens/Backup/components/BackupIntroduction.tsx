@@ -30,7 +30,11 @@ export const BackupIntroduction = () => {
       footer={
         <>
           <Button label={t('intro.setUp')} onPress={startSetup} />
-          <Button label={t('actions.restore')} variant="plain" onPress={() => navigation.navigate('Restore')} />
+          <Button
+            label={t('actions.restore')}
+            variant="plain"
+            onPress={() => navigation.navigate('Restore')}
+          />
         </>
       }
     >

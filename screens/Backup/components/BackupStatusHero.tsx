@@ -20,7 +20,11 @@ export const BackupStatusHero = ({ overview }: { overview: BackupOverview }) => 
 
   return (
     <View style={styles.hero}>
-      <IconTile icon={hasFailed ? CloudAlert : STATE_ICONS[state]} tone={hasFailed ? 'change' : 'accent'} size={64} />
+      <IconTile
+        icon={hasFailed ? CloudAlert : STATE_ICONS[state]}
+        tone={hasFailed ? 'change' : 'accent'}
+        size={64}
+      />
       <Text variant="screenTitle" role="heading" align="center" maxScale={1.5} style={styles.title}>
         {t(`backup.status.${state}`)}
       </Text>

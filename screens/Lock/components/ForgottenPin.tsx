@@ -41,7 +41,11 @@ export const ForgottenPin = ({ onBack }: { onBack: () => void }) => {
       <FactList
         facts={[
           { icon: Trash2, title: t('lock.forgot.eraseTitle'), message: t('lock.forgot.eraseMessage') },
-          { icon: ArchiveRestore, title: t('lock.forgot.restoreTitle'), message: t('lock.forgot.restoreMessage') },
+          {
+            icon: ArchiveRestore,
+            title: t('lock.forgot.restoreTitle'),
+            message: t('lock.forgot.restoreMessage'),
+          },
         ]}
       />
       {overview?.lastBackupAt ? (

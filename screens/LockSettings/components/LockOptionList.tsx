@@ -68,10 +68,13 @@ export const LockOptionList = ({ options, onChangePin }: Props) => {
           label={t('lock.settings.autoLock')}
           choices={AUTO_LOCK_SECONDS_OPTIONS.map((seconds) => ({
             value: seconds,
-            label: seconds === 0 ? t('lock.settings.atOnce') : t('lock.settings.minutes', { count: seconds / 60 }),
+            label:
+              seconds === 0 ? t('lock.settings.atOnce') : t('lock.settings.minutes', { count: seconds / 60 }),
           }))}
           value={options.autoLockSeconds}
-          onChange={(autoLockSeconds) => runAction((services) => updateLockOptions(services, { autoLockSeconds }))}
+          onChange={(autoLockSeconds) =>
+            runAction((services) => updateLockOptions(services, { autoLockSeconds }))
+          }
         />
       </Card>
       <ListCard icon={KeyRound} title={t('lock.settings.changePin')} onPress={changePin} />

@@ -32,8 +32,16 @@ export const BackupListStep = ({ frame, target, files, onReload, onDownload }: P
       <BackupErrorBanner message={errorMessage} />
       {isRunning && <LoadingIndicator />}
       {files.length === 0 && (
-        <EmptyState icon={SearchX} title={t('backup.restore.emptyTitle')} message={t('backup.restore.emptyMessage')}>
-          <Button label={t('backup.restore.lookAgain')} variant="tonal" onPress={() => runBackupAction(onReload)} />
+        <EmptyState
+          icon={SearchX}
+          title={t('backup.restore.emptyTitle')}
+          message={t('backup.restore.emptyMessage')}
+        >
+          <Button
+            label={t('backup.restore.lookAgain')}
+            variant="tonal"
+            onPress={() => runBackupAction(onReload)}
+          />
         </EmptyState>
       )}
       {files.map((file) => (
@@ -42,7 +50,9 @@ export const BackupListStep = ({ frame, target, files, onReload, onDownload }: P
           icon={FileLock}
           title={formatInstant(file.createdAt)}
           subtitle={t(file.isFromThisInstallation ? 'backup.restore.thisPhone' : 'backup.restore.otherPhone')}
-          onPress={() => runBackupAction(async (services) => onDownload(await downloadBackup(services, target, file)))}
+          onPress={() =>
+            runBackupAction(async (services) => onDownload(await downloadBackup(services, target, file)))
+          }
         />
       ))}
     </StepScreen>

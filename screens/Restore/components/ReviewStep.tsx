@@ -32,7 +32,11 @@ type Props = {
   onRestored: () => void;
 };
 
-const COUNTED_TABLES = { sources: 'sourceCount', dose_events: 'doseCount', journal_entries: 'entryCount' } as const;
+const COUNTED_TABLES = {
+  sources: 'sourceCount',
+  dose_events: 'doseCount',
+  journal_entries: 'entryCount',
+} as const;
 
 export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onRestored }: Props) => {
   const { t } = useTranslation();
@@ -51,9 +55,11 @@ export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onR
       if (!isRecovery && !(await confirmPin())) return;
       setFraction(0);
       const backupSettings = continuesBackup ? offeredSettings : undefined;
-      await restoreBackup(services, contents, { isRecovery, backupSettings, onProgress: setFraction }).finally(() =>
-        setFraction(null),
-      );
+      await restoreBackup(services, contents, {
+        isRecovery,
+        backupSettings,
+        onProgress: setFraction,
+      }).finally(() => setFraction(null));
       onRestored();
     });
 
@@ -103,7 +109,9 @@ export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onR
         <Card>
           <SwitchRow
             label={t('backup.restore.keepBackingUp')}
-            hint={t('backup.restore.keepBackingUpHint', { location: getTargetName(offeredSettings.target, t) })}
+            hint={t('backup.restore.keepBackingUpHint', {
+              location: getTargetName(offeredSettings.target, t),
+            })}
             value={continuesBackup}
             onChange={setContinuesBackup}
           />

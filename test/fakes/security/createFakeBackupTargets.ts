@@ -65,6 +65,7 @@ export const createFakeBackupTargets = (storage = createMemoryStorage()) => {
   return {
     ...backupTargets,
     directory,
+    getBehavior: () => behavior,
     setBehavior: (nextBehavior: BackupBehavior) => void (behavior = nextBehavior),
     listNames: storage.listKeys,
   };
