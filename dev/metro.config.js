@@ -1,5 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { copyRecognizerFiles } = require('./scan/copyRecognizerFiles');
+
+copyRecognizerFiles();
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];

@@ -1,3 +1,4 @@
+import type { LabRow } from './care';
 import type { StoredFile } from './files';
 import type { LocalDate } from './time';
 
@@ -13,15 +14,9 @@ export type TextPage = { width: number; height: number; lines: TextLine[] };
 
 export type RecognizedPage = TextPage & { imageUri: string };
 
-/** All text is as printed. `unit` and `range` are empty when the report has none. */
-export type ScannedRow = {
-  test: string;
-  value: string;
-  unit: string;
-  range: string;
-  pageIndex: number;
-  box: Box;
-};
+export type RowLocation = { pageIndex: number; box: Box };
+
+export type ScannedRow = LabRow & RowLocation;
 
 export type ReportDate = {
   date: LocalDate | null;
@@ -29,17 +24,23 @@ export type ReportDate = {
   alternativeDate: LocalDate | null;
 };
 
-export type LabReport = ReportDate & { rows: ScannedRow[] };
+export type ScannedReport = ReportDate & { rows: ScannedRow[] };
 
 export type ScanSource = 'camera' | 'photo' | 'pdf';
 
 export type ScanFailureReason =
   'cameraDenied' | 'tooLarge' | 'tooManyPages' | 'passwordProtected' | 'unreadable' | 'noRows';
 
+export type RecognizedScan = {
+  status: 'recognized';
+  /** None when the report shows no usable date, and two when its day and month could be swapped. */
+  dates: LocalDate[];
+  rows: ScannedRow[];
+  pages: RecognizedPage[];
+};
+
 export type ScanResult =
-  | { status: 'recognized'; report: LabReport; pages: RecognizedPage[] }
-  | { status: 'cancelled' }
-  | { status: 'failed'; reason: ScanFailureReason };
+  RecognizedScan | { status: 'cancelled' } | { status: 'failed'; reason: ScanFailureReason };
 
 export type ScanPhoto = { format: 'photo'; file: StoredFile; width: number; height: number };
 

@@ -1,4 +1,4 @@
-import type { LabReport, ScannedRow, TextPage } from '../../types/scan';
+import type { ScannedReport, ScannedRow, TextPage } from '../../types/scan';
 import type { Column } from './columns';
 import { listPrintedLines } from './layout';
 import { findReportDate } from './reportDate';
@@ -6,7 +6,7 @@ import { listTables, readTableLines } from './tables';
 import { joinWrappedRows } from './wrapping';
 
 /** Rebuilds the results and the date of a lab report from positioned text. */
-export const parseLabReport = (pages: TextPage[]): LabReport => {
+export const parseLabReport = (pages: TextPage[]): ScannedReport => {
   const linesByPage = pages.map(listPrintedLines);
   const rows: ScannedRow[] = [];
   let columns: Column[] = [];

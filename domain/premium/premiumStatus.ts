@@ -53,3 +53,12 @@ export const derivePremiumStatus = (
     isPending: purchases.some(({ state }) => state === 'pending'),
   };
 };
+
+/** `cancelled` is still active, and will not renew. */
+export type PremiumState = 'free' | 'active' | 'cancelled' | 'pending' | 'lapsed';
+
+export const getPremiumState = (status: PremiumStatus, now: Instant): PremiumState => {
+  if (isPremiumActive(status, now)) return status.willRenew ? 'active' : 'cancelled';
+  if (status.isPending) return 'pending';
+  return status.premiumUntil === null ? 'free' : 'lapsed';
+};

@@ -1,6 +1,7 @@
 import { FREE_STATUS, isPremiumActive } from '../../domain/premium/premiumStatus';
 import type { PremiumStatus } from '../../types/billing';
 import type { Services } from '../createServices';
+import { readJsonSecret } from '../jsonSecrets';
 
 export class PremiumRequiredError extends Error {
   override name = 'PremiumRequiredError';
@@ -10,10 +11,8 @@ export class PremiumRequiredError extends Error {
  * The last status that the store confirmed. It never contacts the store.
  * The status lives in the secure store, where no backup or import can set it.
  */
-export const loadPremiumStatus = async ({ secretStore }: Services): Promise<PremiumStatus> => {
-  const json = await secretStore.getSecret('premiumStatus');
-  return json === null ? FREE_STATUS : (JSON.parse(json) as PremiumStatus);
-};
+export const loadPremiumStatus = async (services: Services): Promise<PremiumStatus> =>
+  (await readJsonSecret<PremiumStatus>(services, 'premiumStatus')) ?? FREE_STATUS;
 
 export const assertPremiumActive = async (services: Services): Promise<void> => {
   const status = await loadPremiumStatus(services);

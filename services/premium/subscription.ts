@@ -1,6 +1,8 @@
 import { derivePremiumStatus, isPremiumActive } from '../../domain/premium/premiumStatus';
 import type { PremiumStatus, PurchaseOutcome, StorePurchase } from '../../types/billing';
 import type { Services } from '../createServices';
+import { writeJsonSecret } from '../jsonSecrets';
+import { runWithoutAutoLock } from '../lock/runWithoutAutoLock';
 import { synchronize } from '../synchronize';
 import { loadPremiumStatus } from './loadPremiumStatus';
 
@@ -18,7 +20,7 @@ const updateStatus = (
       await services.billing.getPrice();
     }
     if (JSON.stringify(status) !== JSON.stringify(previous)) {
-      await services.secretStore.setSecret('premiumStatus', JSON.stringify(status));
+      await writeJsonSecret(services, 'premiumStatus', status);
       services.events.emit('statusChanged');
       void synchronize(services);
     }
@@ -34,16 +36,27 @@ export const refreshPremiumStatus = async (services: Services): Promise<void> =>
   }
 };
 
-/** Rejects only when no purchase was made. `unconfirmed` is a purchase that the store does not list yet. */
-export const purchasePremium = async (services: Services): Promise<PurchaseOutcome | 'unconfirmed'> => {
-  const outcome = await services.billing.purchase();
+/** `unconfirmed` is a purchase that the store made but does not list yet. */
+export const purchasePremium = async (
+  services: Services,
+): Promise<PurchaseOutcome | 'unconfirmed' | 'failed'> => {
+  const outcome = await runWithoutAutoLock(services, () => services.billing.purchase()).catch(
+    (error: unknown) => {
+      services.log.record('purchasePremium.failed', error);
+      return 'failed' as const;
+    },
+  );
   await refreshPremiumStatus(services);
-  const isActive = isPremiumActive(await loadPremiumStatus(services), services.clock.getNow());
-  return outcome === 'purchased' && !isActive ? 'unconfirmed' : outcome;
+  if (isPremiumActive(await loadPremiumStatus(services), services.clock.getNow())) return 'purchased';
+  return outcome === 'purchased' ? 'unconfirmed' : outcome;
 };
 
 /** Resolves to whether Premium is active afterwards. Rejects when the store is unreachable. */
 export const restorePremium = async (services: Services): Promise<boolean> => {
-  const status = await updateStatus(services, () => services.billing.restore());
+  const status = await updateStatus(services, () =>
+    runWithoutAutoLock(services, () => services.billing.restore()),
+  );
   return isPremiumActive(status, services.clock.getNow());
 };
+
+export const loadPremiumPrice = (services: Services): Promise<string> => services.billing.getPrice();

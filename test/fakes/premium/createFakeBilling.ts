@@ -8,7 +8,10 @@ export const BILLING_STATES = ['free', 'active', 'cancelled', 'lapsed', 'pending
 /** `cancelled` is paid for but will not renew. `failing` is an unreachable store. */
 export type BillingState = (typeof BILLING_STATES)[number];
 
-export type PurchaseAnswer = 'pay' | 'defer' | 'dismiss' | 'decline';
+/** What happens in the store's purchase sheet. */
+export const PURCHASE_ANSWERS = ['pay', 'defer', 'dismiss', 'decline'] as const;
+
+export type PurchaseAnswer = (typeof PURCHASE_ANSWERS)[number];
 
 const PERIOD_MILLISECONDS = 30 * 24 * MILLISECONDS_PER_HOUR;
 
@@ -71,6 +74,7 @@ export const createFakeBilling = (clock: Clock, onStateChange?: (state: BillingS
       setState(nextState);
       listeners.forEach((listener) => listener());
     },
+    getPurchaseAnswer: () => purchaseAnswer,
     setPurchaseAnswer: (answer: PurchaseAnswer) => void (purchaseAnswer = answer),
     getManagementOpenCount: () => managementOpenCount,
   };

@@ -1,16 +1,9 @@
 import type { PhotoPicker } from '../../../types/dependencies/premium';
-import type { FileStore } from '../../../types/files';
-import type { ScanPhoto } from '../../../types/scan';
 import { ScanError } from '../../../utils/ScanError';
 
-export const createFakePhotoPicker = (fileStore: FileStore) => {
+export const createFakePhotoPicker = (pickPhoto: PhotoPicker['pickPhoto']) => {
   let isCameraAllowed = true;
   let settingsOpenCount = 0;
-
-  const pickPhoto = async (): Promise<ScanPhoto> => {
-    const file = await fileStore.writeTemporaryFile('photo.jpg', '');
-    return { format: 'photo', file, width: 1200, height: 1600 };
-  };
 
   const picker: PhotoPicker = {
     pickPhoto,
@@ -23,6 +16,7 @@ export const createFakePhotoPicker = (fileStore: FileStore) => {
 
   return {
     ...picker,
+    isCameraAllowed: () => isCameraAllowed,
     setCameraAllowed: (isAllowed: boolean) => void (isCameraAllowed = isAllowed),
     getSettingsOpenCount: () => settingsOpenCount,
   };
