@@ -67,7 +67,11 @@ type Props = {
 const Navigation = ({ stateStore }: Props) => {
   const { isDark, colors } = useTheme();
   const { isOnboarded } = useProfile();
-  const [initialState] = useState(stateStore.getState().state);
+  const [initialState] = useState(() => {
+    // Erasing from the lock screen returns to onboarding, where the earlier routes no longer apply.
+    const { state } = stateStore.getState();
+    return state?.routes[0]?.name === (isOnboarded ? 'Tabs' : 'Onboarding') ? state : undefined;
+  });
   const [isReady, setIsReady] = useState(false);
   const theme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -31,10 +31,10 @@ describe('onboarding', () => {
 
     await press('Get started', 'Skip', 'Skip', 'Skip');
     expect(screen.getByText(/needs your permission to remind you/)).toBeOnTheScreen();
-    expect(await reminderScheduler.getPermission()).toBe('undetermined');
+    expect((await reminderScheduler.getStatus()).permission).toBe('undetermined');
     await press('Allow reminders');
 
-    expect(await reminderScheduler.getPermission()).toBe('granted');
+    expect((await reminderScheduler.getStatus()).permission).toBe('granted');
   });
 
   test('keeps an answer when the user goes back', async () => {

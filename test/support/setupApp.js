@@ -6,8 +6,17 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The sheet itself is real. Its scroll view needs worklet handlers and a native view, which Jest lacks.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
 
 require('react-native-reanimated').setUpTests();
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
 afterEach(() => jest.clearAllTimers());
+
+// React's development build captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
