@@ -1,0 +1,23 @@
+import type { LocalDate, LocalMonth, Weekday } from '../../types/time';
+import { addLocalMonths, getMonthPart, getMonthRange, getWeekday, listDates } from '../../utils/localDate';
+
+const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+
+export const shiftMonth = (month: LocalMonth, monthCount: number): LocalMonth =>
+  getMonthPart(addLocalMonths(`${month}-01`, monthCount));
+
+export const listWeekdays = (firstWeekday: Weekday): Weekday[] => [
+  ...WEEKDAYS.slice(firstWeekday),
+  ...WEEKDAYS.slice(0, firstWeekday),
+];
+
+/** Rows of seven cells. A cell outside the month is null. */
+export const listMonthWeeks = (month: LocalMonth, firstWeekday: Weekday): (LocalDate | null)[][] => {
+  const range = getMonthRange(month);
+  const dates = listDates(range);
+  const leadingCellCount = listWeekdays(firstWeekday).indexOf(getWeekday(range.startDate));
+  const weekCount = Math.ceil((leadingCellCount + dates.length) / WEEKDAYS.length);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    WEEKDAYS.map((columnIndex) => dates[weekIndex * WEEKDAYS.length + columnIndex - leadingCellCount] ?? null),
+  );
+};
