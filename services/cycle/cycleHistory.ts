@@ -14,7 +14,7 @@ import { addLocalDays } from '../../utils/localDate';
 import type { Services } from '../createServices';
 import { getLocalToday } from '../getLocalNow';
 import { assertLoggableDate } from '../journal/errors';
-import { listCycles, listCyclesUntil, listRecentCycles } from './listCycles';
+import { listCycles, listCyclesUntil, listRecentCycles, readCycleStartDate } from './listCycles';
 import { readCycleOverview } from './readCycleOverview';
 
 export type CycleHistory = {
@@ -75,8 +75,7 @@ export const forceCycleStart = (services: Services, date: LocalDate): Promise<vo
 /** Removes a forced start, and suppresses a start that the bleeding on `date` would give. */
 const suppressStart = async (sql: SqlExecutor, date: LocalDate): Promise<void> => {
   await deleteCycleStartOverride(sql, date);
-  const cycles = await listCyclesUntil(sql, date, (latestCycles) => latestCycles.length > 0);
-  if (cycles.at(-1)?.startDate === date) await writeCycleStartOverride(sql, { date, kind: 'removed' });
+  if ((await readCycleStartDate(sql, date)) === date) await writeCycleStartOverride(sql, { date, kind: 'removed' });
 };
 
 /** Joins the cycle to the one before it. The bleeding stays recorded. */

@@ -48,3 +48,7 @@ export const listCycles = async (sql: SqlExecutor, range: DateRange): Promise<Cy
       (lengthDays === null || addLocalDays(startDate, lengthDays) > range.startDate),
   );
 };
+
+/** The start of the cycle that holds `date`, or null before the first start. */
+export const readCycleStartDate = async (sql: SqlExecutor, date: LocalDate): Promise<LocalDate | null> =>
+  (await listCyclesUntil(sql, date, (cycles) => cycles.length > 0)).at(-1)?.startDate ?? null;

@@ -1,0 +1,33 @@
+import { applyDayTap, EMPTY_BLEEDING_DRAFT } from '../../domain/cycle/bleedingDraft';
+
+const tapDays = (days, recorded = new Map()) =>
+  Object.fromEntries(
+    days.reduce(
+      (draft, day) => applyDayTap(draft, recorded, { date: `2027-01-${day}`, level: 'medium' }),
+      EMPTY_BLEEDING_DRAFT,
+    ).edits,
+  );
+
+const listMarkedDays = (edits) => Object.keys(edits).map((date) => Number(date.slice(8))).sort();
+
+test.each([
+  ['a first and a last day mark the range', [10, 13], [10, 11, 12, 13]],
+  ['the last day can come first', [13, 10], [10, 11, 12, 13]],
+  ['two days a cycle apart stay single days', [10, 24], [10, 24]],
+  ['a third tap starts a new range', [10, 11, 15], [10, 11, 15]],
+  ['a tap on a marked day clears it', [10, 12, 11], [10, 12]],
+])('%s', (_, tappedDays, expectedDays) => {
+  expect(listMarkedDays(tapDays(tappedDays))).toEqual(expectedDays);
+});
+
+test('a range leaves a recorded day as it is', () => {
+  expect(listMarkedDays(tapDays([10, 12], new Map([['2027-01-11', 'heavy']])))).toEqual([10, 12]);
+});
+
+test('a tap on a recorded day removes it', () => {
+  expect(tapDays([11], new Map([['2027-01-11', 'heavy']]))).toEqual({ '2027-01-11': null });
+});
+
+test('a second tap on a recorded day restores its level', () => {
+  expect(tapDays([11, 11], new Map([['2027-01-11', 'heavy']]))).toEqual({});
+});
