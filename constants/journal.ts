@@ -50,6 +50,7 @@ export const MENOPAUSE_BODY_SIGNS: readonly BodySign[] = [
 
 export const MAX_LABEL_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_QUERY_LENGTH = 100;
 
 export const EMPTY_JOURNAL_VALUES: JournalValues = {
   mood: null,

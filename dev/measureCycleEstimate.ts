@@ -9,14 +9,20 @@ type CycleRow = { ClientID?: string; CycleNumber?: string; LengthofCycle?: strin
 
 /** Each person's cycle lengths in order. A repeated cycle number counts once. */
 const readHistories = (csvPath: string): number[][] => {
-  const { data: rows } = Papa.parse<CycleRow>(readFileSync(csvPath, 'utf8'), { header: true, skipEmptyLines: true });
+  const { data: rows } = Papa.parse<CycleRow>(readFileSync(csvPath, 'utf8'), {
+    header: true,
+    skipEmptyLines: true,
+  });
   const histories = new Map<string, Map<number, number>>();
   rows.forEach(({ ClientID, CycleNumber, LengthofCycle }, rowIndex) => {
     const [cycleNumber, lengthDays] = [Number(CycleNumber), Number(LengthofCycle)];
     if (!ClientID || !(cycleNumber > 0) || !(lengthDays > 0)) {
       throw new Error(`Line ${rowIndex + 2} needs a ClientID, and a positive CycleNumber and LengthofCycle`);
     }
-    histories.set(ClientID, (histories.get(ClientID) ?? new Map<number, number>()).set(cycleNumber, lengthDays));
+    histories.set(
+      ClientID,
+      (histories.get(ClientID) ?? new Map<number, number>()).set(cycleNumber, lengthDays),
+    );
   });
   return [...histories.values()].map((history) =>
     [...history].sort(([first], [second]) => first - second).map(([, lengthDays]) => lengthDays),
@@ -39,7 +45,9 @@ console.table({
   people: histories.length,
   cycles: histories.flat().length,
   targets: targets.length,
-  meanAbsoluteErrorDays: getTargetMean((target) => Math.abs(target.actualDays - target.lengthDays)).toFixed(2),
+  meanAbsoluteErrorDays: getTargetMean((target) => Math.abs(target.actualDays - target.lengthDays)).toFixed(
+    2,
+  ),
   fixed28ErrorDays: getTargetMean((target) => Math.abs(target.actualDays - 28)).toFixed(2),
   rangeCoveragePercent: (
     100 * getTargetMean(({ actualDays, minDays, maxDays }) => actualDays >= minDays && actualDays <= maxDays)

@@ -26,13 +26,17 @@ const listMarkerKinds = ({ source, cadence, action }: Occurrence): MarkerKind[] 
 const getDoseMarkerStatus = (occurrences: Occurrence[], today: LocalDate): CalendarMarker['status'] => {
   const openOccurrences = occurrences.filter(({ status }) => status !== 'done');
   if (openOccurrences.length === 0) return 'done';
-  return openOccurrences.every(({ status, date }) => status === 'due' && date >= today) ? 'planned' : 'notDone';
+  return openOccurrences.every(({ status, date }) => status === 'due' && date >= today)
+    ? 'planned'
+    : 'notDone';
 };
 
 const listDoseMarkers = (occurrences: Occurrence[], today: LocalDate): CalendarMarker[] =>
   MARKER_KINDS.flatMap((kind) => {
     const markedOccurrences = occurrences.filter((occurrence) => listMarkerKinds(occurrence).includes(kind));
-    return markedOccurrences.length > 0 ? [{ kind, status: getDoseMarkerStatus(markedOccurrences, today) }] : [];
+    return markedOccurrences.length > 0
+      ? [{ kind, status: getDoseMarkerStatus(markedOccurrences, today) }]
+      : [];
   });
 
 const getFertility = (date: LocalDate, windows: FertileWindow[]): CalendarDay['fertility'] => {

@@ -1,10 +1,20 @@
 import type { LocalDate, LocalMonth, Weekday } from '../../types/time';
-import { addLocalMonths, getMonthPart, getMonthRange, getWeekday, listDates } from '../../utils/localDate';
+import {
+  addLocalMonths,
+  createLocalDate,
+  getMonthPart,
+  getMonthRange,
+  getWeekday,
+  listDates,
+} from '../../utils/localDate';
 
 const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 
 export const shiftMonth = (month: LocalMonth, monthCount: number): LocalMonth =>
   getMonthPart(addLocalMonths(`${month}-01`, monthCount));
+
+export const listMonthsOfYear = (year: number): LocalMonth[] =>
+  Array.from({ length: 12 }, (_, index) => getMonthPart(createLocalDate(year, index + 1, 1)));
 
 export const listWeekdays = (firstWeekday: Weekday): Weekday[] => [
   ...WEEKDAYS.slice(firstWeekday),
@@ -18,6 +28,8 @@ export const listMonthWeeks = (month: LocalMonth, firstWeekday: Weekday): (Local
   const leadingCellCount = listWeekdays(firstWeekday).indexOf(getWeekday(range.startDate));
   const weekCount = Math.ceil((leadingCellCount + dates.length) / WEEKDAYS.length);
   return Array.from({ length: weekCount }, (_, weekIndex) =>
-    WEEKDAYS.map((columnIndex) => dates[weekIndex * WEEKDAYS.length + columnIndex - leadingCellCount] ?? null),
+    WEEKDAYS.map(
+      (columnIndex) => dates[weekIndex * WEEKDAYS.length + columnIndex - leadingCellCount] ?? null,
+    ),
   );
 };

@@ -21,7 +21,8 @@ export const projectEstimates = (
     return { bleedingRanges: estimates.map(({ bleedingRange }) => bleedingRange), fertileWindows: [] };
   }
   const lengthDays = currentCycle?.estimatedLengthDays;
-  const offsets = lengthDays && estimate.date >= today ? FURTHER_CYCLE_NUMBERS.map((number) => number * lengthDays) : [];
+  const offsets =
+    lengthDays && estimate.date >= today ? FURTHER_CYCLE_NUMBERS.map((number) => number * lengthDays) : [];
   const furtherRanges = offsets.map((offsetDays) => ({
     startDate: addLocalDays(estimate.bleedingRange.startDate, offsetDays),
     endDate: addLocalDays(estimate.bleedingRange.endDate, offsetDays),

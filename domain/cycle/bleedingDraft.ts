@@ -1,46 +1,45 @@
 import { MIN_CYCLE_LENGTH_DAYS } from '../../constants/cycle';
-import type { BleedingLevel } from '../../types/cycle';
-import type { LocalDate } from '../../types/time';
+import type { DateRange, LocalDate } from '../../types/time';
 import { countDaysBetween, getEarlierDate, getLaterDate, listDates } from '../../utils/localDate';
+import { groupDateRuns } from './deriveCycles';
 
-/** Unsaved edits of several days. */
+export type DraftEdit = 'add' | 'remove';
+
+/** Unsaved changes to several days. */
 export type BleedingDraft = {
-  /** Holds only the dates that differ from the record. Null removes a recorded day. */
-  edits: ReadonlyMap<LocalDate, BleedingLevel | null>;
+  /** Holds only the dates that differ from the record. */
+  edits: ReadonlyMap<LocalDate, DraftEdit>;
   /** The day just marked, from which the next tap completes a range. */
   anchorDate: LocalDate | null;
 };
 
-export type RecordedLevels = ReadonlyMap<LocalDate, BleedingLevel>;
-
 export const EMPTY_BLEEDING_DRAFT: BleedingDraft = { edits: new Map(), anchorDate: null };
-
-export const getDraftLevel = (draft: BleedingDraft, recorded: RecordedLevels, date: LocalDate): BleedingLevel | null =>
-  (draft.edits.has(date) ? draft.edits.get(date) : recorded.get(date)) ?? null;
 
 /**
  * A tap on a marked day clears it. A tap on another day marks it, and the next such tap less than a
- * cycle away also marks the days between. A recorded day that is marked again keeps its level.
+ * cycle away also marks the days between.
  */
 export const applyDayTap = (
   draft: BleedingDraft,
-  recorded: RecordedLevels,
-  { date, level }: { date: LocalDate; level: BleedingLevel },
+  recordedDates: ReadonlySet<LocalDate>,
+  date: LocalDate,
 ): BleedingDraft => {
   const edits = new Map(draft.edits);
-  if (getDraftLevel(draft, recorded, date) !== null) {
-    if (recorded.has(date)) edits.set(date, null);
-    else edits.delete(date);
-    return { edits, anchorDate: null };
-  }
+  if (edits.delete(date)) return { edits, anchorDate: null };
+  if (recordedDates.has(date)) return { edits: edits.set(date, 'remove'), anchorDate: null };
+
   const { anchorDate } = draft;
-  const isRangeEnd = anchorDate !== null && Math.abs(countDaysBetween(anchorDate, date)) < MIN_CYCLE_LENGTH_DAYS;
-  const dates = isRangeEnd
-    ? listDates({ startDate: getEarlierDate(anchorDate, date), endDate: getLaterDate(anchorDate, date) })
-    : [date];
-  for (const markedDate of dates) {
-    if (recorded.has(markedDate)) edits.delete(markedDate);
-    else if (!edits.has(markedDate)) edits.set(markedDate, level);
+  if (anchorDate === null || Math.abs(countDaysBetween(anchorDate, date)) >= MIN_CYCLE_LENGTH_DAYS) {
+    return { edits: edits.set(date, 'add'), anchorDate: date };
   }
-  return { edits, anchorDate: isRangeEnd ? null : date };
+  const range = { startDate: getEarlierDate(anchorDate, date), endDate: getLaterDate(anchorDate, date) };
+  for (const rangeDate of listDates(range)) {
+    if (recordedDates.has(rangeDate)) edits.delete(rangeDate);
+    else edits.set(rangeDate, 'add');
+  }
+  return { edits, anchorDate: null };
 };
+
+/** The runs of consecutive days with `edit`, oldest first. */
+export const listDraftRanges = (draft: BleedingDraft, edit: DraftEdit): DateRange[] =>
+  groupDateRuns([...draft.edits.keys()].filter((date) => draft.edits.get(date) === edit).sort(), 1);

@@ -2,7 +2,12 @@ import type { BleedingEstimate, Cycle, CycleDay, CycleOverview } from '../../typ
 import type { Profile } from '../../types/profile';
 import type { DateRange, LocalDate } from '../../types/time';
 import { countDaysBetween } from '../../utils/localDate';
-import { estimateFromBreak, estimateFromHistory, findSuspectedGap, listCountedCycles } from './estimateBleeding';
+import {
+  estimateFromBreak,
+  estimateFromHistory,
+  findSuspectedGap,
+  listCountedCycles,
+} from './estimateBleeding';
 import { estimateFertileWindow, type DatedOvulationTest } from './estimateFertileWindow';
 
 export type CycleOverviewInput = {
@@ -55,9 +60,13 @@ export const buildCycleOverview = (input: CycleOverviewInput): CycleOverview => 
   const estimate = estimateFromHistory(currentCycle.startDate, countedCycles);
   return {
     status: 'estimated',
-    currentCycle: { ...currentCycle, estimatedLengthDays: countDaysBetween(currentCycle.startDate, estimate.date) },
+    currentCycle: {
+      ...currentCycle,
+      estimatedLengthDays: countDaysBetween(currentCycle.startDate, estimate.date),
+    },
     estimate,
-    fertileWindow: profile.lifeStage === 'tryingToConceive' ? estimateFertileWindow(estimate.date, tests) : null,
+    fertileWindow:
+      profile.lifeStage === 'tryingToConceive' ? estimateFertileWindow(estimate.date, tests) : null,
     suspectedGap: findSuspectedGap(countedCycles),
   };
 };

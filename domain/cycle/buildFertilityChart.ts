@@ -46,8 +46,14 @@ export const buildFertilityChartDays = (
       dayNumber: index + 1,
       bleeding: cycleDaysByDate.get(date)?.[0]?.bleeding ?? null,
       temperature: basalTemp ? convertTemperature(basalTemp, unit) : null,
-      mucus: findHighest(MUCUS_TYPES, entries.map((entry) => entry.mucus)),
-      ovulationTest: findHighest(OVULATION_TESTS, entries.map((entry) => entry.ovulationTest)),
+      mucus: findHighest(
+        MUCUS_TYPES,
+        entries.map((entry) => entry.mucus),
+      ),
+      ovulationTest: findHighest(
+        OVULATION_TESTS,
+        entries.map((entry) => entry.ovulationTest),
+      ),
     };
   });
 };

@@ -20,8 +20,13 @@ const getBleedingRange = (date: LocalDate, countedCycles: CompletedCycle[]): Dat
   return { startDate: date, endDate: addLocalDays(date, lengthDays - 1) };
 };
 
-export const estimateFromHistory = (startDate: LocalDate, countedCycles: CompletedCycle[]): BleedingEstimate => {
-  const { lengthDays, minDays, maxDays } = estimateCycleLength(countedCycles.map((cycle) => cycle.lengthDays));
+export const estimateFromHistory = (
+  startDate: LocalDate,
+  countedCycles: CompletedCycle[],
+): BleedingEstimate => {
+  const { lengthDays, minDays, maxDays } = estimateCycleLength(
+    countedCycles.map((cycle) => cycle.lengthDays),
+  );
   const date = addLocalDays(startDate, lengthDays);
   return {
     basis: countedCycles.length >= MIN_COUNTED_CYCLE_COUNT ? 'history' : 'default',

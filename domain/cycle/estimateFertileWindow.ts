@@ -28,7 +28,10 @@ const findLatestRunStart = (tests: DatedOvulationTest[]): LocalDate | null => {
 };
 
 /** `tests` are those of the cycle that ends with `nextBleedingDate`, oldest first. */
-export const estimateFertileWindow = (nextBleedingDate: LocalDate, tests: DatedOvulationTest[]): FertileWindow => {
+export const estimateFertileWindow = (
+  nextBleedingDate: LocalDate,
+  tests: DatedOvulationTest[],
+): FertileWindow => {
   const runStartDate = findLatestRunStart(tests);
   const ovulationDate = runStartDate
     ? addLocalDays(runStartDate, 1)

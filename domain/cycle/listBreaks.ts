@@ -5,7 +5,7 @@ import { getPackDay, listBreakDates } from '../schedule/pack';
 import { groupDateRuns } from './deriveCycles';
 
 /** How far before and after a range the ends of a break are searched. */
-const BREAK_SEARCH_DAYS = 35;
+const BREAK_SEARCH_DAYS = 14;
 
 /** The whole breaks of contraceptives that overlap `range`, oldest first. */
 export const listBreaks = (sources: Source[], range: DateRange): DateRange[] => {
@@ -21,9 +21,14 @@ export const listBreaks = (sources: Source[], range: DateRange): DateRange[] => 
   );
 };
 
-/** The current and the coming breaks of a contraceptive that is in use on `today`, or in a break on it. */
-export const listUpcomingBreaks = (sources: Source[], today: LocalDate): DateRange[] =>
-  sources.flatMap((source) => {
+/** The current and the coming breaks of the contraceptive whose pack is running on `today`. */
+export const listUpcomingBreaks = (sources: Source[], today: LocalDate): DateRange[] => {
+  for (const source of sources) {
     const packDay = getPackDay(source, today);
-    return listBreaks([source], { startDate: today, endDate: addLocalDays(today, packDay?.lengthDays ?? 0) });
-  }).sort((first, second) => first.startDate.localeCompare(second.startDate));
+    const breaks = packDay
+      ? listBreaks([source], { startDate: today, endDate: addLocalDays(today, packDay.lengthDays) })
+      : [];
+    if (breaks.length > 0) return breaks;
+  }
+  return [];
+};

@@ -32,7 +32,11 @@ export type DayRecords = {
   hotFlashes: HotFlash[];
 };
 
-const readCycleDayNumber = async (sql: SqlExecutor, date: LocalDate, today: LocalDate): Promise<number | null> => {
+const readCycleDayNumber = async (
+  sql: SqlExecutor,
+  date: LocalDate,
+  today: LocalDate,
+): Promise<number | null> => {
   if (date > today || !isCycleShown(await readProfile(sql))) return null;
   const startDate = await readCycleStartDate(sql, date);
   return startDate === null ? null : countDaysBetween(startDate, date) + 1;

@@ -15,7 +15,11 @@ import { readCycleOverview } from '../cycle/readCycleOverview';
 import { readOccurrences, readScheduleContext } from '../doses/readOccurrences';
 import { getLocalToday } from '../getLocalNow';
 
-export const readCalendarDays = async (sql: SqlExecutor, range: DateRange, clock: Clock): Promise<CalendarDay[]> => {
+export const readCalendarDays = async (
+  sql: SqlExecutor,
+  range: DateRange,
+  clock: Clock,
+): Promise<CalendarDay[]> => {
   const today = getLocalToday(clock);
   const appointments = await listAppointmentsInRange(sql, range);
   const hotFlashes = await listHotFlashes(sql, range);

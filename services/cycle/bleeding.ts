@@ -35,7 +35,12 @@ export const saveBleeding = (services: Services, edits: BleedingEdit[]): Promise
       if (previousDay) previousDays.push(previousDay);
       else assertLoggableDate(date, today);
       if (bleeding === null) continue;
-      days.push({ date, bleeding, isMenstrual: isMenstrual ?? previousDay?.isMenstrual ?? true, importId: null });
+      days.push({
+        date,
+        bleeding,
+        isMenstrual: isMenstrual ?? previousDay?.isMenstrual ?? true,
+        importId: null,
+      });
     }
     const dates = edits.map((edit) => edit.date);
     await deleteCycleDays(sql, dates);

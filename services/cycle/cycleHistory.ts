@@ -1,4 +1,4 @@
-import { MAX_DATE, MIN_DATE, REVIEW_TOLERANCE_DAYS } from '../../constants/cycle';
+import { REVIEW_TOLERANCE_DAYS } from '../../constants/cycle';
 import { deleteCycleReview, insertCycleReviews, listCycleReviews } from '../../database/cycleReviews';
 import {
   deleteCycleStartOverride,
@@ -23,21 +23,20 @@ export type CycleHistory = {
   /** Newest first. */
   cycles: Cycle[];
   hasEarlierCycles: boolean;
-  removedStartDates: LocalDate[];
 };
+
+export type RemovedCycleStart = { date: LocalDate; wasForced: boolean };
 
 /** The latest `limit` cycles. */
 export const loadCycleHistory = (services: Services, limit: number): Promise<CycleHistory> =>
   services.database.read(async (sql) => {
     const today = getLocalToday(services.clock);
     const cycles = await listCyclesUntil(sql, today, (latestCycles) => latestCycles.length > limit);
-    const overrides = await listCycleStartOverrides(sql, { startDate: MIN_DATE, endDate: MAX_DATE });
     return {
       overview: await readCycleOverview(sql, today),
       countedCycleCount: listCountedCycles(await listRecentCycles(sql, today)).length,
       cycles: cycles.slice(-limit).reverse(),
       hasEarlierCycles: cycles.length > limit,
-      removedStartDates: overrides.filter(({ kind }) => kind === 'removed').map(({ date }) => date),
     };
   });
 
@@ -49,7 +48,9 @@ const takeReviews = async (sql: SqlExecutor, startDate: LocalDate): Promise<Cycl
   });
   const nearbyReviews = await listCycleReviews(sql, getRange(REVIEW_TOLERANCE_DAYS));
   if (nearbyReviews.length === 0) return [];
-  const startDates = (await listCycles(sql, getRange(2 * REVIEW_TOLERANCE_DAYS))).map((cycle) => cycle.startDate);
+  const startDates = (await listCycles(sql, getRange(2 * REVIEW_TOLERANCE_DAYS))).map(
+    (cycle) => cycle.startDate,
+  );
   const reviews = nearbyReviews.filter((review) => findReviewedStartDate(review, startDates) === startDate);
   for (const review of reviews) await deleteCycleReview(sql, review.startDate);
   return reviews;
@@ -75,16 +76,25 @@ export const forceCycleStart = (services: Services, date: LocalDate): Promise<vo
 /** Removes a forced start, and suppresses a start that the bleeding on `date` would give. */
 const suppressStart = async (sql: SqlExecutor, date: LocalDate): Promise<void> => {
   await deleteCycleStartOverride(sql, date);
-  if ((await readCycleStartDate(sql, date)) === date) await writeCycleStartOverride(sql, { date, kind: 'removed' });
+  if ((await readCycleStartDate(sql, date)) === date)
+    await writeCycleStartOverride(sql, { date, kind: 'removed' });
 };
 
 /** Joins the cycle to the one before it. The bleeding stays recorded. */
-export const removeCycleStart = (services: Services, date: LocalDate): Promise<void> =>
-  services.database.write((sql) => suppressStart(sql, date));
+export const removeCycleStart = (services: Services, date: LocalDate): Promise<RemovedCycleStart> =>
+  services.database.write(async (sql) => {
+    const [override] = await listCycleStartOverrides(sql, { startDate: date, endDate: date });
+    await suppressStart(sql, date);
+    return { date, wasForced: override?.kind === 'forced' };
+  });
 
-/** Drops the correction on `date`, so that the bleeding decides again. */
-export const resetCycleStart = (services: Services, date: LocalDate): Promise<void> =>
-  services.database.write((sql) => deleteCycleStartOverride(sql, date));
+export const restoreCycleStart = (
+  services: Services,
+  { date, wasForced }: RemovedCycleStart,
+): Promise<void> =>
+  services.database.write((sql) =>
+    wasForced ? writeCycleStartOverride(sql, { date, kind: 'forced' }) : deleteCycleStartOverride(sql, date),
+  );
 
 /** The cycle keeps its review. The bleeding stays as recorded. */
 export const moveCycleStart = (services: Services, oldDate: LocalDate, newDate: LocalDate): Promise<void> =>

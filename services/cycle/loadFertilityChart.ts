@@ -13,7 +13,10 @@ export type FertilityChart = { days: FertilityChartDay[]; fertileWindow: Fertile
 const MAX_CHART_DAY_COUNT = 90;
 
 /** The current cycle up to its estimated end. Null without a current cycle. */
-export const loadFertilityChart = (services: Services, unit: TemperatureUnit): Promise<FertilityChart | null> =>
+export const loadFertilityChart = (
+  services: Services,
+  unit: TemperatureUnit,
+): Promise<FertilityChart | null> =>
   services.database.read(async (sql) => {
     const today = getLocalToday(services.clock);
     const { currentCycle, estimate, fertileWindow } = await readCycleOverview(sql, today);

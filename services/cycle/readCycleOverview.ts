@@ -2,7 +2,11 @@ import { listCycleDays } from '../../database/cycleDays';
 import { listOvulationTests } from '../../database/journalEntries';
 import { readProfile } from '../../database/profile';
 import { listSources } from '../../database/sources';
-import { buildCycleOverview, HIDDEN_CYCLE_OVERVIEW, isCycleShown } from '../../domain/cycle/buildCycleOverview';
+import {
+  buildCycleOverview,
+  HIDDEN_CYCLE_OVERVIEW,
+  isCycleShown,
+} from '../../domain/cycle/buildCycleOverview';
 import { listUpcomingBreaks } from '../../domain/cycle/listBreaks';
 import type { CycleOverview } from '../../types/cycle';
 import type { SqlExecutor } from '../../types/sql';

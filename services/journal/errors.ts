@@ -2,12 +2,7 @@ import type { LocalDate } from '../../types/time';
 import { isLocalDate } from '../../utils/localDate';
 
 export type JournalErrorCode =
-  | 'invalidDate'
-  | 'futureDate'
-  | 'invalidTime'
-  | 'emptyEntry'
-  | 'invalidTemperature'
-  | 'emptyName';
+  'invalidDate' | 'futureDate' | 'invalidTime' | 'emptyEntry' | 'invalidTemperature' | 'emptyName';
 
 /** A refused write to the journal or the bleeding log. Nothing has been written. */
 export class JournalError extends Error {

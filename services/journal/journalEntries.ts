@@ -13,7 +13,10 @@ const assertValidValues = (input: JournalEntryInput): void => {
   if (!isLocalTime(input.time)) throw new JournalError('invalidTime', 'time must be HH:mm');
   if (!hasJournalContent(input)) throw new JournalError('emptyEntry', 'An entry needs at least one value');
   if (input.basalTemp && !isPlausibleTemperature(input.basalTemp)) {
-    throw new JournalError('invalidTemperature', `basalTemp is out of range for unit=${input.basalTemp.unit}`);
+    throw new JournalError(
+      'invalidTemperature',
+      `basalTemp is out of range for unit=${input.basalTemp.unit}`,
+    );
   }
 };
 
@@ -21,7 +24,10 @@ export const loadJournalEntry = (services: Services, id: string): Promise<Journa
   services.database.read((sql) => readJournalEntry(sql, id));
 
 /** The date and time default to now. */
-export const addJournalEntry = (services: Services, input: Partial<JournalEntryInput>): Promise<JournalEntry> =>
+export const addJournalEntry = (
+  services: Services,
+  input: Partial<JournalEntryInput>,
+): Promise<JournalEntry> =>
   services.database.write(async (sql) => {
     const localNow = getLocalNow(services.clock);
     const entry = createJournalEntry({
@@ -38,7 +44,11 @@ export const addJournalEntry = (services: Services, input: Partial<JournalEntryI
   });
 
 /** An edited entry belongs to the user, so undoing its import no longer deletes it. */
-export const updateJournalEntry = (services: Services, entry: JournalEntry, input: JournalEntryInput): Promise<void> =>
+export const updateJournalEntry = (
+  services: Services,
+  entry: JournalEntry,
+  input: JournalEntryInput,
+): Promise<void> =>
   services.database.write(async (sql) => {
     // After travel to the west, a recorded date can lie after today. The entry stays editable.
     if (input.date !== entry.date) assertLoggableDate(input.date, getLocalToday(services.clock));

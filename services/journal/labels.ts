@@ -1,6 +1,11 @@
 import type { TFunction } from 'i18next';
 import { BODY_SIGNS } from '../../constants/journal';
-import { countTaggedEntries, deleteTagLabels, listLabelNames, updateTagName } from '../../database/journalLabels';
+import {
+  countTaggedEntries,
+  deleteTagLabels,
+  listLabelNames,
+  updateTagName,
+} from '../../database/journalLabels';
 import { resolveLabelName, type LabelOption } from '../../domain/journal/labels';
 import type { SqlExecutor } from '../../types/sql';
 import { getBodySignLabel } from '../../utils/getBodySignLabel';
@@ -21,7 +26,8 @@ export const listBodySignOptions = async (sql: SqlExecutor, t: TFunction): Promi
     text: getBodySignLabel(name, t),
   }));
 
-export const loadTagOptions = (services: Services): Promise<LabelOption[]> => services.database.read(listTagOptions);
+export const loadTagOptions = (services: Services): Promise<LabelOption[]> =>
+  services.database.read(listTagOptions);
 
 export const loadBodySignOptions = (services: Services): Promise<LabelOption[]> =>
   services.database.read((sql) => listBodySignOptions(sql, services.i18n.t));

@@ -28,7 +28,9 @@ export const loadJournalPage = (
       : [];
     const search = { terms: parseSearchTerms(filter.query, knownLabels), tag: filter.tag };
     const bounds = { beforeDate, limit: dayCount + 1 };
-    const foundDates = isFiltered ? await listMatchingDates(sql, search, bounds) : await listLoggedDates(sql, bounds);
+    const foundDates = isFiltered
+      ? await listMatchingDates(sql, search, bounds)
+      : await listLoggedDates(sql, bounds);
     const dates = foundDates.slice(0, dayCount);
     const [endDate, startDate] = [dates[0], dates.at(-1)];
     if (endDate === undefined || startDate === undefined) return { days: [], nextCursor: null };

@@ -27,7 +27,9 @@ test('the grid holds each date of a month once, under its weekday', () => {
       const month = shiftMonth('2027-01', monthOffset);
       const cells = listMonthWeeks(month, firstWeekday).flat();
       expect(cells.filter(Boolean)).toEqual(listDates(getMonthRange(month)));
-      expect(cells.every((date, index) => !date || getWeekday(date) === (firstWeekday + index) % 7)).toBe(true);
+      expect(cells.every((date, index) => !date || getWeekday(date) === (firstWeekday + index) % 7)).toBe(
+        true,
+      );
     }),
   );
 });

@@ -9,7 +9,10 @@ export const listStartDates = (lengths, lastStartDate) =>
 export const logBleeding = (services, startDate, dayCount = 1, bleeding = 'medium') =>
   saveBleeding(
     services,
-    listDates({ startDate, endDate: addLocalDays(startDate, dayCount - 1) }).map((date) => ({ date, bleeding })),
+    listDates({ startDate, endDate: addLocalDays(startDate, dayCount - 1) }).map((date) => ({
+      date,
+      bleeding,
+    })),
   );
 
 /** Logs four days of bleeding at each start, and returns the start dates. */
@@ -35,7 +38,13 @@ export const addPill = (services, startDate, regimen = 'break') =>
           anchorDate: startDate,
           lengthDays: 28,
           steps: [
-            { id: '', firstDayNumber: 1, lastDayNumber: regimen === 'break' ? 21 : 28, time: '21:00', action: 'dose' },
+            {
+              id: '',
+              firstDayNumber: 1,
+              lastDayNumber: regimen === 'break' ? 21 : 28,
+              time: '21:00',
+              action: 'dose',
+            },
           ],
           ...(regimen === 'break' && { breakStartDay: 22 }),
         },

@@ -4,7 +4,7 @@ import {
   loadCycleHistory,
   moveCycleStart,
   removeCycleStart,
-  resetCycleStart,
+  restoreCycleStart,
   reviewCycle,
 } from '../../services/cycle/cycleHistory';
 import { listCycles } from '../../services/cycle/listCycles';
@@ -22,7 +22,8 @@ beforeEach(() => {
   services = createTestServices({ now: '2027-01-12T09:41' });
 });
 
-const loadLengths = async () => (await loadCycleHistory(services, 12)).cycles.map((cycle) => cycle.lengthDays);
+const loadLengths = async () =>
+  (await loadCycleHistory(services, 12)).cycles.map((cycle) => cycle.lengthDays);
 
 describe('estimate', () => {
   test('there is none without a start', async () => {
@@ -41,7 +42,10 @@ describe('estimate', () => {
 
   test('one completed cycle still gives the default of 28 days', async () => {
     await logCycles(services, [35]);
-    expect((await loadCycleOverview(services)).estimate).toMatchObject({ basis: 'default', date: '2027-01-29' });
+    expect((await loadCycleOverview(services)).estimate).toMatchObject({
+      basis: 'default',
+      date: '2027-01-29',
+    });
   });
 
   test('two completed cycles give their mean and a likely range', async () => {
@@ -76,7 +80,11 @@ describe('estimate', () => {
   test.each([{ cycleFeatures: false }, { lifeStage: 'menopause' }])('%j hides it', async (changes) => {
     await logCycles(services, [28, 28]);
     await updateProfile(services, changes);
-    expect(await loadCycleOverview(services)).toMatchObject({ status: 'hidden', currentCycle: null, estimate: null });
+    expect(await loadCycleOverview(services)).toMatchObject({
+      status: 'hidden',
+      currentCycle: null,
+      estimate: null,
+    });
   });
 
   test('it reaches past a year of excluded cycles', async () => {
@@ -108,7 +116,10 @@ describe('on a contraceptive', () => {
   test('the estimate is the third day of the break', async () => {
     await logCycles(services, [35, 35]);
     await addPill(services, '2026-12-27');
-    expect((await loadCycleOverview(services)).estimate).toMatchObject({ basis: 'break', date: '2027-01-19' });
+    expect((await loadCycleOverview(services)).estimate).toMatchObject({
+      basis: 'break',
+      date: '2027-01-19',
+    });
   });
 
   test('bleeding in the break moves the estimate to the next break', async () => {
@@ -211,8 +222,7 @@ describe('corrections', () => {
   });
 
   test('a removed start can be restored', async () => {
-    await removeCycleStart(services, '2026-12-04');
-    await resetCycleStart(services, '2026-12-04');
+    await restoreCycleStart(services, await removeCycleStart(services, '2026-12-04'));
     expect(await loadLengths()).toEqual([null, 28, 28]);
   });
 

@@ -5,7 +5,13 @@ import { addLocalDays } from '../../utils/localDate';
 const toDate = (dayIndex) => addLocalDays('2026-01-01', dayIndex);
 
 const derive = (dayIndexes, records = {}) =>
-  deriveCycles({ flowDates: dayIndexes.map(toDate), overrides: [], reviews: [], isTruncated: false, ...records });
+  deriveCycles({
+    flowDates: dayIndexes.map(toDate),
+    overrides: [],
+    reviews: [],
+    isTruncated: false,
+    ...records,
+  });
 
 const getStartDates = (cycles) => cycles.map((cycle) => cycle.startDate);
 

@@ -15,12 +15,57 @@ test('without a positive test, the window runs from 19 to 13 days before the est
 
 test.each([
   ['one positive test', [[17, 'pos']], 18],
-  ['a run of positive and peak tests', [[17, 'pos'], [18, 'peak'], [19, 'pos']], 18],
-  ['a run with one untested day', [[17, 'pos'], [19, 'peak']], 18],
-  ['a second run after a negative day', [[11, 'pos'], [12, 'neg'], [13, 'pos']], 14],
-  ['a second run a week later', [[11, 'pos'], [18, 'pos']], 19],
-  ['a day with both results inside a run', [[17, 'pos'], [18, 'neg'], [18, 'pos']], 18],
-  ['a negative test after the run', [[17, 'peak'], [18, 'neg']], 18],
+  [
+    'a run of positive and peak tests',
+    [
+      [17, 'pos'],
+      [18, 'peak'],
+      [19, 'pos'],
+    ],
+    18,
+  ],
+  [
+    'a run with one untested day',
+    [
+      [17, 'pos'],
+      [19, 'peak'],
+    ],
+    18,
+  ],
+  [
+    'a second run after a negative day',
+    [
+      [11, 'pos'],
+      [12, 'neg'],
+      [13, 'pos'],
+    ],
+    14,
+  ],
+  [
+    'a second run a week later',
+    [
+      [11, 'pos'],
+      [18, 'pos'],
+    ],
+    19,
+  ],
+  [
+    'a day with both results inside a run',
+    [
+      [17, 'pos'],
+      [18, 'neg'],
+      [18, 'pos'],
+    ],
+    18,
+  ],
+  [
+    'a negative test after the run',
+    [
+      [17, 'peak'],
+      [18, 'neg'],
+    ],
+    18,
+  ],
 ])('%s sets the ovulation date', (_, results, expectedDay) => {
   expect(estimateFertileWindow('2027-01-29', toTests(results)).ovulationDate).toBe(`2027-01-${expectedDay}`);
 });

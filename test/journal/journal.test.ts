@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { insertJournalEntries } from '../../database/journalEntries';
 import { createJournalEntry } from '../../domain/journal/createJournalEntry';
-import { addHotFlash } from '../../services/journal/hotFlashes';
+import { recordHotFlash } from '../../services/journal/hotFlashes';
 import {
   addJournalEntry,
   loadJournalEntry,
@@ -67,7 +67,13 @@ describe('entries', () => {
   });
 
   test('an edited entry no longer belongs to its import', async () => {
-    const entry = createJournalEntry({ id: 'a', date: '2027-01-01', time: '12:00', createdAt: 0, importId: 'b' });
+    const entry = createJournalEntry({
+      id: 'a',
+      date: '2027-01-01',
+      time: '12:00',
+      createdAt: 0,
+      importId: 'b',
+    });
     await restoreJournalEntry(services, entry);
     await updateJournalEntry(services, entry, { ...entry, note: 'Mine' });
     expect((await loadJournalEntry(services, 'a')).importId).toBeNull();
@@ -84,7 +90,7 @@ describe('entries', () => {
 describe('list', () => {
   test('a day with only bleeding or only a hot flash is listed', async () => {
     await logBleeding(services, '2027-01-10');
-    await addHotFlash(services);
+    await recordHotFlash(services);
     expect((await loadJournalPage(services, NO_FILTER)).days).toMatchObject([
       { date: '2027-01-12', hotFlashCount: 1 },
       { date: '2027-01-10', cycleDay: { bleeding: 'medium' } },
@@ -142,7 +148,11 @@ describe('search', () => {
   });
 
   test('any printable note is found by its own text', async () => {
-    const text = fc.string({ minLength: 1, maxLength: 12, unit: fc.constantFrom(...'aZ]^-[*?\\\'"ßİñЖж字🌙') });
+    const text = fc.string({
+      minLength: 1,
+      maxLength: 12,
+      unit: fc.constantFrom(...'aZ]^-[*?\\\'"ßİñЖж字🌙'),
+    });
     await fc.assert(
       fc.asyncProperty(text, async (note) => {
         const entry = await addJournalEntry(services, { note });

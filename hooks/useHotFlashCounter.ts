@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { recordHotFlash, loadHotFlashes, removeHotFlash } from '../services/journal/hotFlashes';
+import type { HotFlash } from '../types/journal';
+import type { LocalDate } from '../types/time';
+import { useToday } from './useClock';
+import { useToast } from './useOverlay';
+import { useServiceAction } from './useServiceAction';
+import { useServiceQuery } from './useServiceQuery';
+
+type HotFlashCounter = {
+  /** Oldest first. Undefined until loaded. */
+  hotFlashes: HotFlash[] | undefined;
+  /** Adds one at the current time and confirms it with Undo. */
+  addHotFlash: () => void;
+};
+
+/** The hot flashes of `date`, or of today. */
+export const useHotFlashCounter = (date?: LocalDate): HotFlashCounter => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const showToast = useToast();
+  const { runAction } = useServiceAction();
+  const { data: hotFlashes } = useServiceQuery(loadHotFlashes, date ?? today);
+
+  const addHotFlash = () =>
+    runAction(async (services) => {
+      const { id } = await recordHotFlash(services, date);
+      services.device.playHaptic();
+      showToast({ message: t('journal.hotFlashes.added'), onUndo: () => removeHotFlash(services, id) });
+    });
+
+  return { hotFlashes, addHotFlash };
+};
