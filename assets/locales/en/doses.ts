@@ -13,8 +13,6 @@ export const doses = {
   coursePosition: 'Day {{dayNumber}} of {{dayCount}}',
   phasePosition: 'phase {{phaseNumber}} of {{phaseCount}}',
   surgeryWeek: 'Week {{weekNumber}}',
-  remaining_one: '{{count}} left',
-  remaining_other: '{{count}} left',
   minutes: '{{minutes}} min',
   placebo: 'Placebo',
   ringActions: { apply: 'Put in', replace: 'Change', remove: 'Take out' },
@@ -47,7 +45,7 @@ export const doses = {
   errors: {
     futureTime: 'That time is still to come. Choose an earlier one.',
     beforePreviousDose: 'That is before the dose you recorded last. Choose a later date.',
-    invalidDuration: 'Enter whole minutes from 1 to {{maximum}}.',
+    invalidDuration: 'Enter whole minutes, from one minute to one day.',
     pastTime: 'That time has passed. Choose a later one.',
     nextDateRequired: 'Choose the date you were given.',
     dueDateNotAfterChange: 'Choose a date after the replacement.',

@@ -56,6 +56,11 @@ export const today = {
     wasDue: 'Was due',
     notRecorded: 'Not recorded',
   },
+  lowSupply: {
+    title: '{{name}} is running low',
+    remaining_one: '{{count}} dose left',
+    remaining_other: '{{count}} doses left',
+  },
   unrecorded: { yesterday: 'Yesterday: not recorded', today: 'Earlier today: not recorded' },
   staleDone: {
     title: 'That Done was not recorded',

@@ -1,0 +1,21 @@
+import { addSource } from '../../services/sources/addSource';
+import type { SourceInput } from '../../types/source';
+import { toLocalDateTime } from '../../utils/timeZone';
+import type { TestServices } from './createTestServices';
+import { renderApp } from './renderApp';
+
+/** Starts the app on Today with `sources`, added at `now`. The default is Tuesday, 2027-01-12, 09:41 in Berlin. */
+export const renderToday = (sources: SourceInput[], options: Parameters<typeof renderApp>[0] = {}) =>
+  renderApp({
+    now: '2027-01-12T09:41',
+    ...options,
+    arrange: async (services) => {
+      for (const source of sources) await addSource(services, source);
+      await options.arrange?.(services);
+    },
+  });
+
+export const listReminderTimes = (
+  services: TestServices,
+  reminders = services.reminderScheduler.getPending(),
+) => reminders.map(({ fireAt }) => toLocalDateTime(fireAt, services.clock.getTimeZone()));
