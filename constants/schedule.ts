@@ -3,6 +3,7 @@ export const MAX_INTERVAL = { day: 3660, month: 120 } as const;
 export const MAX_ADDITIONAL_DOSE_COUNT = 30;
 export const MAX_NOTICE_DAYS = 90;
 export const MAX_REPEAT_MINUTES = 360;
+export const MAX_DURATION_MINUTES = 1440;
 
 /** A dose stays today's item at least this long after its time. */
 export const GRACE_HOURS = 6;

@@ -1,10 +1,10 @@
 import { DoseError } from '../../domain/doses/errors';
+import { getDefaultDoneAt } from '../../domain/doses/getDefaultDoneAt';
 import type { DoseDetails, Occurrence } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { SqlExecutor } from '../../types/sql';
 import type { Instant } from '../../types/time';
 import type { Services } from '../createServices';
-import { readIsCurrent } from './readCurrentOccurrences';
 import { readOccurrence, requireOccurrence, writeWithContext } from './readOccurrences';
 import { deleteOutcome, writeOutcome } from './writeOutcome';
 
@@ -26,9 +26,7 @@ export const completeOccurrence = async (
 ): Promise<CompletionResult> => {
   if (occurrence.status === 'done') return 'alreadyDone';
   assertNotFuture(occurrence, context);
-  const doneAt =
-    details.doneAt ??
-    ((await readIsCurrent(sql, occurrence, context)) ? context.now : Math.min(occurrence.dueAt, context.now));
+  const doneAt = details.doneAt ?? getDefaultDoneAt(occurrence, context);
   await writeOutcome(
     sql,
     occurrence,

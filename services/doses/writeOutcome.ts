@@ -1,4 +1,4 @@
-import { STEP_IDS } from '../../constants/schedule';
+import { MAX_DURATION_MINUTES, STEP_IDS } from '../../constants/schedule';
 import { writeCourseStart } from '../../database/doseCourses';
 import { deleteDoseEvent, readEventOfStep, writeDoseEvent } from '../../database/doseEvents';
 import { writeReversal } from '../../database/doseReversals';
@@ -14,8 +14,6 @@ import type { DoseEvent, Occurrence } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source } from '../../types/source';
 import type { SqlExecutor } from '../../types/sql';
-
-const MAX_DURATION_MINUTES = 1440;
 
 /** The next dose derives from the latest event by date, so a sequence of such doses must stay in order. */
 const assertInSequence = async (
