@@ -3,7 +3,8 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { MIN_COUNTED_CYCLE_COUNT } from '../constants/cycle';
-import { estimateCycleLength, getMean } from '../domain/cycle/estimateCycleLength';
+import { estimateCycleLength } from '../domain/cycle/estimateCycleLength';
+import { getMean } from '../utils/statistics';
 
 type CycleRow = { ClientID?: string; CycleNumber?: string; LengthofCycle?: string };
 

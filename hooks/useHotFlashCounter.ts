@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { recordHotFlash, loadHotFlashes, removeHotFlash } from '../services/journal/hotFlashes';
+import { addHotFlash, loadHotFlashes, removeHotFlash } from '../services/journal/hotFlashes';
 import type { HotFlash } from '../types/journal';
 import type { LocalDate } from '../types/time';
 import { useToday } from './useClock';
@@ -22,12 +22,12 @@ export const useHotFlashCounter = (date?: LocalDate): HotFlashCounter => {
   const { runAction } = useServiceAction();
   const { data: hotFlashes } = useServiceQuery(loadHotFlashes, date ?? today);
 
-  const addHotFlash = () =>
+  const addWithUndo = () =>
     runAction(async (services) => {
-      const { id } = await recordHotFlash(services, date);
+      const { id } = await addHotFlash(services, date);
       services.device.playHaptic();
       showToast({ message: t('journal.hotFlashes.added'), onUndo: () => removeHotFlash(services, id) });
     });
 
-  return { hotFlashes, addHotFlash };
+  return { hotFlashes, addHotFlash: addWithUndo };
 };

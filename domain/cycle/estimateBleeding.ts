@@ -6,8 +6,9 @@ import {
 import type { BleedingEstimate, CompletedCycle, Cycle } from '../../types/cycle';
 import type { DateRange, LocalDate } from '../../types/time';
 import { addLocalDays, getEarlierDate, getLaterDate } from '../../utils/localDate';
+import { getMean } from '../../utils/statistics';
 import { isCountedCycle } from './deriveCycles';
-import { estimateCycleLength, getMean } from './estimateCycleLength';
+import { estimateCycleLength } from './estimateCycleLength';
 
 const BREAK_DAYS_BEFORE_BLEEDING = 2;
 

@@ -3,6 +3,7 @@ import {
   DEFAULT_CYCLE_LENGTH_DAYS,
   MIN_COUNTED_CYCLE_COUNT,
 } from '../../constants/cycle';
+import { getLowerMedian, getMean, getSum } from '../../utils/statistics';
 
 export type CycleLengthEstimate = {
   lengthDays: number;
@@ -21,10 +22,6 @@ const PRIOR_WEIGHT = 3;
 const GAP_RATIO = 1.75;
 const MIN_CYCLE_COUNT_FOR_GAP = 3;
 
-const getSum = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
-
-export const getMean = (values: number[]): number => getSum(values) / values.length;
-
 const getMarginDays = (lengths: number[]): number => {
   const count = lengths.length;
   const mean = getMean(lengths);
@@ -35,10 +32,8 @@ const getMarginDays = (lengths: number[]): number => {
 };
 
 const listGapIndexes = (lengths: number[]): number[] => {
-  const lowerMedian = [...lengths].sort((first, second) => first - second)[
-    Math.floor((lengths.length - 1) / 2)
-  ];
-  if (lowerMedian === undefined || lengths.length < MIN_CYCLE_COUNT_FOR_GAP) return [];
+  if (lengths.length < MIN_CYCLE_COUNT_FOR_GAP) return [];
+  const lowerMedian = getLowerMedian(lengths);
   return lengths.flatMap((length, index) => (length >= GAP_RATIO * lowerMedian ? [index] : []));
 };
 

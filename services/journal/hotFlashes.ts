@@ -11,7 +11,7 @@ export const loadHotFlashes = (services: Services, date: LocalDate): Promise<Hot
   services.database.read((sql) => listHotFlashes(sql, { startDate: date, endDate: date }));
 
 /** Records a hot flash at the current time of day, on `date` or today. */
-export const recordHotFlash = (services: Services, date?: LocalDate): Promise<HotFlash> =>
+export const addHotFlash = (services: Services, date?: LocalDate): Promise<HotFlash> =>
   services.database.write(async (sql) => {
     const localNow = getLocalNow(services.clock);
     const hotFlash = {

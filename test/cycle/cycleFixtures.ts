@@ -6,19 +6,22 @@ import { addLocalDays, listDates } from '../../utils/localDate';
 export const listStartDates = (lengths, lastStartDate) =>
   lengths.reduceRight((dates, length) => [addLocalDays(dates[0], -length), ...dates], [lastStartDate]);
 
+const listEdits = (startDate, dayCount, bleeding) =>
+  listDates({ startDate, endDate: addLocalDays(startDate, dayCount - 1) }).map((date) => ({
+    date,
+    bleeding,
+  }));
+
 export const logBleeding = (services, startDate, dayCount = 1, bleeding = 'medium') =>
-  saveBleeding(
-    services,
-    listDates({ startDate, endDate: addLocalDays(startDate, dayCount - 1) }).map((date) => ({
-      date,
-      bleeding,
-    })),
-  );
+  saveBleeding(services, listEdits(startDate, dayCount, bleeding));
 
 /** Logs four days of bleeding at each start, and returns the start dates. */
 export const logCycles = async (services, lengths, lastStartDate = '2027-01-01') => {
   const startDates = listStartDates(lengths, lastStartDate);
-  for (const startDate of startDates) await logBleeding(services, startDate, 4);
+  await saveBleeding(
+    services,
+    startDates.flatMap((startDate) => listEdits(startDate, 4, 'medium')),
+  );
   return startDates;
 };
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { insertJournalEntries } from '../../database/journalEntries';
 import { createJournalEntry } from '../../domain/journal/createJournalEntry';
-import { recordHotFlash } from '../../services/journal/hotFlashes';
+import { addHotFlash } from '../../services/journal/hotFlashes';
 import {
   addJournalEntry,
   loadJournalEntry,
@@ -90,7 +90,7 @@ describe('entries', () => {
 describe('list', () => {
   test('a day with only bleeding or only a hot flash is listed', async () => {
     await logBleeding(services, '2027-01-10');
-    await recordHotFlash(services);
+    await addHotFlash(services);
     expect((await loadJournalPage(services, NO_FILTER)).days).toMatchObject([
       { date: '2027-01-12', hotFlashCount: 1 },
       { date: '2027-01-10', cycleDay: { bleeding: 'medium' } },
