@@ -5,6 +5,7 @@ import { AppointmentCard } from '../../../components/care/AppointmentCard';
 import { BleedingCard } from '../../../components/cycle/BleedingCard';
 import { BleedingSheet } from '../../../components/cycle/BleedingSheet';
 import { useCycleText } from '../../../components/cycle/useCycleText';
+import { DoseCard } from '../../../components/doses/DoseCard';
 import { EntryCard } from '../../../components/journal/EntryCard';
 import { HotFlashCard } from '../../../components/journal/HotFlashCard';
 import { HotFlashSheet } from '../../../components/journal/HotFlashSheet';
@@ -48,6 +49,9 @@ export const DayDetail = ({ records }: { records: DayRecords }) => {
       )}
       {appointments.map((appointment) => (
         <AppointmentCard key={appointment.id} appointment={appointment} />
+      ))}
+      {occurrences.map((occurrence) => (
+        <DoseCard key={occurrence.id} occurrence={occurrence} context={records.context} />
       ))}
       {cycleDay && <BleedingCard day={cycleDay} onPress={() => setOpenSheet('bleeding')} />}
       {hotFlashes.length > 0 && (
