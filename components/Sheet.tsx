@@ -3,12 +3,12 @@ import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useDiscardConfirmation } from '../hooks/useDiscardGuard';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { useOverlayStore } from '../hooks/useOverlay';
+import { useSheetStack } from '../hooks/useSheetStack';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
 import { IconButton } from './IconButton';
@@ -34,15 +34,7 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
   const insets = useSafeAreaInsets();
   const confirmDiscard = useDiscardConfirmation();
 
-  const sheetId = useId();
-  const addSheet = useOverlayStore((state) => state.addSheet);
-  const removeSheet = useOverlayStore((state) => state.removeSheet);
-  const isTopmost = useOverlayStore((state) => state.sheetIds.at(-1) === sheetId);
-
-  useEffect(() => {
-    addSheet(sheetId);
-    return () => removeSheet(sheetId);
-  }, [sheetId, addSheet, removeSheet]);
+  const { isTopmost, titleRef } = useSheetStack();
 
   const requestClose = async () => {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -79,9 +71,11 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
           <View>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <Text variant="stackTitle" role="heading" maxScale={1.5} style={styles.title}>
-                {title}
-              </Text>
+              <View ref={titleRef} accessible role="heading" tabIndex={-1} style={styles.title}>
+                <Text variant="stackTitle" maxScale={1.5}>
+                  {title}
+                </Text>
+              </View>
               {trailing}
               <IconButton label={t('common.close')} icon={X} color="secondaryText" onPress={requestClose} />
             </View>
@@ -97,6 +91,8 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
 export const Sheet = (props: Props) => {
   // The host renders all portals as one array, which needs stable keys.
   const portalKey = useId();
+  // The screen's keyboard would cover the sheet. This runs before the content mounts and focuses its own field.
+  useEffect(() => Keyboard.dismiss(), []);
   if (!useIsScreenFocused()) return null;
   return (
     <Portal hostName={SHEET_HOST_NAME}>
@@ -123,5 +119,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.divider,
   },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
-  title: { flex: 1 },
+  title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
 }));

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useContext, useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { OverlayContext } from '../hooks/useOverlay';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress' | 'role' | 'disabled'> & {
   /** The accessible name. */
@@ -19,15 +27,26 @@ export const Touchable = ({
   isDisabled = false,
   style,
   ...props
-}: Props) => (
-  <Pressable
-    role={role}
-    aria-label={label}
-    disabled={isDisabled}
-    onPress={() => onPress()}
-    style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
-    {...props}
-  />
-);
+}: Props) => {
+  const elementRef = useRef<View>(null);
+  const overlayStore = useContext(OverlayContext);
+
+  const press = () => {
+    overlayStore?.getState().recordPress(elementRef);
+    onPress();
+  };
+
+  return (
+    <Pressable
+      ref={elementRef}
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...props}
+    />
+  );
+};
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });

@@ -1,3 +1,5 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 export type Toast = {
@@ -20,6 +22,9 @@ export type OverlayState = {
   confirmation: (Confirmation & { answer: (isConfirmed: boolean) => void }) | null;
   /** Open sheets, the topmost last. */
   sheetIds: string[];
+  /** A sheet returns the focus to the control that opened it. */
+  lastPressedRef: RefObject<View | null> | null;
+  recordPress: (elementRef: RefObject<View | null>) => void;
   showToast: (toast: Toast) => void;
   hideToast: () => void;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
@@ -32,6 +37,8 @@ export const createOverlayStore = () =>
     toast: null,
     confirmation: null,
     sheetIds: [],
+    lastPressedRef: null,
+    recordPress: (lastPressedRef) => set({ lastPressedRef }),
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
     requestConfirmation: (confirmation) =>

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, type AppStateStatus } from 'react-native';
 import type { AppLifecycle, Clock, Device, LifecycleState } from '../../types/dependencies/core';
 import type { Weekday } from '../../types/time';
 
@@ -38,5 +38,6 @@ export const device: Device = {
   },
   // A device without a vibration motor rejects, which changes nothing for the user.
   playHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
+  focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   openUrl: (url) => Linking.openURL(url),
 };

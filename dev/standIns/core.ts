@@ -1,4 +1,5 @@
 import { randomBytes } from '@noble/hashes/utils.js';
+import type { HostInstance } from 'react-native';
 import { createFakeDevice } from '../../test/fakes/core/createFakeDevice';
 import { createFakeLifecycle } from '../../test/fakes/core/createFakeLifecycle';
 import { createFakeKeyValueStore, createFakeSecretStore } from '../../test/fakes/core/createFakeStores';
@@ -7,6 +8,12 @@ import { createBrowserFileStore } from './createBrowserFileStore';
 import { createBrowserSqlDriver } from './createBrowserSqlDriver';
 import { createBrowserStorage } from './createBrowserStorage';
 import { createPreviewClock } from './createPreviewClock';
+
+/** A browser has one focus for typing and for the screen reader, so a field that is being edited keeps it. */
+const focusElement = (element: HostInstance): undefined => {
+  if (document.activeElement?.matches('input, textarea')) return;
+  (element as unknown as HTMLElement).focus({ preventScroll: true });
+};
 
 const createBrowserDevice = () => {
   const device = createFakeDevice();
@@ -20,7 +27,7 @@ const createBrowserDevice = () => {
     firstWeekday: isUnitedStates ? 0 : 1,
     temperatureUnit: isUnitedStates ? 'fahrenheit' : 'celsius',
   });
-  return device;
+  return { ...device, focusElement };
 };
 
 export const createCoreStandIns = () => ({

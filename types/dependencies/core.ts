@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 import type { SecretKey } from '../../constants/secretKeys';
 import type { FileStore } from '../files';
 import type { TemperatureUnit } from '../preferences';
@@ -48,6 +49,8 @@ export interface Device {
   appVersion: string;
   getLocale(): DeviceLocale;
   playHaptic(): void;
+  /** Moves the screen reader's focus. */
+  focusElement(element: HostInstance): void;
   openUrl(url: string): Promise<void>;
 }
 
