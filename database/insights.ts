@@ -31,7 +31,10 @@ export const listJournalDaySummaries = (sql: SqlExecutor, range: DateRange): Pro
   );
 
 // CROSS JOIN fixes the join order, so that the date index is used and not the one of all labels.
-export const listBodySignDays = (sql: SqlExecutor, range: DateRange): Promise<{ date: LocalDate; name: string }[]> =>
+export const listBodySignDays = (
+  sql: SqlExecutor,
+  range: DateRange,
+): Promise<{ date: LocalDate; name: string }[]> =>
   sql.getAll(
     `SELECT DISTINCT date, name FROM journal_entries CROSS JOIN journal_labels ON entry_id = id
      WHERE date BETWEEN ? AND ? AND +kind = 'bodySign'`,

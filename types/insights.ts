@@ -21,7 +21,11 @@ export type CycleSummary =
     };
 
 /** Something that repeats. Each repetition is the list of its dates. */
-export type Rhythm = { kind: 'cycle' | 'pack' | 'injection'; source: Source | null; repetitions: LocalDate[][] };
+export type Rhythm = {
+  kind: 'cycle' | 'pack' | 'injection';
+  source: Source | null;
+  repetitions: LocalDate[][];
+};
 
 export type SignalSubject = { kind: 'bodySign'; name: string } | { kind: 'lowMood' | 'goodMood' | 'pain' };
 

@@ -17,7 +17,14 @@ type Props = ChartProps & {
 const INITIAL_WIDTH = 300;
 
 /** A drawing as wide as its parent. A touch or drag selects a value, and touching it again clears it. */
-export const ChartSurface = ({ description, height, selectedIndex, onSelect, getIndexAt, children }: Props) => {
+export const ChartSurface = ({
+  description,
+  height,
+  selectedIndex,
+  onSelect,
+  getIndexAt,
+  children,
+}: Props) => {
   const { width, onLayout } = useMeasuredWidth(INITIAL_WIDTH);
   const getTouchedIndex = ({ nativeEvent }: GestureResponderEvent) =>
     getIndexAt({ x: nativeEvent.locationX, y: nativeEvent.locationY }, width);

@@ -53,7 +53,9 @@ export const ColumnChart = ({ columns, tone, startLabel, endLabel, ...chart }: P
     <ChartSurface
       {...chart}
       height={labelY + fontSize * 0.7}
-      getIndexAt={({ x }, width) => Math.max(0, Math.min(columns.length - 1, Math.floor((x / width) * columns.length)))}
+      getIndexAt={({ x }, width) =>
+        Math.max(0, Math.min(columns.length - 1, Math.floor((x / width) * columns.length)))
+      }
     >
       {renderColumns}
     </ChartSurface>

@@ -16,7 +16,11 @@ export const RowBarChart = ({ rows, ...chart }: ChartProps & { rows: Row[] }) =>
   const rowHeight = fontSize + SPACING.md;
   const getCenterY = (index: number) => (index + 0.5) * rowHeight;
   const maxValue = Math.max(...rows.map(({ value }) => value));
-  const barStart = estimateLabelWidth(rows.map(({ label }) => label), fontSize) + SPACING.sm;
+  const barStart =
+    estimateLabelWidth(
+      rows.map(({ label }) => label),
+      fontSize,
+    ) + SPACING.sm;
   const valueWidth = estimateLabelWidth([String(maxValue)], fontSize) + SPACING.sm;
 
   const renderRows = (width: number) => {
@@ -30,7 +34,12 @@ export const RowBarChart = ({ rows, ...chart }: ChartProps & { rows: Row[] }) =>
           <ChartLabel text={label} x={0} centerY={centerY} isStrong={isSelected} />
           <Rect {...bar} width={getBarWidth(value)} fill={isSelected ? colors.accent : colors.track} />
           <Rect {...bar} width={getBarWidth(part)} fill={colors.bleeding} />
-          <ChartLabel text={String(value)} x={barStart + getBarWidth(value) + SPACING.sm} centerY={centerY} isStrong />
+          <ChartLabel
+            text={String(value)}
+            x={barStart + getBarWidth(value) + SPACING.sm}
+            centerY={centerY}
+            isStrong
+          />
         </G>
       );
     });
@@ -40,7 +49,12 @@ export const RowBarChart = ({ rows, ...chart }: ChartProps & { rows: Row[] }) =>
     <ChartSurface
       {...chart}
       height={rows.length * rowHeight}
-      getIndexAt={({ y }) => findNearestIndex(rows.map((_row, index) => getCenterY(index)), y)}
+      getIndexAt={({ y }) =>
+        findNearestIndex(
+          rows.map((_row, index) => getCenterY(index)),
+          y,
+        )
+      }
     >
       {renderRows}
     </ChartSurface>

@@ -30,7 +30,15 @@ const PLOT_INSET = SPACING.md;
 /** Beyond this count, only the selected point has a dot. */
 const MAX_DOT_COUNT = 16;
 
-export const TimeChart = ({ points, dateRange, valueExtent, valueTicks, markerDates, tone, ...chart }: Props) => {
+export const TimeChart = ({
+  points,
+  dateRange,
+  valueExtent,
+  valueTicks,
+  markerDates,
+  tone,
+  ...chart
+}: Props) => {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const fontSize = useChartFontSize();
@@ -40,7 +48,12 @@ export const TimeChart = ({ points, dateRange, valueExtent, valueTicks, markerDa
   const hasBand = points.some(({ band }) => band);
 
   const getPlotWidth = (width: number) =>
-    width - estimateLabelWidth(valueTicks.map(({ label }) => label), fontSize) - SPACING.sm;
+    width -
+    estimateLabelWidth(
+      valueTicks.map(({ label }) => label),
+      fontSize,
+    ) -
+    SPACING.sm;
   const getX = (date: LocalDate, width: number) =>
     createScale(
       [0, countDaysBetween(dateRange.startDate, dateRange.endDate)],
@@ -63,8 +76,14 @@ export const TimeChart = ({ points, dateRange, valueExtent, valueTicks, markerDa
 
   const renderAxes = (width: number, plotWidth: number) => {
     const timeTicks = listTimeTicks(dateRange, formatter);
-    const labelWidth = estimateLabelWidth(timeTicks.map(({ label }) => label), fontSize);
-    const xTicks = timeTicks.map(({ date, label }) => ({ label, position: Math.max(labelWidth / 2, getX(date, width)) }));
+    const labelWidth = estimateLabelWidth(
+      timeTicks.map(({ label }) => label),
+      fontSize,
+    );
+    const xTicks = timeTicks.map(({ date, label }) => ({
+      label,
+      position: Math.max(labelWidth / 2, getX(date, width)),
+    }));
     const yTicks = valueTicks.map(({ value, label }) => ({ label, position: getY(value) }));
     return (
       <>
@@ -92,7 +111,17 @@ export const TimeChart = ({ points, dateRange, valueExtent, valueTicks, markerDa
     const isFilled = index === (chart.selectedIndex ?? points.length - 1);
     if (!isFilled && points.length > MAX_DOT_COUNT) return null;
     const fill = isFilled ? colors[tone] : colors.card;
-    return <Circle key={index} cx={x} cy={getY(value)} r={isFilled ? 5 : 4} fill={fill} stroke={colors[tone]} strokeWidth={2} />;
+    return (
+      <Circle
+        key={index}
+        cx={x}
+        cy={getY(value)}
+        r={isFilled ? 5 : 4}
+        fill={fill}
+        stroke={colors[tone]}
+        strokeWidth={2}
+      />
+    );
   };
 
   const renderChart = (width: number) => {
@@ -116,7 +145,11 @@ export const TimeChart = ({ points, dateRange, valueExtent, valueTicks, markerDa
   };
 
   return (
-    <ChartSurface {...chart} height={labelY + fontSize * 0.7} getIndexAt={({ x }, width) => findNearestIndex(listPointXs(width), x)}>
+    <ChartSurface
+      {...chart}
+      height={labelY + fontSize * 0.7}
+      getIndexAt={({ x }, width) => findNearestIndex(listPointXs(width), x)}
+    >
       {renderChart}
     </ChartSurface>
   );

@@ -13,8 +13,12 @@ export const findNearestIndex = (positions: number[], target: number): number =>
 };
 
 /** Keeps each item, in order of priority, that is at least `minDistance` from those kept before it. */
-export const removeOverlaps = <Item extends { position: number }>(items: Item[], minDistance: number): Item[] =>
+export const removeOverlaps = <Item extends { position: number }>(
+  items: Item[],
+  minDistance: number,
+): Item[] =>
   items.reduce<Item[]>(
-    (kept, item) => (kept.some(({ position }) => Math.abs(position - item.position) < minDistance) ? kept : [...kept, item]),
+    (kept, item) =>
+      kept.some(({ position }) => Math.abs(position - item.position) < minDistance) ? kept : [...kept, item],
     [],
   );

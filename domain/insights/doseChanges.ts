@@ -12,14 +12,23 @@ const listSourceChanges = (source: Source): DoseChange[] => {
   });
   const stops = source.pauses
     .filter(({ kind }) => kind === 'stop')
-    .map(({ startsAt }): DoseChange => ({ date: getDatePart(startsAt), source, kind: 'stopped', dose: '', previousDose: '' }));
+    .map(({ startsAt }): DoseChange => ({
+      date: getDatePart(startsAt),
+      source,
+      kind: 'stopped',
+      dose: '',
+      previousDose: '',
+    }));
   return [...changes, ...stops];
 };
 
 /** Starts, stops and new doses of everything that is taken on a schedule, oldest first. */
 export const listDoseChanges = (sources: Source[], range: DateRange): DoseChange[] =>
   sources
-    .filter(({ purpose, phases }) => purpose !== 'postOp' && phases.some(({ schedule }) => schedule.kind !== 'onDemand'))
+    .filter(
+      ({ purpose, phases }) =>
+        purpose !== 'postOp' && phases.some(({ schedule }) => schedule.kind !== 'onDemand'),
+    )
     .flatMap(listSourceChanges)
     .filter(({ date }) => isDateInRange(date, range))
     .sort((a, b) => a.date.localeCompare(b.date));

@@ -1,7 +1,14 @@
 import type { DayWindow, Pattern, PatternSummary, Rhythm, Signal } from '../../types/insights';
 import type { LocalDate } from '../../types/time';
 import { getLowerMedian, getSum } from '../../utils/statistics';
-import { countInWindow, createDayCounter, fitsWindow, getPValue, listWindows, type DayCounter } from './windowTest';
+import {
+  countInWindow,
+  createDayCounter,
+  fitsWindow,
+  getPValue,
+  listWindows,
+  type DayCounter,
+} from './windowTest';
 
 export const MIN_REPETITION_COUNT = 3;
 /** The chance of stating any pattern in data without one. It is divided among all tests. */
@@ -13,7 +20,8 @@ type Candidate = { signal: Signal; rhythm: Rhythm; counters: DayCounter[]; basel
 
 type Finding = { candidate: Candidate; window: DayWindow; pValue: number };
 
-const getTypicalLength = ({ repetitions }: Rhythm): number => getLowerMedian(repetitions.map((dates) => dates.length));
+const getTypicalLength = ({ repetitions }: Rhythm): number =>
+  getLowerMedian(repetitions.map((dates) => dates.length));
 
 const sumInWindow = (counters: DayCounter[], window: DayWindow): number =>
   getSum(counters.map((counter) => countInWindow(counter, window)));
@@ -22,22 +30,32 @@ const countMatches = (counters: DayCounter[], window: DayWindow): number =>
   counters.filter((counter) => countInWindow(counter, window) > 0).length;
 
 /** True when the signal is in the window in most repetitions, and clearly rarer outside it. */
-const isNotable = (counters: DayCounter[], baselines: DayCounter[] | undefined, window: DayWindow): boolean => {
+const isNotable = (
+  counters: DayCounter[],
+  baselines: DayCounter[] | undefined,
+  window: DayWindow,
+): boolean => {
   const matchCount = countMatches(counters, window);
   if (matchCount < MIN_REPETITION_COUNT || matchCount <= counters.length / 2) return false;
   const insideCount = sumInWindow(counters, window);
   const outsideCount = getSum(counters.map(({ total }) => total)) - insideCount;
   const insideDays = baselines ? sumInWindow(baselines, window) : counters.length * window.length;
-  const allDays = getSum(baselines?.map(({ total }) => total) ?? counters.map(({ lengthDays }) => lengthDays));
+  const allDays = getSum(
+    baselines?.map(({ total }) => total) ?? counters.map(({ lengthDays }) => lengthDays),
+  );
   const outsideDays = allDays - insideDays;
-  return outsideDays >= insideDays && insideCount / insideDays >= (MIN_RATE_RATIO * outsideCount) / outsideDays;
+  return (
+    outsideDays >= insideDays && insideCount / insideDays >= (MIN_RATE_RATIO * outsideCount) / outsideDays
+  );
 };
 
 const testWindows = (candidate: Candidate, windows: DayWindow[]): Finding[] =>
   windows.flatMap((window) => {
     const counters = candidate.counters.filter((counter) => fitsWindow(counter, window));
     const baselines = candidate.baselines?.filter((counter) => fitsWindow(counter, window));
-    return isNotable(counters, baselines, window) ? [{ candidate, window, pValue: getPValue(counters, window) }] : [];
+    return isNotable(counters, baselines, window)
+      ? [{ candidate, window, pValue: getPValue(counters, window) }]
+      : [];
   });
 
 const createCandidate = (signal: Signal, rhythm: Rhythm): Candidate => {
@@ -75,7 +93,11 @@ const createPattern = ({ candidate: { signal, rhythm, counters }, window }: Find
  * For each signal, the one window in which it clusters beyond chance, strongest first.
  * A repetition without any of the `loggedDates` says nothing and is left out.
  */
-export const findPatterns = (allRhythms: Rhythm[], signals: Signal[], loggedDates: Set<LocalDate>): PatternSummary => {
+export const findPatterns = (
+  allRhythms: Rhythm[],
+  signals: Signal[],
+  loggedDates: Set<LocalDate>,
+): PatternSummary => {
   const rhythms = allRhythms.map((rhythm) => ({
     ...rhythm,
     repetitions: rhythm.repetitions.filter((dates) => dates.some((date) => loggedDates.has(date))),
@@ -84,7 +106,9 @@ export const findPatterns = (allRhythms: Rhythm[], signals: Signal[], loggedDate
     const windows = listWindows(getTypicalLength(rhythm));
     return signals
       .map((signal) => ({ candidate: createCandidate(signal, rhythm), windows }))
-      .filter(({ candidate }) => candidate.counters.filter(({ total }) => total > 0).length >= MIN_REPETITION_COUNT);
+      .filter(
+        ({ candidate }) => candidate.counters.filter(({ total }) => total > 0).length >= MIN_REPETITION_COUNT,
+      );
   });
 
   const threshold = FALSE_POSITIVE_RATE / getSum(tests.map(({ windows }) => windows.length));

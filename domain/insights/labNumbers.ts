@@ -32,12 +32,17 @@ const listDecimalSeparators = ({ value, range }: LabRow): string[] =>
     .flatMap((number) => DECIMAL.exec(number)?.[1] ?? []);
 
 /** Null for a limit (<0,05), a word, or a number with two possible readings. */
-export const parseLabValue = (row: LabRow): number | null => parseNumber(row.value, listDecimalSeparators(row));
+export const parseLabValue = (row: LabRow): number | null =>
+  parseNumber(row.value, listDecimalSeparators(row));
 
 /** Null unless the printed range is one interval or one limit, without another unit. */
 export const parseLabRange = (row: LabRow): NumericRange | null => {
-  const text = row.range.replace(row.unit, '').replace(/[()[\]]/g, '').trim();
-  const parseLimit = (limit?: string) => (limit === undefined ? null : parseNumber(limit, listDecimalSeparators(row)));
+  const text = row.range
+    .replace(row.unit, '')
+    .replace(/[()[\]]/g, '')
+    .trim();
+  const parseLimit = (limit?: string) =>
+    limit === undefined ? null : parseNumber(limit, listDecimalSeparators(row));
   const interval = INTERVAL.exec(text);
   const min = parseLimit(interval?.[1] ?? LOWER_LIMIT.exec(text)?.[1]);
   const max = parseLimit(interval?.[2] ?? UPPER_LIMIT.exec(text)?.[1]);

@@ -10,7 +10,11 @@ const normalizeUnit = (unit: string): string =>
   unit.replace(/\s/g, '').replace(/[µμ]/g, 'u').replace(/l$/, 'L');
 
 const createSeries = (results: LabResult[]): LabSeries => {
-  const readings = results.map((result) => ({ result, value: parseLabValue(result), range: parseLabRange(result) }));
+  const readings = results.map((result) => ({
+    result,
+    value: parseLabValue(result),
+    range: parseLabRange(result),
+  }));
   const { test = '', unit = '' } = results.at(-1) ?? {};
   return {
     test,

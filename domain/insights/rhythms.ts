@@ -19,7 +19,9 @@ const createRhythm = (kind: Rhythm['kind'], source: Source | null, repetitions: 
   repetitions: repetitions
     .filter(({ lengthDays }) => lengthDays >= MIN_REPETITION_DAYS && lengthDays <= MAX_REPETITION_DAYS)
     .slice(-MAX_REPETITION_COUNT)
-    .map(({ startDate, lengthDays }) => listDates({ startDate, endDate: addLocalDays(startDate, lengthDays - 1) })),
+    .map(({ startDate, lengthDays }) =>
+      listDates({ startDate, endDate: addLocalDays(startDate, lengthDays - 1) }),
+    ),
 });
 
 export const createCycleRhythm = (cycles: CompletedCycle[]): Rhythm => createRhythm('cycle', null, cycles);

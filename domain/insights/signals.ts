@@ -6,7 +6,10 @@ const MAX_LOW_MOOD = 2;
 const MIN_GOOD_MOOD = 4;
 export const MIN_NOTABLE_PAIN = 4;
 
-export const listSignals = (days: JournalDaySummary[], bodySignDays: { date: LocalDate; name: string }[]): Signal[] => {
+export const listSignals = (
+  days: JournalDaySummary[],
+  bodySignDays: { date: LocalDate; name: string }[],
+): Signal[] => {
   const selectDates = (isMatch: (day: JournalDaySummary) => boolean) =>
     new Set(days.filter(isMatch).map(({ date }) => date));
   const bodySigns = [...groupByKey(bodySignDays, ({ name }) => name)].map(([name, signDays]): Signal => ({
@@ -16,7 +19,10 @@ export const listSignals = (days: JournalDaySummary[], bodySignDays: { date: Loc
   return [
     ...bodySigns,
     { subject: { kind: 'pain' }, dates: selectDates(({ maxPain }) => (maxPain ?? 0) >= MIN_NOTABLE_PAIN) },
-    { subject: { kind: 'lowMood' }, dates: selectDates(({ minMood }) => minMood !== null && minMood <= MAX_LOW_MOOD) },
+    {
+      subject: { kind: 'lowMood' },
+      dates: selectDates(({ minMood }) => minMood !== null && minMood <= MAX_LOW_MOOD),
+    },
     {
       subject: { kind: 'goodMood' },
       dates: selectDates(({ maxMood }) => (maxMood ?? 0) >= MIN_GOOD_MOOD),

@@ -14,7 +14,9 @@ export const summarizeCycles = (cycles: CompletedCycle[]): CycleSummary => {
     return { status: 'insufficient', missingCount: MIN_COUNTED_CYCLE_COUNT - cycles.length };
   }
   const lengths = cycles.map(({ lengthDays }) => lengthDays);
-  const bleedingLengths = cycles.map(({ bleedingLengthDays }) => bleedingLengthDays).filter((days) => days > 0);
+  const bleedingLengths = cycles
+    .map(({ bleedingLengthDays }) => bleedingLengthDays)
+    .filter((days) => days > 0);
   return {
     status: 'ready',
     cycles,

@@ -7,11 +7,19 @@ const WINDOW_LENGTHS = [1, 2, 3, 4, 5, 7, 10, 14];
 export const listWindows = (lengthDays: number): DayWindow[] =>
   WINDOW_LENGTHS.filter((length) => length <= lengthDays / 2).flatMap((length): DayWindow[] => [
     { anchor: 'end', offset: 0, length },
-    ...Array.from({ length: lengthDays - length + 1 }, (_, offset) => ({ anchor: 'start' as const, offset, length })),
+    ...Array.from({ length: lengthDays - length + 1 }, (_, offset) => ({
+      anchor: 'start' as const,
+      offset,
+      length,
+    })),
   ]);
 
 /** Counts the days with a signal in any stretch of one repetition, wrapping around its end. */
-export type DayCounter = { lengthDays: number; total: number; countDays: (index: number, length: number) => number };
+export type DayCounter = {
+  lengthDays: number;
+  total: number;
+  countDays: (index: number, length: number) => number;
+};
 
 export const createDayCounter = (dates: string[], signalDates: Set<string>): DayCounter => {
   const prefixSums = [0];
@@ -55,6 +63,8 @@ const convolve = (first: number[], second: number[]): number[] => {
  */
 export const getPValue = (counters: DayCounter[], window: DayWindow): number => {
   const observedCount = getSum(counters.map((counter) => countInWindow(counter, window)));
-  const distribution = counters.map((counter) => getShiftDistribution(counter, window.length)).reduce(convolve, [1]);
+  const distribution = counters
+    .map((counter) => getShiftDistribution(counter, window.length))
+    .reduce(convolve, [1]);
   return getSum(distribution.slice(observedCount));
 };

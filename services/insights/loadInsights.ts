@@ -29,7 +29,11 @@ const readRange = async (sql: SqlExecutor, span: InsightSpan, today: LocalDate):
 };
 
 /** Null when cycles are hidden, or when the life stage expects none and none is recorded. */
-const readVisibleCycles = async (sql: SqlExecutor, profile: Profile, range: DateRange): Promise<CompletedCycle[] | null> => {
+const readVisibleCycles = async (
+  sql: SqlExecutor,
+  profile: Profile,
+  range: DateRange,
+): Promise<CompletedCycle[] | null> => {
   if (!profile.cycleFeatures) return null;
   const cycles = (await listCycles(sql, range)).filter(isCountedCycle);
   const expectsCycles = profile.lifeStage === 'cycling' || profile.lifeStage === 'tryingToConceive';
@@ -41,7 +45,9 @@ const readTrends = async (sql: SqlExecutor, profile: Profile, range: DateRange):
   for (const kind of ['hotFlashes', 'mood', 'pain'] as const) {
     trends.push(createTrend(kind, await listBucketTotals(sql, kind, range, getBucketDays(range)), range));
   }
-  return trends.filter(({ kind, dayCount }) => kind !== 'hotFlashes' || dayCount > 0 || profile.lifeStage === 'menopause');
+  return trends.filter(
+    ({ kind, dayCount }) => kind !== 'hotFlashes' || dayCount > 0 || profile.lifeStage === 'menopause',
+  );
 };
 
 export const loadInsights = async (services: Services, span: InsightSpan): Promise<Insights> => {

@@ -1,7 +1,12 @@
 import { listDoseEventsInRange } from '../../database/doseEvents';
 import { listBodySignDays, listJournalDaySummaries } from '../../database/insights';
 import { findPatterns } from '../../domain/insights/findPatterns';
-import { createCycleRhythm, createInjectionRhythm, createPackRhythm, hasPacks } from '../../domain/insights/rhythms';
+import {
+  createCycleRhythm,
+  createInjectionRhythm,
+  createPackRhythm,
+  hasPacks,
+} from '../../domain/insights/rhythms';
 import { listSignals } from '../../domain/insights/signals';
 import type { CompletedCycle } from '../../types/cycle';
 import type { PatternSummary, Rhythm } from '../../types/insights';
@@ -30,7 +35,9 @@ export const readPatterns = async (
   }
   if (cycles) rhythms.push(createCycleRhythm(cycles));
 
-  const startDate = rhythms.map(({ repetitions }) => repetitions[0]?.[0] ?? range.endDate).reduce(getEarlierDate, range.endDate);
+  const startDate = rhythms
+    .map(({ repetitions }) => repetitions[0]?.[0] ?? range.endDate)
+    .reduce(getEarlierDate, range.endDate);
   const journalRange = { startDate, endDate: range.endDate };
   const days = await listJournalDaySummaries(sql, journalRange);
   const signals = listSignals(days, await listBodySignDays(sql, journalRange));

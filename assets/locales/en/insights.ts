@@ -23,8 +23,8 @@ export const insights = {
     cycle: {
       day: 'on cycle day {{first}}',
       days: 'on cycle days {{first}} to {{last}}',
-      end_one: 'on the day before your {{term}}',
-      end_other: 'in the {{count}} days before your {{term}}',
+      end_one: 'on the day before a new cycle',
+      end_other: 'in the {{count}} days before a new cycle',
       share: 'in {{matchCount}} of {{repetitionCount}} cycles',
       startLabel: 'Day 1',
       endLabel: 'Last day',
@@ -54,15 +54,18 @@ export const insights = {
       startLabel: 'Injection',
       endLabel: 'Next one',
       missing_one: 'Log body signs, mood or pain through 1 more injection interval in this time span.',
-      missing_other: 'Log body signs, mood or pain through {{count}} more injection intervals in this time span.',
+      missing_other:
+        'Log body signs, mood or pain through {{count}} more injection intervals in this time span.',
     },
     daysBeforeEnd_one: 'on the last day',
     daysBeforeEnd_other: '{{count}} days before the next one',
     selected: 'Logged {{days}}, {{share}}',
     missingTitle: 'Not enough to compare yet',
     noneTitle: 'No clear pattern',
-    noneMessage: 'Nothing you logged keeps to the same days more than chance would explain. A longer time span can show more.',
-    noRhythm: 'Patterns need something that repeats, such as a pack or an injection, logged three times over.',
+    noneMessage:
+      'Nothing you logged keeps to the same days more than chance would explain. A longer time span can show more.',
+    noRhythm:
+      'Patterns need something that repeats, such as a pack or an injection, logged three times over.',
   },
   trends: {
     title: 'Trends',

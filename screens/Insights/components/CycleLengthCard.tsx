@@ -37,16 +37,24 @@ export const CycleLengthCard = ({ summary }: { summary: CycleSummary }) => {
   const { usualLength, usualBleeding, meanLengthDays } = summary;
   const cycles = summary.cycles.slice(-MAX_BAR_COUNT);
   const selected = selectedIndex === null ? undefined : cycles[selectedIndex];
-  const sentences = [t('insights.cycles.summary', { days: formatDays(meanLengthDays), count: summary.cycles.length })];
-  if (cycles.length < summary.cycles.length) sentences.push(t('insights.cycles.latest', { count: cycles.length }));
+  const sentences: string[] = [
+    t('insights.cycles.summary', { days: formatDays(meanLengthDays), count: summary.cycles.length }),
+  ];
+  if (cycles.length < summary.cycles.length)
+    sentences.push(t('insights.cycles.latest', { count: cycles.length }));
 
   return (
     <ChartCard
       title={title}
-      headline={selected ? describeLength(selected) : t('insights.cycles.usual', { days: formatSpread(usualLength) })}
+      headline={
+        selected ? describeLength(selected) : t('insights.cycles.usual', { days: formatSpread(usualLength) })
+      }
     >
       <RowBarChart
-        description={[title, ...cycles.map((cycle) => `${describeLength(cycle)}, ${describeBleeding(cycle)}`)].join('. ')}
+        description={[
+          title,
+          ...cycles.map((cycle) => `${describeLength(cycle)}, ${describeBleeding(cycle)}`),
+        ].join('. ')}
         rows={cycles.map(({ startDate, lengthDays, bleedingLengthDays }) => ({
           label: formatDate(startDate, 'short'),
           value: lengthDays,
@@ -58,7 +66,11 @@ export const CycleLengthCard = ({ summary }: { summary: CycleSummary }) => {
       {usualBleeding && (
         <ChartLegend
           color="bleeding"
-          text={selected ? describeBleeding(selected) : t('insights.cycles.bleeding', { term, days: formatSpread(usualBleeding) })}
+          text={
+            selected
+              ? describeBleeding(selected)
+              : t('insights.cycles.bleeding', { term, days: formatSpread(usualBleeding) })
+          }
         />
       )}
       <Text variant="secondary">{sentences.join(' ')}</Text>

@@ -18,7 +18,8 @@ type Props = { series: LabSeries; doseChanges: DoseChange[] };
 /** The share of the extent that stays free above and below. */
 const EXTENT_PADDING = 0.12;
 
-const listLimits = ({ range }: LabPoint): number[] => [range?.max, range?.min].filter((limit) => typeof limit === 'number');
+const listLimits = ({ range }: LabPoint): number[] =>
+  [range?.max, range?.min].filter((limit) => typeof limit === 'number');
 
 const getValueExtent = (points: LabPoint[]): Extent => {
   const values = points.flatMap((point) => [point.value, ...listLimits(point)]);
@@ -34,10 +35,13 @@ export const LabCard = ({ series: { test, unit, points, unreadResults }, doseCha
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   const title = joinParts([test, unit]);
-  const describeResult = ({ value, date }: LabResult) => t('insights.labs.value', { value, date: formatNearDate(date, today) });
+  const describeResult = ({ value, date }: LabResult) =>
+    t('insights.labs.value', { value, date: formatNearDate(date, today) });
   const describeRange = ({ range }: LabResult) => range && t('insights.labs.printedRange', { range });
   const unreadText = unreadResults.length > 0 && (
-    <Text variant="secondary">{t('insights.labs.unread', { results: unreadResults.map(describeResult).join('; ') })}</Text>
+    <Text variant="secondary">
+      {t('insights.labs.unread', { results: unreadResults.map(describeResult).join('; ') })}
+    </Text>
   );
 
   const [first, latest] = [points[0], points.at(-1)];
@@ -52,15 +56,25 @@ export const LabCard = ({ series: { test, unit, points, unreadResults }, doseCha
 
   const selected = selectedIndex === null ? undefined : points[selectedIndex];
   const values = points.map(({ value }) => value);
-  const tickValues = [...listLimits(latest), ...(latest.range ? [] : [Math.max(...values), Math.min(...values)])];
+  const tickValues = [
+    ...listLimits(latest),
+    ...(latest.range ? [] : [Math.max(...values), Math.min(...values)]),
+  ];
   // The shared formatter rounds to two decimals, which would misstate a limit such as 0.005.
-  const formatTick = (value: number) => value.toLocaleString(languageTag, { maximumFractionDigits: 6, useGrouping: false });
-  const caption = !selected && points.some(({ range }) => range) ? t('insights.labs.band') : describeRange((selected ?? latest).result);
+  const formatTick = (value: number) =>
+    value.toLocaleString(languageTag, { maximumFractionDigits: 6, useGrouping: false });
+  const caption =
+    !selected && points.some(({ range }) => range)
+      ? t('insights.labs.band')
+      : describeRange((selected ?? latest).result);
 
   return (
     <ChartCard title={title} headline={describeResult((selected ?? latest).result)}>
       <TimeChart
-        description={[title, ...points.map(({ result }) => joinParts([describeResult(result), describeRange(result)]))].join('. ')}
+        description={[
+          title,
+          ...points.map(({ result }) => joinParts([describeResult(result), describeRange(result)])),
+        ].join('. ')}
         points={points.map(({ result, value, range }) => ({ date: result.date, value, band: range }))}
         dateRange={{ startDate: first.result.date, endDate: latest.result.date }}
         valueExtent={getValueExtent(points)}

@@ -11,7 +11,8 @@ type Props = { allSeries: LabSeries[]; doseChanges: DoseChange[] };
 
 const PAGE_SIZE = 5;
 
-const isRepeated = ({ points, unreadResults }: LabSeries): boolean => points.length + unreadResults.length > 1;
+const isRepeated = ({ points, unreadResults }: LabSeries): boolean =>
+  points.length + unreadResults.length > 1;
 
 export const LabSection = ({ allSeries, doseChanges }: Props) => {
   const { t } = useTranslation();
@@ -28,7 +29,11 @@ export const LabSection = ({ allSeries, doseChanges }: Props) => {
         <LabCard key={`${series.test}\n${series.unit}`} series={series} doseChanges={doseChanges} />
       ))}
       {repeatedSeries.length > visibleCount && (
-        <Button label={t('insights.labs.showMore')} variant="tonal" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          label={t('insights.labs.showMore')}
+          variant="tonal"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
       {singleNames.length > 0 && (
         <ListCard
@@ -40,7 +45,12 @@ export const LabSection = ({ allSeries, doseChanges }: Props) => {
         />
       )}
       {allSeries.length === 0 && (
-        <ListCard icon={FlaskConical} tone="fertile" title={t('insights.labs.trendsTitle')} subtitle={t('insights.labs.empty')} />
+        <ListCard
+          icon={FlaskConical}
+          tone="fertile"
+          title={t('insights.labs.trendsTitle')}
+          subtitle={t('insights.labs.empty')}
+        />
       )}
     </>
   );

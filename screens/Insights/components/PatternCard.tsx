@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { ColumnChart } from '../../../components/charts/ColumnChart';
 import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
-import { useBleedingTerm } from '../../../hooks/useProfile';
 import { SPACING } from '../../../theme/tokens';
 import type { Pattern } from '../../../types/insights';
 import { joinParts } from '../../../utils/describeSchedule';
@@ -24,19 +23,23 @@ const APPEARANCE = {
 
 export const PatternCard = ({ pattern }: { pattern: Pattern }) => {
   const { t } = useTranslation();
-  const term = useBleedingTerm();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { subject, rhythm, window, days } = pattern;
   const appearance = APPEARANCE[subject.kind];
   const title = getSubjectLabel(subject, t);
   const firstIndex = window.anchor === 'start' ? window.offset : days.length - window.length;
-  const loggedDays = days.flatMap(({ matchCount }, index) => (matchCount > 0 ? [describePatternDay(pattern, index, t)] : []));
+  const loggedDays = days.flatMap(({ matchCount }, index) =>
+    matchCount > 0 ? [describePatternDay(pattern, index, t)] : [],
+  );
 
   return (
     <ListCard
       {...appearance}
       title={title}
-      subtitle={joinParts([describePattern(pattern, term, t), rhythm.source ? getSourceName(rhythm.source, t) : ''])}
+      subtitle={joinParts([
+        describePattern(pattern, t),
+        rhythm.source ? getSourceName(rhythm.source, t) : '',
+      ])}
     >
       <View style={styles.chart}>
         <ColumnChart
@@ -51,7 +54,9 @@ export const PatternCard = ({ pattern }: { pattern: Pattern }) => {
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
-        {selectedIndex !== null && <Text variant="label">{describePatternDay(pattern, selectedIndex, t)}</Text>}
+        {selectedIndex !== null && (
+          <Text variant="label">{describePatternDay(pattern, selectedIndex, t)}</Text>
+        )}
       </View>
     </ListCard>
   );

@@ -5,11 +5,16 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import type { PatternSummary } from '../../../types/insights';
 import { PatternCard } from './PatternCard';
 
-export const PatternSection = ({ summary: { patterns, rhythmKind, missingCount } }: { summary: PatternSummary }) => {
+export const PatternSection = ({
+  summary: { patterns, rhythmKind, missingCount },
+}: {
+  summary: PatternSummary;
+}) => {
   const { t } = useTranslation();
 
   const describeAbsence = () => {
-    if (missingCount === 0) return { title: t('insights.patterns.noneTitle'), subtitle: t('insights.patterns.noneMessage') };
+    if (missingCount === 0)
+      return { title: t('insights.patterns.noneTitle'), subtitle: t('insights.patterns.noneMessage') };
     const subtitle = rhythmKind
       ? t(`insights.patterns.${rhythmKind}.missing`, { count: missingCount })
       : t('insights.patterns.noRhythm');

@@ -46,23 +46,34 @@ export const TrendCard = ({ trend, doseChanges }: Props) => {
   }
 
   const formatValue = (value: number) => formatNumber(Math.round(value * 10) / 10);
-  const describeValue = ({ value }: TrendPoint) => t(`insights.trends.${kind}.value`, { value: formatValue(value) });
+  const describeValue = ({ value }: TrendPoint) =>
+    t(`insights.trends.${kind}.value`, { value: formatValue(value) });
   const describeDates = ({ startDate, endDate }: TrendPoint) =>
-    t('insights.dateRange', { startDate: formatNearDate(startDate, today), endDate: formatNearDate(endDate, today) });
+    t('insights.dateRange', {
+      startDate: formatNearDate(startDate, today),
+      endDate: formatNearDate(endDate, today),
+    });
 
   const selected = selectedIndex === null ? undefined : points[selectedIndex];
   const dateRange = { startDate: points[0]?.startDate ?? today, endDate: today };
   const markedChanges = doseChanges.filter(({ date }) => isDateInRange(date, selected ?? dateRange));
-  const legends = selected ? markedChanges.map((change) => describeDoseChange(change, t)) : [t('insights.doseChanges.legend')];
+  const legends = selected
+    ? markedChanges.map((change) => describeDoseChange(change, t))
+    : [t('insights.doseChanges.legend')];
   const ticks = listValueTicks(trend);
 
   return (
     <ChartCard
       title={title}
-      headline={selected ? describeValue(selected) : t(`insights.trends.${kind}.mean`, { value: formatValue(mean) })}
+      headline={
+        selected ? describeValue(selected) : t(`insights.trends.${kind}.mean`, { value: formatValue(mean) })
+      }
     >
       <TimeChart
-        description={[title, ...points.map((point) => `${describeDates(point)}: ${describeValue(point)}`)].join('. ')}
+        description={[
+          title,
+          ...points.map((point) => `${describeDates(point)}: ${describeValue(point)}`),
+        ].join('. ')}
         points={points.map((point) => ({ date: getMiddleDate(point), value: point.value }))}
         dateRange={dateRange}
         valueExtent={[ticks[0], ticks[2]]}
@@ -74,10 +85,14 @@ export const TrendCard = ({ trend, doseChanges }: Props) => {
       />
       <Text variant="secondary">
         {selected
-          ? joinParts([describeDates(selected), t('insights.trends.loggedDays', { count: selected.dayCount })])
+          ? joinParts([
+              describeDates(selected),
+              t('insights.trends.loggedDays', { count: selected.dayCount }),
+            ])
           : t(`insights.trends.${kind}.basis`, { count: dayCount })}
       </Text>
-      {markedChanges.length > 0 && legends.map((text, index) => <ChartLegend key={index} text={text} color="therapy" isDiamond />)}
+      {markedChanges.length > 0 &&
+        legends.map((text, index) => <ChartLegend key={index} text={text} color="therapy" isDiamond />)}
     </ChartCard>
   );
 };
