@@ -1,19 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
+import { getDefaultDoneAt } from '../../domain/doses/getDefaultDoneAt';
 import { usesSite } from '../../domain/sites/siteKind';
 import { useToast } from '../../hooks/useOverlay';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { completeDose, updateDose } from '../../services/doses/recordDose';
-import { loadInitialDoneAt } from '../../services/today/loadInitialDoneAt';
 import { SPACING } from '../../theme/tokens';
 import type { Occurrence } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
-import type { Instant } from '../../types/time';
 import { getSourceName } from '../../utils/sourceName';
 import { toInstant, toLocalDateTime } from '../../utils/timeZone';
 import { Button } from '../Button';
 import { Hint } from '../Hint';
-import { QueryView } from '../QueryView';
 import { Sheet } from '../Sheet';
 import { SiteField } from '../sites/SiteField';
 import { TextField } from '../TextField';
@@ -32,7 +29,7 @@ const MAX_NOTE_LENGTH = 2000;
 /** Text that is no number becomes NaN, which the service refuses with a message at the field. */
 const parseDuration = (text: string): number | null => (text.trim() === '' ? null : Number(text));
 
-const RecordSheet = ({ occurrence, context, initialDoneAt, onClose }: Props & { initialDoneAt: Instant }) => {
+const RecordSheet = ({ occurrence, context, onClose }: Props) => {
   const { t, deviceTimeZone } = useDoseText();
   const showToast = useToast();
   const confirmOutcome = useDoseConfirmation();
@@ -43,7 +40,7 @@ const RecordSheet = ({ occurrence, context, initialDoneAt, onClose }: Props & { 
   const { values, updateValues, isChanged, isDirty, getError, submit, isSubmitting } = useDoseForm(
     `dose/${id}`,
     {
-      dateTime: toLocalDateTime(event?.doneAt ?? initialDoneAt, deviceTimeZone),
+      dateTime: toLocalDateTime(event?.doneAt ?? getDefaultDoneAt(occurrence, context), deviceTimeZone),
       site: event?.site ?? null,
       duration: event?.durationMinutes?.toString() ?? '',
       note: event?.note ?? '',
@@ -138,16 +135,12 @@ const RecordSheet = ({ occurrence, context, initialDoneAt, onClose }: Props & { 
 export const DoseSheet = (props: Props) => {
   const { t } = useDoseText();
   const { occurrence, context, onClose } = props;
-  const query = useServiceQuery(loadInitialDoneAt, occurrence.id);
-
-  if (query.data === undefined && !query.hasFailed) return null;
-  if (query.data !== undefined && (occurrence.event || isRecordable(occurrence, context))) {
-    return <RecordSheet key={occurrence.status} initialDoneAt={query.data} {...props} />;
-  }
+  if (occurrence.event || isRecordable(occurrence, context))
+    return <RecordSheet key={occurrence.status} {...props} />;
   return (
     <Sheet title={getSourceName(occurrence.source, t)} onClose={onClose}>
       <DoseSummary occurrence={occurrence} />
-      <QueryView query={query}>{() => <Hint text={t('doses.sheet.futureHint')} />}</QueryView>
+      <Hint text={t('doses.sheet.futureHint')} />
     </Sheet>
   );
 };

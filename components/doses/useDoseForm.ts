@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_DURATION_MINUTES } from '../../constants/schedule';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import type { Services } from '../../services/createServices';
@@ -42,7 +43,9 @@ export const useDoseForm = <Values extends object>(
   };
 
   const getError = (field: FieldName): string | undefined =>
-    errorCode && FIELD_BY_ERROR_CODE[errorCode] === field ? t(`doses.errors.${errorCode}`) : undefined;
+    errorCode && FIELD_BY_ERROR_CODE[errorCode] === field
+      ? t(`doses.errors.${errorCode}`, { maximum: MAX_DURATION_MINUTES })
+      : undefined;
 
   /** Closes the sheet when `save` succeeds. Otherwise the values stay. */
   const submit = (save: (services: Services) => Promise<unknown>) =>

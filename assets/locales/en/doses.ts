@@ -45,7 +45,7 @@ export const doses = {
   errors: {
     futureTime: 'That time is still to come. Choose an earlier one.',
     beforePreviousDose: 'That is before the dose you recorded last. Choose a later date.',
-    invalidDuration: 'Enter whole minutes, from one minute to one day.',
+    invalidDuration: 'Enter whole minutes from 1 to {{maximum}}.',
     pastTime: 'That time has passed. Choose a later one.',
     nextDateRequired: 'Choose the date you were given.',
     dueDateNotAfterChange: 'Choose a date after the replacement.',
