@@ -1,6 +1,6 @@
-import type { Checkup, CheckupInput, CheckupSeriesKey, CheckupType } from '../types/care';
+import type { Checkup, CheckupInput, CheckupSeriesKey, CheckupType, CompletedCheckup } from '../types/care';
 import type { SqlExecutor, SqlValue } from '../types/sql';
-import type { LocalDate, LocalDateTime } from '../types/time';
+import type { DateRange, LocalDate, LocalDateTime } from '../types/time';
 
 type CheckupRow = {
   id: string;
@@ -65,18 +65,25 @@ export const listUnbookedCheckups = (
     [startDate, limit],
   );
 
-/** The checkups of a series that took place, latest first. */
-export const listCheckupHistory = (
+export const readLatestCheckup = async (sql: SqlExecutor, { type, name }: CheckupSeriesKey): Promise<Checkup | null> =>
+  (await selectCheckups(sql, `WHERE type = ? AND name = ? AND ${IS_LATEST_OF_SERIES}`, [type, name]))[0] ?? null;
+
+const isCompleted = (checkup: Checkup): checkup is CompletedCheckup => checkup.date !== null;
+
+/** The checkups of a series that took place in `range`, latest first. A negative `limit` lists all. */
+export const listCheckupHistory = async (
   sql: SqlExecutor,
   { type, name }: CheckupSeriesKey,
-  limit: number,
-): Promise<Checkup[]> =>
-  selectCheckups(
+  { limit = -1, range = { startDate: '0000-01-01', endDate: '9999-12-31' } }: { limit?: number; range?: DateRange },
+): Promise<CompletedCheckup[]> => {
+  const checkups = await selectCheckups(
     sql,
-    `WHERE type = ? AND name = ? AND date IS NOT NULL
+    `WHERE type = ? AND name = ? AND date BETWEEN ? AND ?
      ORDER BY date DESC, saved_at DESC, checkups.rowid DESC LIMIT ?`,
-    [type, name, limit],
+    [type, name, range.startDate, range.endDate, limit],
   );
+  return checkups.filter(isCompleted);
+};
 
 /** An edit that changes the next date detaches the appointment booked for the old one. */
 export const upsertCheckup = async (

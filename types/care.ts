@@ -49,6 +49,8 @@ export type Checkup = CheckupInput & {
   appointment: Pick<Appointment, 'id' | 'at'> | null;
 };
 
+export type CompletedCheckup = Checkup & { date: LocalDate };
+
 export type CheckupSeries = CheckupSeriesKey & {
   /** The record whose next date applies. */
   latest: Checkup;

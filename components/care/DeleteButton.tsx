@@ -5,12 +5,13 @@ import { useServiceAction } from '../../hooks/useServiceAction';
 import type { Services } from '../../services/createServices';
 import { Button } from '../Button';
 
-type Props = {
+export type Deletion = {
   /** Selects the texts. */
   area: 'appointments' | 'checkups' | 'labs';
   deleteRecord: (services: Services) => Promise<void>;
-  onDeleted: () => void;
 };
+
+type Props = Deletion & { onDeleted: () => void };
 
 /** Asks, deletes and confirms. */
 export const DeleteButton = ({ area, deleteRecord, onDeleted }: Props) => {

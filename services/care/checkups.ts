@@ -3,19 +3,20 @@ import {
   listCheckupHistory,
   listLatestCheckups,
   readCheckup,
+  readLatestCheckup,
   upsertCheckup,
 } from '../../database/checkups';
 import { checkupSchema } from '../../domain/care/schemas';
-import type { Checkup, CheckupInput, CheckupSeries, CheckupSeriesKey } from '../../types/care';
+import type { Checkup, CheckupInput, CheckupSeries, CheckupSeriesKey, CompletedCheckup } from '../../types/care';
 import type { SqlExecutor } from '../../types/sql';
 import type { Services } from '../createServices';
 import { getLocalNow } from '../getLocalNow';
 
 /** By next date. Series without one come last. */
-export const readCheckupSeries = async (sql: SqlExecutor): Promise<CheckupSeries[]> => {
+const readCheckupSeries = async (sql: SqlExecutor): Promise<CheckupSeries[]> => {
   const series: CheckupSeries[] = [];
   for (const latest of await listLatestCheckups(sql)) {
-    const [lastDone = null] = latest.date ? [latest] : await listCheckupHistory(sql, latest, 1);
+    const [lastDone = null] = latest.date ? [latest] : await listCheckupHistory(sql, latest, { limit: 1 });
     series.push({ type: latest.type, name: latest.name, latest, lastDone });
   }
   return series;
@@ -24,11 +25,15 @@ export const readCheckupSeries = async (sql: SqlExecutor): Promise<CheckupSeries
 export const loadCheckupSeries = (services: Services): Promise<CheckupSeries[]> =>
   services.database.read(readCheckupSeries);
 
-export const loadCheckupHistory = (
+export const loadCheckupDetail = (
   services: Services,
   key: CheckupSeriesKey,
   limit: number,
-): Promise<Checkup[]> => services.database.read((sql) => listCheckupHistory(sql, key, limit));
+): Promise<{ latest: Checkup | null; history: CompletedCheckup[] }> =>
+  services.database.read(async (sql) => ({
+    latest: await readLatestCheckup(sql, key),
+    history: await listCheckupHistory(sql, key, { limit }),
+  }));
 
 export const loadCheckup = (services: Services, id: string): Promise<Checkup | null> =>
   services.database.read((sql) => readCheckup(sql, id));
@@ -39,7 +44,8 @@ export const saveCheckup = async (
   input: CheckupInput,
   checkupId = services.createId(),
 ): Promise<string> => {
-  const checkup = checkupSchema.validateSync(input);
+  const values = checkupSchema.validateSync(input);
+  const checkup = { ...values, result: values.date ? values.result : '' };
   await services.database.write((sql) => upsertCheckup(sql, checkupId, checkup, getLocalNow(services.clock)));
   return checkupId;
 };

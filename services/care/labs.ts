@@ -5,9 +5,11 @@ import {
   upsertLabReport,
 } from '../../database/labReports';
 import { listLabResultsOfTest, listLabTests, replaceLabResults } from '../../database/labResults';
+import { listSources } from '../../database/sources';
 import { isBlankLabRow, labReportSchema } from '../../domain/care/schemas';
-import type { LabReport, LabReportInput, LabResult, LabSource, LabTest } from '../../types/care';
+import type { LabReport, LabReportDetail, LabReportInput, LabResult, LabSource, LabTest } from '../../types/care';
 import type { Services } from '../createServices';
+import { readLabReportDetails } from './readLabReportDetails';
 
 type SaveOptions = { reportId?: string; source?: LabSource };
 
@@ -41,8 +43,10 @@ export const deleteLabReport = async (services: Services, reportId: string): Pro
 export const loadLabReport = (services: Services, reportId: string): Promise<LabReport | null> =>
   services.database.read((sql) => readLabReport(sql, reportId));
 
-export const loadLabReports = (services: Services, limit: number): Promise<LabReport[]> =>
-  services.database.read((sql) => listLatestLabReports(sql, limit));
+export const loadLabReports = (services: Services, limit: number): Promise<LabReportDetail[]> =>
+  services.database.read(async (sql) =>
+    readLabReportDetails(sql, await listLatestLabReports(sql, limit), await listSources(sql)),
+  );
 
 export const loadLabTests = (services: Services): Promise<LabTest[]> => services.database.read(listLabTests);
 
