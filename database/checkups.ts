@@ -1,6 +1,9 @@
+import { MAX_DATE, MIN_DATE } from '../constants/cycle';
 import type { Checkup, CheckupInput, CheckupSeriesKey, CheckupType, CompletedCheckup } from '../types/care';
 import type { SqlExecutor, SqlValue } from '../types/sql';
 import type { DateRange, LocalDate, LocalDateTime } from '../types/time';
+
+const ALL_DATES: DateRange = { startDate: MIN_DATE, endDate: MAX_DATE };
 
 type CheckupRow = {
   id: string;
@@ -74,7 +77,7 @@ const isCompleted = (checkup: Checkup): checkup is CompletedCheckup => checkup.d
 export const listCheckupHistory = async (
   sql: SqlExecutor,
   { type, name }: CheckupSeriesKey,
-  { limit = -1, range = { startDate: '0000-01-01', endDate: '9999-12-31' } }: { limit?: number; range?: DateRange },
+  { limit = -1, range = ALL_DATES }: { limit?: number; range?: DateRange },
 ): Promise<CompletedCheckup[]> => {
   const checkups = await selectCheckups(
     sql,

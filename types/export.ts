@@ -1,8 +1,9 @@
-import type { Appointment, Checkup, CheckupSeriesKey, CompletedCheckup, LabReportDetail, Question } from './care';
+import type { Appointment, CheckupSeriesKey, CompletedCheckup, LabReportDetail, Question } from './care';
 import type { BleedingEstimate, Cycle, CycleDay, FertileWindow } from './cycle';
-import type { Occurrence, SourceSummary } from './dose';
+import type { Occurrence } from './dose';
 import type { HotFlash, JournalEntry } from './journal';
 import type { Profile } from './profile';
+import type { Source, SourceStatus } from './source';
 import type { DateRange, LocalDate } from './time';
 
 /** In the order of the document. */
@@ -36,6 +37,17 @@ export type ReportQuestions = {
   leftOpen: { date: LocalDate; questions: Question[] } | null;
 };
 
+export type ReportSource = {
+  source: Source;
+  status: SourceStatus;
+  lastChangeDate: LocalDate | null;
+  nextChangeDate: LocalDate | null;
+  /** Recorded doses, and unrecorded ones whose day has passed. */
+  occurrences: Occurrence[];
+  /** Whether on-demand doses are left out because they would reveal sex. */
+  hasHiddenDoses: boolean;
+};
+
 export type ReportCycles = {
   /** Empty when the profile hides the cycle. */
   cycles: Cycle[];
@@ -45,7 +57,7 @@ export type ReportCycles = {
 };
 
 /** `history` holds the records of the period, latest first. */
-export type ReportCheckup = CheckupSeriesKey & { latest: Checkup; history: CompletedCheckup[] };
+export type ReportCheckup = CheckupSeriesKey & { nextDate: LocalDate | null; history: CompletedCheckup[] };
 
 /**
  * Everything that the document shows. What the options leave out is already absent, so no section can print it.
@@ -56,8 +68,7 @@ export type ReportData = {
   today: LocalDate;
   profile: Pick<Profile, 'pronouns' | 'bleedingTerm'>;
   questions: ReportQuestions;
-  summaries: SourceSummary[];
-  occurrences: Occurrence[];
+  sources: ReportSource[];
   cycle: ReportCycles;
   entries: JournalEntry[];
   hotFlashes: HotFlash[];
