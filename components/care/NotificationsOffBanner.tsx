@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { loadReminderStatus, requestNotificationPermission } from '../../services/reminders/reminderStatus';
-import { runWithoutAutoLock } from '../../services/lock/runWithoutAutoLock';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
@@ -18,7 +17,7 @@ export const NotificationsOffBanner = () => {
     runAction((services) =>
       status.permission === 'denied'
         ? services.reminderScheduler.openSettings('notifications')
-        : runWithoutAutoLock(services, () => requestNotificationPermission(services)),
+        : requestNotificationPermission(services),
     );
 
   return (

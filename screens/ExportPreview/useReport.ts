@@ -10,7 +10,7 @@ const INITIAL_STATE: ReportState = { status: 'building', fraction: 0 };
 /** Builds the report once, so that the document that is shared is the one that was previewed. */
 export const useReport = (options: ExportOptions) => {
   const services = useServices();
-  const [state, setState] = useState(INITIAL_STATE);
+  const [state, setState] = useState<ReportState>(INITIAL_STATE);
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {

@@ -25,8 +25,8 @@ export const report = {
     hotFlashes: 'Hot flashes recorded',
     bodySign: 'Most frequent body sign',
   },
-  earlierCount_one: '{{count}} earlier record is not listed. A shorter period shows it.',
-  earlierCount_other: '{{count}} earlier records are not listed. A shorter period shows them.',
+  earlierCount_one: '{{count}} earlier record is not listed. A PDF of an earlier period shows it.',
+  earlierCount_other: '{{count}} earlier records are not listed. A PDF of an earlier period shows them.',
   outOf: '{{value}} of {{max}}',
   routine: {
     name: 'Name',

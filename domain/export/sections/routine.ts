@@ -1,6 +1,5 @@
 import type { ReportData, ReportSource } from '../../../types/export';
 import type { Period } from '../../../types/schedule';
-import type { DateRange } from '../../../types/time';
 import { describeSchedule, joinParts } from '../../../utils/describeSchedule';
 import { getDatePart, getLaterDate } from '../../../utils/localDate';
 import { getSourceName } from '../../../utils/sourceName';
@@ -15,7 +14,7 @@ import {
   type ReportContext,
 } from '../elements';
 import { html, type Content, type Markup } from '../html';
-import { getLastDate } from '../periods';
+import { getLastDate, isOverlapping } from '../periods';
 import { countByStatus } from '../statistics';
 
 const MAX_PERIOD_COUNT = 8;
@@ -49,10 +48,10 @@ const describePeriodDates = (period: Period, context: ReportContext): string => 
     : context.t('report.routine.since', { date: context.formatter.formatDate(startDate) });
 };
 
-/** The periods that had not ended when `range` began, latest first. */
-const renderSchedule = (reportSource: ReportSource, range: DateRange, context: ReportContext): Content => {
+/** The periods that overlap `range`, are current or are planned, latest first. */
+const renderSchedule = (reportSource: ReportSource, { range, today }: ReportData, context: ReportContext): Content => {
   const periods = listPeriods(reportSource, context)
-    .filter((period) => (getLastDate(period) ?? range.startDate) >= range.startDate)
+    .filter((period) => isOverlapping(period, range) || (getLastDate(period) ?? today) >= today)
     .reverse();
   return [
     periods.slice(0, MAX_PERIOD_COUNT).map((period) => [
@@ -105,7 +104,8 @@ const renderName = ({ source, status }: ReportSource, { t, formatter }: ReportCo
   status !== 'active' && renderLine(`(${t(`report.routine.statuses.${status}`)})`),
 ];
 
-export const renderRoutine = ({ sources, range }: ReportData, context: ReportContext): Markup | null => {
+export const renderRoutine = (data: ReportData, context: ReportContext): Markup | null => {
+  const { sources } = data;
   if (sources.length === 0) return null;
   const { t } = context;
   const table = renderTable(
@@ -114,7 +114,7 @@ export const renderRoutine = ({ sources, range }: ReportData, context: ReportCon
       { title: t('report.routine.schedule'), widthPercent: 40 },
       { title: t('report.routine.recorded'), widthPercent: 33 },
     ],
-    sources.map((source) => [renderName(source, context), renderSchedule(source, range, context), renderRecord(source, context)]),
+    sources.map((source) => [renderName(source, context), renderSchedule(source, data, context), renderRecord(source, context)]),
   );
   return renderSection(t('report.sections.routine'), table);
 };

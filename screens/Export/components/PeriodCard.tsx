@@ -15,7 +15,7 @@ type Props = { range: DateRange; firstRecordDate: LocalDate | null; onChange: (r
 export const PeriodCard = ({ range: { startDate, endDate }, firstRecordDate, onChange }: Props) => {
   const { t } = useTranslation();
   const today = useToday();
-  const shortcuts = MONTH_COUNTS.map((count) => ({
+  const shortcuts: { label: string; range: DateRange }[] = MONTH_COUNTS.map((count) => ({
     label: t('care.export.lastMonths', { count }),
     range: getRecentMonthsRange(today, count),
   }));
