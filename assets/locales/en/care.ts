@@ -80,10 +80,6 @@ export const care = {
     moveOpen_other: 'Move {{count}} open questions to the next visit',
     movedTo: 'Moved to {{visit}}',
   },
-  permission: {
-    message: 'Notifications are off, so this reminder can’t reach you.',
-    action: 'Turn on notifications',
-  },
   checkups: {
     title: 'Checkups',
     types: {

@@ -3,7 +3,7 @@ import type { Scene } from '../types';
 export const CARE_SCENES: Scene[] = [
   {
     name: 'care-empty',
-    fixture: 'onboarded',
+    fixture: 'empty',
     prepare: async ({ press }, capture) => {
       await press('Care');
       await capture('tab');

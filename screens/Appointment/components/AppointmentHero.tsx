@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTile } from '../../../components/care/DateTile';
-import { NotificationsOffBanner } from '../../../components/care/NotificationsOffBanner';
+import { ReminderProblemBanner } from '../../../components/care/ReminderProblemBanner';
 import { Hint } from '../../../components/Hint';
 import { Text } from '../../../components/Text';
 import { describeDateTime, getAppointmentLabel } from '../../../domain/care/describe';
@@ -43,7 +43,7 @@ export const AppointmentHero = ({ appointment }: Props) => {
       {reminderTimes.length > 0 && (
         <>
           <Hint icon={Bell} text={t('care.appointments.reminders', { count: reminderTimes.length, times: joinParts(reminderTimes) })} />
-          <NotificationsOffBanner />
+          <ReminderProblemBanner />
         </>
       )}
     </>

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { NotificationsOffBanner } from '../../../components/care/NotificationsOffBanner';
+import { ReminderProblemBanner } from '../../../components/care/ReminderProblemBanner';
 import { ListCard } from '../../../components/ListCard';
 import { describeCheckupDue, getCheckupDue } from '../../../domain/care/checkupDue';
 import { getCheckupName } from '../../../domain/care/describe';
@@ -50,7 +50,7 @@ export const NextDateCard = ({ checkup }: Props) => {
           <Button label={t('care.checkups.book')} icon={CalendarPlus} variant="tonal" tone="appointment" onPress={book} />
         )}
       </ListCard>
-      {futureDate && <NotificationsOffBanner />}
+      {futureDate && <ReminderProblemBanner />}
     </>
   );
 };
