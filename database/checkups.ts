@@ -68,8 +68,12 @@ export const listUnbookedCheckups = (
     [startDate, limit],
   );
 
-export const readLatestCheckup = async (sql: SqlExecutor, { type, name }: CheckupSeriesKey): Promise<Checkup | null> =>
-  (await selectCheckups(sql, `WHERE type = ? AND name = ? AND ${IS_LATEST_OF_SERIES}`, [type, name]))[0] ?? null;
+export const readLatestCheckup = async (
+  sql: SqlExecutor,
+  { type, name }: CheckupSeriesKey,
+): Promise<Checkup | null> =>
+  (await selectCheckups(sql, `WHERE type = ? AND name = ? AND ${IS_LATEST_OF_SERIES}`, [type, name]))[0] ??
+  null;
 
 const isCompleted = (checkup: Checkup): checkup is CompletedCheckup => checkup.date !== null;
 

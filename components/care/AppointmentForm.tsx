@@ -46,7 +46,10 @@ export const AppointmentForm = ({ title, defaultValues, appointmentId, checkupId
           <FormDateTimeField control={control} name="time" mode="time" label={t('common.time')} />
         </FieldRow>
       </Card>
-      <Hint icon={Bell} text={t('care.appointments.reminderRule', { time: formatTime(APPOINTMENT_EVENING_TIME) })} />
+      <Hint
+        icon={Bell}
+        text={t('care.appointments.reminderRule', { time: formatTime(APPOINTMENT_EVENING_TIME) })}
+      />
     </FormScreen>
   );
 };

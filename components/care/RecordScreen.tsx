@@ -20,7 +20,9 @@ export const RecordScreen = <Data,>({ title, query, children }: Props<Data>) => 
   return (
     <Screen header={<StackHeader title={title} />}>
       <QueryView query={query}>
-        {() => !query.isStale && <EmptyState title={t('care.missingTitle')} message={t('care.missingMessage')} />}
+        {() =>
+          !query.isStale && <EmptyState title={t('care.missingTitle')} message={t('care.missingMessage')} />
+        }
       </QueryView>
     </Screen>
   );

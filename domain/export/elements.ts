@@ -12,10 +12,14 @@ export const renderUserText = (text: string): Markup => html`<bdi>${text}</bdi>`
 
 export const renderLine = (content: Content): Content => content && html`<div>${content}</div>`;
 
-export const renderDetail = (content: Content): Content => content && html`<div class="detail">${content}</div>`;
+export const renderDetail = (content: Content): Content =>
+  content && html`<div class="detail">${content}</div>`;
 
 export const renderSection = (title: string, body: Content): Markup =>
-  html`<section><h2>${title}</h2>${body}</section>`;
+  html`<section>
+    <h2>${title}</h2>
+    ${body}
+  </section>`;
 
 export const joinContents = (contents: Content[]): Content[] =>
   contents.filter(Boolean).map((content, index) => [index > 0 && ' · ', content]);
@@ -26,12 +30,29 @@ type Column = { title?: string; widthPercent: number };
 export const renderTable = (columns: Column[], rows: [Content, ...Content[]][]): Markup => {
   const widths = columns.map(({ widthPercent }) => html`<col style="width: ${widthPercent}%" />`);
   const titles = columns.map(({ title }) => html`<th scope="col">${title}</th>`);
-  const head = columns.some(({ title }) => title) && html`<thead><tr>${titles}</tr></thead>`;
+  const head =
+    columns.some(({ title }) => title) &&
+    html`<thead>
+      <tr>
+        ${titles}
+      </tr>
+    </thead>`;
   const body = rows.map(
     ([heading, ...cells]) =>
-      html`<tr><th scope="row">${heading}</th>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`,
+      html`<tr>
+        <th scope="row">${heading}</th>
+        ${cells.map((cell) => html`<td>${cell}</td>`)}
+      </tr>`,
   );
-  return html`<table><colgroup>${widths}</colgroup>${head}<tbody>${body}</tbody></table>`;
+  return html`<table>
+    <colgroup>
+      ${widths}
+    </colgroup>
+    ${head}
+    <tbody>
+      ${body}
+    </tbody>
+  </table>`;
 };
 
 /** A table of labelled rows. It is null when no row has content. */

@@ -9,7 +9,10 @@ export const getRecentMonthsRange = (today: LocalDate, monthCount: number): Date
   endDate: today,
 });
 
-export const createDefaultExportOptions = (today: LocalDate, appointmentId: string | null = null): ExportOptions => ({
+export const createDefaultExportOptions = (
+  today: LocalDate,
+  appointmentId: string | null = null,
+): ExportOptions => ({
   ...getRecentMonthsRange(today, DEFAULT_MONTH_COUNT),
   includeNotes: false,
   includeSex: false,

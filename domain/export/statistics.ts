@@ -16,7 +16,8 @@ export const getValues = (levels: DatedValue[]): number[] => levels.map(({ value
 export const getMaximum = (values: number[]): number =>
   values.reduce((maximum, value) => Math.max(maximum, value), -Infinity);
 
-export const countDates = (items: { date: LocalDate }[]): number => new Set(items.map(({ date }) => date)).size;
+export const countDates = (items: { date: LocalDate }[]): number =>
+  new Set(items.map(({ date }) => date)).size;
 
 export const listCycleLengths = (cycles: Cycle[]): number[] =>
   cycles.filter(isCountedCycle).map(({ lengthDays }) => lengthDays);

@@ -27,7 +27,11 @@ const describeDoses = (occurrences: Occurrence[], granularity: Granularity): str
 };
 
 /** One row for each source and each journal measure that has a record. */
-export const listTimelineRows = (data: ReportData, granularity: Granularity, context: ReportContext): TimelineRow[] => {
+export const listTimelineRows = (
+  data: ReportData,
+  granularity: Granularity,
+  context: ReportContext,
+): TimelineRow[] => {
   const { t, term } = context;
   const isByDay = granularity === 'day';
 
@@ -48,9 +52,18 @@ export const listTimelineRows = (data: ReportData, granularity: Granularity, con
     createRow('bleeding', term, data.cycle.days, (days) =>
       isByDay && days[0] ? t(`report.timeline.bleedingLetters.${days[0].bleeding}`) : days.length,
     ),
-    createRow('mood', t('journal.mood'), listLevels(data.entries, 'mood'), (moods) => formatTenths(getMean(getValues(moods)), context)),
-    createRow('pain', t('journal.pain'), listLevels(data.entries, 'pain'), (pains) => getMaximum(getValues(pains))),
+    createRow('mood', t('journal.mood'), listLevels(data.entries, 'mood'), (moods) =>
+      formatTenths(getMean(getValues(moods)), context),
+    ),
+    createRow('pain', t('journal.pain'), listLevels(data.entries, 'pain'), (pains) =>
+      getMaximum(getValues(pains)),
+    ),
     createRow('hotFlashes', t('report.sections.hotFlashes'), data.hotFlashes, ({ length }) => length),
-    createRow('sex', t('journal.sex'), data.entries.filter(({ sex }) => sex), (entries) => (isByDay ? DONE_MARK : countDates(entries))),
+    createRow(
+      'sex',
+      t('journal.sex'),
+      data.entries.filter(({ sex }) => sex),
+      (entries) => (isByDay ? DONE_MARK : countDates(entries)),
+    ),
   ].filter(({ cells }) => cells.size > 0);
 };

@@ -19,7 +19,9 @@ import type { Appointment } from '../../types/care';
 
 const PAGE_SIZE = 10;
 
-const renderAppointment = (appointment: Appointment) => <AppointmentCard key={appointment.id} appointment={appointment} />;
+const renderAppointment = (appointment: Appointment) => (
+  <AppointmentCard key={appointment.id} appointment={appointment} />
+);
 
 export const AppointmentsScreen = ({ navigation }: ScreenProps<'Appointments'>) => {
   const { t } = useTranslation();
@@ -31,7 +33,9 @@ export const AppointmentsScreen = ({ navigation }: ScreenProps<'Appointments'>) 
   return (
     <Screen
       header={<StackHeader title={t('care.appointments.title')} />}
-      floatingButton={hasUpcoming && <FloatingButton label={t('care.appointments.add')} onPress={addAppointment} />}
+      floatingButton={
+        hasUpcoming && <FloatingButton label={t('care.appointments.add')} onPress={addAppointment} />
+      }
     >
       <QueryView query={query}>
         {({ upcoming, past, waitingQuestions }) => (

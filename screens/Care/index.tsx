@@ -17,7 +17,10 @@ export const CareScreen = () => {
   const query = useServiceQuery(loadCareOverview);
 
   return (
-    <Screen header={<TabHeader title={t('common.tabs.Care')} />} hero={query.data && <NextVisitCard overview={query.data} />}>
+    <Screen
+      header={<TabHeader title={t('common.tabs.Care')} />}
+      hero={query.data && <NextVisitCard overview={query.data} />}
+    >
       <QueryView query={query}>
         {(overview) => (
           <>

@@ -18,7 +18,10 @@ import { NextDateCard } from './components/NextDateCard';
 
 const PAGE_SIZE = 20;
 
-export const CheckupDetailScreen = ({ navigation, route: { params: seriesKey } }: ScreenProps<'CheckupDetail'>) => {
+export const CheckupDetailScreen = ({
+  navigation,
+  route: { params: seriesKey },
+}: ScreenProps<'CheckupDetail'>) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const pagination = usePagination(PAGE_SIZE);
@@ -36,7 +39,13 @@ export const CheckupDetailScreen = ({ navigation, route: { params: seriesKey } }
   return (
     <Screen
       header={<StackHeader title={getCheckupName(seriesKey, t)} />}
-      footer={<Button label={t('care.checkups.record')} icon={Plus} onPress={() => navigation.navigate('CheckupForm', seriesKey)} />}
+      footer={
+        <Button
+          label={t('care.checkups.record')}
+          icon={Plus}
+          onPress={() => navigation.navigate('CheckupForm', seriesKey)}
+        />
+      }
     >
       <QueryView query={query}>
         {({ latest, history }) => (

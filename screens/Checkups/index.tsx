@@ -25,7 +25,9 @@ export const CheckupsScreen = ({ navigation }: ScreenProps<'Checkups'>) => {
     <Screen
       header={<StackHeader title={t('care.checkups.title')} />}
       floatingButton={
-        hasSeries && <FloatingButton label={t('care.checkups.add')} onPress={() => navigation.navigate('CheckupForm')} />
+        hasSeries && (
+          <FloatingButton label={t('care.checkups.add')} onPress={() => navigation.navigate('CheckupForm')} />
+        )
       }
     >
       <QueryView query={query}>

@@ -36,7 +36,13 @@ export const ExportScreen = ({ navigation, route }: ScreenProps<'Export'>) => {
   return (
     <Screen
       header={<StackHeader title={t('care.export.title')} />}
-      footer={<Button label={t('care.export.preview')} isDisabled={!isRangeOrdered(options)} onPress={openPreview} />}
+      footer={
+        <Button
+          label={t('care.export.preview')}
+          isDisabled={!isRangeOrdered(options)}
+          onPress={openPreview}
+        />
+      }
     >
       <QueryView query={query}>
         {({ firstRecordDate, sources }) => (
@@ -60,7 +66,10 @@ export const ExportScreen = ({ navigation, route }: ScreenProps<'Export'>) => {
             <InclusionCard
               title={t('care.export.sections')}
               hint={t('care.export.sectionsHint')}
-              choices={EXPORT_SECTIONS.map((value) => ({ value, label: t(`report.sections.${value}`, { term }) }))}
+              choices={EXPORT_SECTIONS.map((value) => ({
+                value,
+                label: t(`report.sections.${value}`, { term }),
+              }))}
               excludedValues={options.excludedSections}
               onChange={(excludedSections) => update({ excludedSections })}
             />

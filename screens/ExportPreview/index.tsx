@@ -36,7 +36,12 @@ export const ExportPreviewScreen = ({ route }: ScreenProps<'ExportPreview'>) => 
           <ProgressBar label={t('care.export.preparing')} fraction={state.fraction} />
         </Card>
       ) : (
-        <EmptyState icon={CircleAlert} tone="change" title={t('care.export.buildFailedTitle')} message={t('care.export.buildFailedMessage')}>
+        <EmptyState
+          icon={CircleAlert}
+          tone="change"
+          title={t('care.export.buildFailedTitle')}
+          message={t('care.export.buildFailedMessage')}
+        >
           <Button label={t('common.retry')} onPress={retry} />
         </EmptyState>
       )}

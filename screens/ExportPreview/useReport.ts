@@ -3,7 +3,8 @@ import { useServices } from '../../hooks/useServices';
 import { createReport, type Report } from '../../services/export/createReport';
 import type { ExportOptions } from '../../types/export';
 
-type ReportState = { status: 'building'; fraction: number } | { status: 'failed' } | { status: 'ready'; report: Report };
+type ReportState =
+  { status: 'building'; fraction: number } | { status: 'failed' } | { status: 'ready'; report: Report };
 
 const INITIAL_STATE: ReportState = { status: 'building', fraction: 0 };
 

@@ -28,7 +28,11 @@ const LabReportEditor = ({ reportId, defaultValues }: EditorProps) => {
       title={t(reportId ? 'care.labs.edit' : 'care.labs.addTitle')}
       form={form}
       saveValues={(services, values) => saveLabResults(services, values, { reportId })}
-      deletion={reportId ? { area: 'labs', deleteRecord: (services) => deleteLabReport(services, reportId) } : undefined}
+      deletion={
+        reportId
+          ? { area: 'labs', deleteRecord: (services) => deleteLabReport(services, reportId) }
+          : undefined
+      }
     >
       <Hint text={t('care.labs.asPrinted')} />
       <LabReportFields />

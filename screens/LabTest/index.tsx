@@ -25,7 +25,10 @@ export const LabTestScreen = ({ navigation, route }: ScreenProps<'LabTest'>) => 
     <ListCard
       key={result.id}
       title={describeLabValue(result)}
-      subtitle={joinParts([formatDate(result.date), result.range && t('care.labs.rangeValue', { range: result.range })])}
+      subtitle={joinParts([
+        formatDate(result.date),
+        result.range && t('care.labs.rangeValue', { range: result.range }),
+      ])}
       onPress={() => navigation.navigate('LabForm', { reportId: result.reportId })}
     />
   );

@@ -35,7 +35,12 @@ export const LabsScreen = ({ navigation }: ScreenProps<'Labs'>) => {
   const renderList = (reports: LabReportDetail[]) => {
     if (reports.length === 0) {
       return (
-        <EmptyState icon={FlaskConical} tone="fertile" title={t('care.labs.emptyTitle')} message={t('care.labs.emptyMessage')}>
+        <EmptyState
+          icon={FlaskConical}
+          tone="fertile"
+          title={t('care.labs.emptyTitle')}
+          message={t('care.labs.emptyMessage')}
+        >
           <Button label={t('care.labs.add')} icon={Plus} onPress={addResults} />
           <Button label={t('care.labs.scanReport')} icon={ScanLine} variant="tonal" onPress={scanReport} />
         </EmptyState>

@@ -7,7 +7,13 @@ import {
   upsertCheckup,
 } from '../../database/checkups';
 import { checkupSchema } from '../../domain/care/schemas';
-import type { Checkup, CheckupInput, CheckupSeries, CheckupSeriesKey, CompletedCheckup } from '../../types/care';
+import type {
+  Checkup,
+  CheckupInput,
+  CheckupSeries,
+  CheckupSeriesKey,
+  CompletedCheckup,
+} from '../../types/care';
 import type { SqlExecutor } from '../../types/sql';
 import type { Services } from '../createServices';
 import { getLocalNow } from '../getLocalNow';

@@ -7,7 +7,14 @@ import {
 import { listLabResultsOfTest, listLabTests, replaceLabResults } from '../../database/labResults';
 import { listSources } from '../../database/sources';
 import { isBlankLabRow, labReportSchema } from '../../domain/care/schemas';
-import type { LabReport, LabReportDetail, LabReportInput, LabResult, LabSource, LabTest } from '../../types/care';
+import type {
+  LabReport,
+  LabReportDetail,
+  LabReportInput,
+  LabResult,
+  LabSource,
+  LabTest,
+} from '../../types/care';
 import type { Services } from '../createServices';
 import { readLabReportDetails } from './readLabReportDetails';
 

@@ -29,6 +29,7 @@ export const readLabReportDetails = async (
   sources: Source[],
 ): Promise<LabReportDetail[]> => {
   const details: LabReportDetail[] = [];
-  for (const report of reports) details.push({ ...report, doseGaps: await readDoseGaps(sql, report, sources) });
+  for (const report of reports)
+    details.push({ ...report, doseGaps: await readDoseGaps(sql, report, sources) });
   return details;
 };

@@ -25,7 +25,11 @@ export class ReportAbortedError extends Error {
   override name = 'ReportAbortedError';
 }
 
-const loadDailyRecords = async (services: Services, options: ExportOptions, { signal, onProgress }: ProgressOptions) => {
+const loadDailyRecords = async (
+  services: Services,
+  options: ExportOptions,
+  { signal, onProgress }: ProgressOptions,
+) => {
   // The reminder zone can be a day ahead of the device. Nothing is recorded after that.
   const endDate = getEarlierDate(options.endDate, addLocalDays(getLocalToday(services.clock), 1));
   const steps = splitRange({ startDate: options.startDate, endDate }, MONTHS_PER_STEP);
@@ -58,7 +62,9 @@ const selectSources = (
   );
   return [...summaries.filter(isCurrent), ...formerSummaries]
     .filter(({ source }) => isSourceIncluded(options, source))
-    .map((summary) => redactSource(summary, occurrencesBySourceId.get(summary.source.id) ?? [], options, today));
+    .map((summary) =>
+      redactSource(summary, occurrencesBySourceId.get(summary.source.id) ?? [], options, today),
+    );
 };
 
 export const loadReportData = async (

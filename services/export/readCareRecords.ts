@@ -34,7 +34,10 @@ const readQuestions = async (
     visit: visit && redactAppointment(visit, options),
     questions: [...(visit?.questions ?? []), ...waitingQuestions],
     leftOpen: earlierVisit
-      ? { date: getDatePart(earlierVisit.at), questions: earlierVisit.questions.filter(({ isAsked }) => !isAsked) }
+      ? {
+          date: getDatePart(earlierVisit.at),
+          questions: earlierVisit.questions.filter(({ isAsked }) => !isAsked),
+        }
       : null,
   };
 };
@@ -66,7 +69,9 @@ export const readCareRecords = async (
     redactAppointment(appointment, options),
   );
   return {
-    questions: isSectionIncluded(options, 'questions') ? await readQuestions(sql, clock, options, appointments) : NO_QUESTIONS,
+    questions: isSectionIncluded(options, 'questions')
+      ? await readQuestions(sql, clock, options, appointments)
+      : NO_QUESTIONS,
     labReports: isSectionIncluded(options, 'labs') ? await readLabReports(sql, options) : [],
     checkups: isSectionIncluded(options, 'checkups') ? await readCheckups(sql, options) : [],
     appointments: isSectionIncluded(options, 'appointments') ? appointments : [],

@@ -18,7 +18,8 @@ const addAppointmentInApp = async () => {
 
 const renderWithAppointment = () =>
   renderApp({
-    arrange: (services) => saveAppointment(services, { label: 'Endocrinology', date: '2027-01-13', time: '10:00' }),
+    arrange: (services) =>
+      saveAppointment(services, { label: 'Endocrinology', date: '2027-01-13', time: '10:00' }),
   });
 
 test('an appointment tomorrow at 10:00 is reminded today at 18:00 and tomorrow at 08:00', async () => {

@@ -22,7 +22,9 @@ import { createTestServices } from '../support/createTestServices';
 const ZONE = 'Europe/Berlin';
 
 const listFireTimes = (at, now) =>
-  listAppointmentRequests({ id: 'a', at }, toInstant(now, ZONE), ZONE).map(({ fireAt }) => toLocalDateTime(fireAt, ZONE));
+  listAppointmentRequests({ id: 'a', at }, toInstant(now, ZONE), ZONE).map(({ fireAt }) =>
+    toLocalDateTime(fireAt, ZONE),
+  );
 
 const addVisit = async (services, date, questions = []) => {
   const id = await saveAppointment(services, { label: 'Clinic', date, time: '10:00' });
@@ -30,7 +32,8 @@ const addVisit = async (services, date, questions = []) => {
   return loadAppointment(services, id);
 };
 
-const loadTexts = async (services, { id }) => (await loadAppointment(services, id)).questions.map(({ text }) => text);
+const loadTexts = async (services, { id }) =>
+  (await loadAppointment(services, id)).questions.map(({ text }) => text);
 
 const syncAndListTimes = async (services, zone = ZONE) => {
   await syncReminders(services);
@@ -47,7 +50,10 @@ describe('reminders', () => {
   });
 
   test('two hours ahead counts elapsed time across a daylight saving change', () => {
-    expect(listFireTimes('2027-03-28T04:00', '2027-03-01T00:00')).toEqual(['2027-03-27T18:00', '2027-03-28T01:00']);
+    expect(listFireTimes('2027-03-28T04:00', '2027-03-01T00:00')).toEqual([
+      '2027-03-27T18:00',
+      '2027-03-28T01:00',
+    ]);
   });
 
   test('each lies between now and the appointment, in order', () => {
@@ -80,7 +86,10 @@ describe('reminders', () => {
 
     services.clock.setTimeZone('America/New_York');
 
-    expect(await syncAndListTimes(services, 'America/New_York')).toEqual(['2027-01-19T18:00', '2027-01-20T08:00']);
+    expect(await syncAndListTimes(services, 'America/New_York')).toEqual([
+      '2027-01-19T18:00',
+      '2027-01-20T08:00',
+    ]);
   });
 });
 
@@ -155,7 +164,11 @@ test('moving an appointment keeps its questions and discussion', async () => {
   const { id } = await addVisit(services, '2027-01-13', ['Question']);
   await saveDiscussion(services, id, 'Agreed');
 
-  await saveAppointment(services, { label: 'Clinic', date: '2027-01-20', time: '09:00' }, { appointmentId: id });
+  await saveAppointment(
+    services,
+    { label: 'Clinic', date: '2027-01-20', time: '09:00' },
+    { appointmentId: id },
+  );
 
   expect(await loadAppointment(services, id)).toMatchObject({
     at: '2027-01-20T09:00',

@@ -3,12 +3,26 @@ import { saveAppointment } from '../../services/care/appointments';
 import { saveCheckup } from '../../services/care/checkups';
 import { loadLabReports, saveLabResults } from '../../services/care/labs';
 import { addQuestion } from '../../services/care/questions';
-import { getControl, pickDateTime, press, queryControls, renderApp, runInApp, typeText } from '../support/renderApp';
+import {
+  getControl,
+  pickDateTime,
+  press,
+  queryControls,
+  renderApp,
+  runInApp,
+  typeText,
+} from '../support/renderApp';
 
 const addVisit = (services, label, date) => saveAppointment(services, { label, date, time: '10:00' });
 
 const addStiTest = (services) =>
-  saveCheckup(services, { type: 'sti', name: '', date: '2026-10-25', result: 'Negative', nextDate: '2027-01-25' });
+  saveCheckup(services, {
+    type: 'sti',
+    name: '',
+    date: '2026-10-25',
+    result: 'Negative',
+    nextDate: '2027-01-25',
+  });
 
 const addLabReport = (services) =>
   saveLabResults(services, {
@@ -37,7 +51,14 @@ test('questions left open move to the next visit', async () => {
     },
   });
 
-  await press('Care', /^Appointments, /, /^Earlier, /, 'Asked', 'Move 1 open question to the next visit', 'Back');
+  await press(
+    'Care',
+    /^Appointments, /,
+    /^Earlier, /,
+    'Asked',
+    'Move 1 open question to the next visit',
+    'Back',
+  );
 
   expect(getControl(/^Later, .*1 question to raise/)).toBeTruthy();
 });

@@ -7,7 +7,11 @@ import { toLocalDateTime } from '../../utils/timeZone';
 import { createTestServices } from '../support/createTestServices';
 
 const addCheckup = (services, fields, id) =>
-  saveCheckup(services, { type: 'sti', name: '', date: '2026-12-01', result: '', nextDate: null, ...fields }, id);
+  saveCheckup(
+    services,
+    { type: 'sti', name: '', date: '2026-12-01', result: '', nextDate: null, ...fields },
+    id,
+  );
 
 const syncAndListTimes = async (services, kind = 'checkup') => {
   await syncReminders(services);
@@ -52,7 +56,12 @@ test('two vaccines keep separate next dates', async () => {
   const services = createTestServices();
 
   await addCheckup(services, { type: 'vaccination', name: 'HPV', nextDate: '2027-02-01' });
-  await addCheckup(services, { type: 'vaccination', name: 'Mpox', date: '2027-01-05', nextDate: '2027-02-02' });
+  await addCheckup(services, {
+    type: 'vaccination',
+    name: 'Mpox',
+    date: '2027-01-05',
+    nextDate: '2027-02-02',
+  });
 
   expect(await syncAndListTimes(services)).toEqual(['2027-02-01T09:00', '2027-02-02T09:00']);
 });

@@ -11,7 +11,11 @@ import { createTestServices } from '../support/createTestServices';
 const createRow = (fields) => ({ test: 'Estradiol', value: '164', unit: '', range: '', ...fields });
 
 const saveRows = (services, rows, report = {}, options) =>
-  saveLabResults(services, { date: '2027-01-12', drawTime: null, rows: rows.map(createRow), ...report }, options);
+  saveLabResults(
+    services,
+    { date: '2027-01-12', drawTime: null, rows: rows.map(createRow), ...report },
+    options,
+  );
 
 const loadValues = async (services, reportId) =>
   (await loadLabReport(services, reportId)).results.map(({ value }) => value);
@@ -20,7 +24,10 @@ test('values stay as printed and in printed order', async () => {
   const services = createTestServices();
   const values = ['<0,05', '5,100', 'negative', '007', '1.10', '1e3', '1:160', '≥ 90'];
 
-  const reportId = await saveRows(services, values.map((value) => ({ value })));
+  const reportId = await saveRows(
+    services,
+    values.map((value) => ({ value })),
+  );
 
   expect(await loadValues(services, reportId)).toEqual(values);
 });
@@ -71,7 +78,10 @@ test('a test is listed once, with its latest result', async () => {
 });
 
 test('suggestions ignore case and accents, and leave out tests already in the report', () => {
-  const tests = ['Östradiol', 'Östron', 'TSH'].map((test) => ({ latest: createRow({ test }), resultCount: 1 }));
+  const tests = ['Östradiol', 'Östron', 'TSH'].map((test) => ({
+    latest: createRow({ test }),
+    resultCount: 1,
+  }));
 
   expect(suggestLabTests(tests, 'ostr', ['Östron']).map(({ test }) => test)).toEqual(['Östradiol']);
 });
@@ -86,9 +96,22 @@ describe('the time since the last hormone dose', () => {
 
   const arrangeDoses = async () => {
     const services = createTestServices({ now: '2027-01-09T06:00' });
-    const phases = [{ startsAt: '2027-01-09T00:00', endsAt: null, dose: '', schedule: createDailySchedule('2027-01-09', ['07:00']) }];
+    const phases = [
+      {
+        startsAt: '2027-01-09T00:00',
+        endsAt: null,
+        dose: '',
+        schedule: createDailySchedule('2027-01-09', ['07:00']),
+      },
+    ];
     await addSource(services, { type: 'hrt', purpose: 'therapy', form: 'gel', name: 'Gel', phases });
-    await addSource(services, { type: 'supplement', purpose: 'medication', form: 'tablet', name: 'Iron', phases });
+    await addSource(services, {
+      type: 'supplement',
+      purpose: 'medication',
+      form: 'tablet',
+      name: 'Iron',
+      phases,
+    });
     await takeDose(services, '2027-01-09', '07:00');
     await takeDose(services, '2027-01-12', '09:30');
     return services;

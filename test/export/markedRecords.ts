@@ -43,7 +43,10 @@ export const addEntry = ({ database, createId }, fields) =>
 
 export const addBleeding = ({ database }, dates) =>
   database.write((sql) =>
-    insertCycleDays(sql, dates.map((date) => ({ date, bleeding: 'medium', isMenstrual: true, importId: null }))),
+    insertCycleDays(
+      sql,
+      dates.map((date) => ({ date, bleeding: 'medium', isMenstrual: true, importId: null })),
+    ),
   );
 
 /** Fills every public field with `getText(fieldName)`. Returns the id of the hormone source. */
@@ -57,16 +60,29 @@ export const addPublicRecords = async (services, getText = (field) => `my-${fiel
     name: getText('sourceName'),
     phases: createPhases(getText('dose'), createDailySchedule('2026-12-01', ['08:00'])),
   });
-  const [firstDose] = await loadOccurrences(services, { startDate: '2026-12-01', endDate: '2026-12-01' }, sourceId);
+  const [firstDose] = await loadOccurrences(
+    services,
+    { startDate: '2026-12-01', endDate: '2026-12-01' },
+    sourceId,
+  );
   await completeDose(services, firstDose.id);
   services.clock.setNow(now);
 
   await updateProfile(services, { pronouns: getText('pronouns'), bleedingTerm: getText('term') });
-  const visitId = await saveAppointment(services, { label: getText('label'), date: '2027-02-20', time: '10:00' });
+  const visitId = await saveAppointment(services, {
+    label: getText('label'),
+    date: '2027-02-20',
+    time: '10:00',
+  });
   await addQuestion(services, getText('question'), visitId);
   await addBleeding(services, ['2026-11-02', '2026-11-30', '2026-12-30']);
   await addEntry(services, { date: '2026-12-05', mood: 4, pain: 0, bodySigns: [getText('bodySign')] });
-  const row = { test: getText('test'), value: getText('value'), unit: getText('unit'), range: getText('range') };
+  const row = {
+    test: getText('test'),
+    value: getText('value'),
+    unit: getText('unit'),
+    range: getText('range'),
+  };
   await saveLabResults(services, { date: '2026-12-02', drawTime: '08:00', rows: [row] });
   const checkup = { name: getText('checkupName'), result: getText('result') };
   await saveCheckup(services, { ...checkup, type: 'other', date: '2026-12-03', nextDate: null });
@@ -83,7 +99,11 @@ export const addPrivateRecords = async (services) => {
     form: 'session',
     phases: createPhases('', createDailySchedule('2026-12-01', ['08:00'])),
   });
-  const [session] = await loadOccurrences(services, { startDate: '2026-12-01', endDate: '2026-12-01' }, sessionId);
+  const [session] = await loadOccurrences(
+    services,
+    { startDate: '2026-12-01', endDate: '2026-12-01' },
+    sessionId,
+  );
   await completeDose(services, session.id, { note: 'SESSIONNOTE' });
 
   for (const [type, additionalDoseCount, startsAt] of [
@@ -91,7 +111,9 @@ export const addPrivateRecords = async (services) => {
     ['doxypep', 0, '2026-12-23T21:00'],
   ]) {
     services.clock.setLocalTime(startsAt);
-    const phases = [{ startsAt, endsAt: null, dose: '', schedule: { kind: 'onDemand', additionalDoseCount } }];
+    const phases = [
+      { startsAt, endsAt: null, dose: '', schedule: { kind: 'onDemand', additionalDoseCount } },
+    ];
     const sourceId = await addSource(services, { type, purpose: 'prevention', form: 'tablet', phases });
     await updateDose(services, await startOnDemandDose(services, sourceId), { note: 'ONDEMANDNOTE' });
   }
@@ -99,6 +121,10 @@ export const addPrivateRecords = async (services) => {
 
   await addEntry(services, { date: '2026-12-17', sex: true, libido: 3 });
   await addEntry(services, { date: '2026-12-06', note: 'JOURNALNOTE', tags: ['JOURNALTAG'] });
-  const visitId = await saveAppointment(services, { label: 'Earlier visit', date: '2026-12-08', time: '10:00' });
+  const visitId = await saveAppointment(services, {
+    label: 'Earlier visit',
+    date: '2026-12-08',
+    time: '10:00',
+  });
   await saveDiscussion(services, visitId, 'DISCUSSION');
 };

@@ -27,7 +27,8 @@ import {
 
 const DEFAULT_OPTIONS = createDefaultExportOptions('2027-01-12');
 
-const buildHtml = async (services, options) => (await createReport(services, { ...DEFAULT_OPTIONS, ...options })).html;
+const buildHtml = async (services, options) =>
+  (await createReport(services, { ...DEFAULT_OPTIONS, ...options })).html;
 
 const listTexts = (markup, tagName) =>
   DomUtils.getElementsByTagName(tagName, parseDocument(markup)).map(DomUtils.textContent);
@@ -98,7 +99,9 @@ describe('sections', () => {
   test('an empty period has none, and says so', async () => {
     const markup = await buildHtml(createTestServices());
 
-    expect(listTexts(markup, 'section')).toEqual(['Nothing was recorded for this period and these sections.']);
+    expect(listTexts(markup, 'section')).toEqual([
+      'Nothing was recorded for this period and these sections.',
+    ]);
   });
 
   test('leaving all out prints no record', async () => {
@@ -121,7 +124,7 @@ describe('sections', () => {
     expect(findMarkers(text, ['my-result', 'my-value', 'my-bodySign', 'Earlier visit'])).toEqual([]);
   });
 
-  test("a dose that is still due today is not counted as unrecorded", async () => {
+  test('a dose that is still due today is not counted as unrecorded', async () => {
     const services = createTestServices();
     await addPublicRecords(services);
 
@@ -131,7 +134,10 @@ describe('sections', () => {
 
 describe('questions', () => {
   test("the next visit's are printed although it lies after the period", async () => {
-    const text = await buildText(await createFilledServices(), { startDate: '2020-01-01', endDate: '2020-02-01' });
+    const text = await buildText(await createFilledServices(), {
+      startDate: '2020-01-01',
+      endDate: '2020-02-01',
+    });
 
     expect(text).toContain('my-question');
   });
@@ -185,7 +191,13 @@ describe('cycles', () => {
     const steps = [{ id: '', firstDayNumber: 1, lastDayNumber: 21, time: '21:00', action: 'dose' }];
     const schedule = { kind: 'cyclic', anchorDate: '2027-01-04', lengthDays: 28, breakStartDay: 22, steps };
     const phases = [{ startsAt: '2027-01-04T00:00', endsAt: null, dose: '', schedule }];
-    const pillId = await addSource(services, { type: 'pill', purpose: 'contraception', form: 'tablet', regimen: 'break', phases });
+    const pillId = await addSource(services, {
+      type: 'pill',
+      purpose: 'contraception',
+      form: 'tablet',
+      regimen: 'break',
+      phases,
+    });
 
     expect(await buildText(services)).toContain('contraceptive’s break');
     expect(await buildText(services, { excludedSourceIds: [pillId] })).not.toContain('break');
@@ -248,7 +260,11 @@ describe('long periods', () => {
     const controller = new AbortController();
     const progressOptions = { signal: controller.signal, onProgress: () => controller.abort() };
 
-    const report = createReport(createTestServices(), { ...DEFAULT_OPTIONS, startDate: '2017-01-12' }, progressOptions);
+    const report = createReport(
+      createTestServices(),
+      { ...DEFAULT_OPTIONS, startDate: '2017-01-12' },
+      progressOptions,
+    );
 
     await expect(report).rejects.toThrow('stepIndex=1');
   });
@@ -273,14 +289,18 @@ describe('sharing', () => {
 
     await shareReport(services, await createReport(services, DEFAULT_OPTIONS));
 
-    expect(services.fileStore.sharedFiles).toMatchObject([{ name: 'summary-2027-01-12.pdf', mimeType: 'application/pdf' }]);
+    expect(services.fileStore.sharedFiles).toMatchObject([
+      { name: 'summary-2027-01-12.pdf', mimeType: 'application/pdf' },
+    ]);
   });
 
   test('a failed share leaves no file', async () => {
     const services = createTestServices();
     services.fileStore.shareFile = () => Promise.reject(new Error('No receiver'));
 
-    await expect(shareReport(services, await createReport(services, DEFAULT_OPTIONS))).rejects.toThrow('No receiver');
+    await expect(shareReport(services, await createReport(services, DEFAULT_OPTIONS))).rejects.toThrow(
+      'No receiver',
+    );
 
     expect(services.fileStore.listUris()).toEqual([]);
   });

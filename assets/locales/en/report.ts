@@ -70,7 +70,8 @@ export const report = {
     moodSummary_one: 'Recorded on {{count}} day. Average {{mean}} of 5.',
     moodSummary_other: 'Recorded on {{count}} days. Average {{mean}} of 5.',
     painSummary_one: 'Recorded on {{count}} day. Average {{mean}} of 10, highest {{max}} on {{date}}.',
-    painSummary_other: 'Recorded on {{count}} days. Average {{mean}} of 10, highest {{max}}, last on {{date}}.',
+    painSummary_other:
+      'Recorded on {{count}} days. Average {{mean}} of 10, highest {{max}}, last on {{date}}.',
   },
   hotFlashes: {
     summary_one: '{{total}} recorded on {{count}} day.',

@@ -1,6 +1,14 @@
 import type { ReportData } from '../../../types/export';
 import { getAppointmentLabel } from '../../care/describe';
-import { renderDetail, renderLine, renderOmission, renderSection, renderTable, renderUserText, type ReportContext } from '../elements';
+import {
+  renderDetail,
+  renderLine,
+  renderOmission,
+  renderSection,
+  renderTable,
+  renderUserText,
+  type ReportContext,
+} from '../elements';
 import type { Markup } from '../html';
 import { describeVisitTime, renderQuestionList } from './questions';
 
@@ -15,9 +23,18 @@ export const renderAppointments = ({ appointments }: ReportData, context: Report
       .slice(-MAX_APPOINTMENT_COUNT)
       .reverse()
       .map((appointment) => [
-        [renderUserText(getAppointmentLabel(appointment, t)), renderDetail(describeVisitTime(appointment, context))],
-        [renderQuestionList(appointment.questions), appointment.discussed && renderLine(renderUserText(appointment.discussed))],
+        [
+          renderUserText(getAppointmentLabel(appointment, t)),
+          renderDetail(describeVisitTime(appointment, context)),
+        ],
+        [
+          renderQuestionList(appointment.questions),
+          appointment.discussed && renderLine(renderUserText(appointment.discussed)),
+        ],
       ]),
   );
-  return renderSection(t('report.sections.appointments'), [table, renderOmission(appointments.length, MAX_APPOINTMENT_COUNT, context)]);
+  return renderSection(t('report.sections.appointments'), [
+    table,
+    renderOmission(appointments.length, MAX_APPOINTMENT_COUNT, context),
+  ]);
 };

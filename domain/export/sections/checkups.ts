@@ -1,16 +1,26 @@
 import type { CompletedCheckup } from '../../../types/care';
 import type { ReportData } from '../../../types/export';
 import { getCheckupName } from '../../care/describe';
-import { joinContents, renderLine, renderOmission, renderSection, renderTable, renderUserText, type ReportContext } from '../elements';
+import {
+  joinContents,
+  renderLine,
+  renderOmission,
+  renderSection,
+  renderTable,
+  renderUserText,
+  type ReportContext,
+} from '../elements';
 import type { Content, Markup } from '../html';
 
 const MAX_RESULT_COUNT = 8;
 
 const renderHistory = (history: CompletedCheckup[], context: ReportContext): Content => [
-    history
-      .slice(0, MAX_RESULT_COUNT)
-      .map(({ date, result }) => renderLine(joinContents([context.formatter.formatDate(date), result && renderUserText(result)]))),
-    renderOmission(history.length, MAX_RESULT_COUNT, context),
+  history
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ date, result }) =>
+      renderLine(joinContents([context.formatter.formatDate(date), result && renderUserText(result)])),
+    ),
+  renderOmission(history.length, MAX_RESULT_COUNT, context),
 ];
 
 export const renderCheckups = ({ checkups }: ReportData, context: ReportContext): Markup | null => {

@@ -11,7 +11,8 @@ import {
   describeLevelCounts,
   describeRange,
   renderDetail,
-  renderOmission, renderSection,
+  renderOmission,
+  renderSection,
   renderTable,
   type ReportContext,
 } from '../elements';
@@ -23,7 +24,11 @@ const MAX_EPISODE_COUNT = 12;
 const describeLengths = (cycles: Cycle[], { t }: ReportContext): string | false => {
   const lengths = listCycleLengths(cycles);
   if (lengths.length === 0) return false;
-  const figures = { mean: Math.round(getMean(lengths)), min: Math.min(...lengths), max: Math.max(...lengths) };
+  const figures = {
+    mean: Math.round(getMean(lengths)),
+    min: Math.min(...lengths),
+    max: Math.max(...lengths),
+  };
   return t('report.cycle.lengths', { count: lengths.length, ...figures });
 };
 
@@ -38,7 +43,12 @@ const describeEstimate = ({ estimate }: ReportCycles, context: ReportContext): s
 };
 
 const describeFlow = (days: CycleDay[], { t }: ReportContext): Content => [
-  describeLevelCounts(BLEEDING_LEVELS, days, ({ bleeding }) => bleeding, (level) => t(`cycle.bleedingLevels.${level}`)),
+  describeLevelCounts(
+    BLEEDING_LEVELS,
+    days,
+    ({ bleeding }) => bleeding,
+    (level) => t(`cycle.bleedingLevels.${level}`),
+  ),
   days.some(({ isMenstrual }) => !isMenstrual) && renderDetail(t('report.cycle.notMenstrual')),
 ];
 
@@ -51,14 +61,20 @@ const describeCycle = ({ lengthDays, reviewStatus }: Cycle, { t }: ReportContext
 /** One row for each run of bleeding days, latest first, so bleeding between cycle starts stands out. */
 const renderEpisodes = ({ days, cycles }: ReportCycles, context: ReportContext): Content => {
   const { t } = context;
-  const episodes = groupDateRuns(days.map(({ date }) => date), MAX_FLOW_GAP_DAYS);
+  const episodes = groupDateRuns(
+    days.map(({ date }) => date),
+    MAX_FLOW_GAP_DAYS,
+  );
   if (episodes.length === 0) return null;
 
   const createRow = (episode: DateRange): [Content, ...Content[]] => {
     const startedCycles = cycles.filter(({ startDate }) => isDateInRange(startDate, episode));
     return [
       describeRange(episode, context),
-      describeFlow(days.filter(({ date }) => isDateInRange(date, episode)), context),
+      describeFlow(
+        days.filter(({ date }) => isDateInRange(date, episode)),
+        context,
+      ),
       joinParts(startedCycles.map((cycle) => describeCycle(cycle, context))),
     ];
   };

@@ -20,8 +20,15 @@ export const renderHighlights = (data: ReportData, context: ReportContext): Mark
 
   const figures = [
     ['lastBleeding', lastCycle && formatter.formatDate(lastCycle.startDate)],
-    ['cycleLength', cycleLengths.length > 0 && t('common.dayCount', { count: Math.round(getMean(cycleLengths)) })],
-    ['mood', moods.length > 0 && t('report.outOf', { value: formatTenths(getMean(moods), context), max: MOOD_LEVELS.length })],
+    [
+      'cycleLength',
+      cycleLengths.length > 0 && t('common.dayCount', { count: Math.round(getMean(cycleLengths)) }),
+    ],
+    [
+      'mood',
+      moods.length > 0 &&
+        t('report.outOf', { value: formatTenths(getMean(moods), context), max: MOOD_LEVELS.length }),
+    ],
     ['pain', pains.length > 0 && t('report.outOf', { value: getMaximum(pains), max: MAX_PAIN })],
     ['bodySign', topBodySign && renderUserText(getBodySignLabel(topBodySign.name, t))],
     ['hotFlashes', data.hotFlashes.length > 0 && formatter.formatNumber(data.hotFlashes.length)],
@@ -29,6 +36,9 @@ export const renderHighlights = (data: ReportData, context: ReportContext): Mark
 
   const boxes = figures
     .filter(([, value]) => value)
-    .map(([key, value]) => html`<div><strong>${value}</strong>${renderDetail(t(`report.highlights.${key}`, { term }))}</div>`);
+    .map(
+      ([key, value]) =>
+        html`<div><strong>${value}</strong>${renderDetail(t(`report.highlights.${key}`, { term }))}</div>`,
+    );
   return boxes.length >= MIN_FIGURE_COUNT ? html`<div class="highlights">${boxes}</div>` : null;
 };

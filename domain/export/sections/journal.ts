@@ -25,7 +25,14 @@ const renderMood = (entries: JournalEntry[], context: ReportContext): Content =>
   const mean = formatTenths(getMean(getValues(moods)), context);
   return [
     renderLine(t('report.symptoms.moodSummary', { count: countDates(moods), mean })),
-    renderDetail(describeLevelCounts(MOOD_LEVELS, moods, ({ value }) => value, (level) => t(`journal.moods.${level}`))),
+    renderDetail(
+      describeLevelCounts(
+        MOOD_LEVELS,
+        moods,
+        ({ value }) => value,
+        (level) => t(`journal.moods.${level}`),
+      ),
+    ),
   ];
 };
 
@@ -78,11 +85,20 @@ export const renderSex = ({ entries }: ReportData, { t, formatter }: ReportConte
   const lastDate = sexEntries.at(-1)?.date;
   const libidos = listLevels(entries, 'libido');
   const facts = renderFacts([
-    [t('journal.sex'), lastDate && t('report.sex.days', { count: countDates(sexEntries), date: formatter.formatDate(lastDate) })],
+    [
+      t('journal.sex'),
+      lastDate &&
+        t('report.sex.days', { count: countDates(sexEntries), date: formatter.formatDate(lastDate) }),
+    ],
     [
       t('journal.libido'),
       libidos.length > 0 &&
-        describeLevelCounts(LIBIDO_LEVELS, libidos, ({ value }) => value, (level) => t(`journal.libidoLevels.${level}`)),
+        describeLevelCounts(
+          LIBIDO_LEVELS,
+          libidos,
+          ({ value }) => value,
+          (level) => t(`journal.libidoLevels.${level}`),
+        ),
     ],
   ]);
   return facts && renderSection(t('report.sex.title'), facts);

@@ -6,7 +6,8 @@ import {
   joinContents,
   renderDetail,
   renderLine,
-  renderOmission, renderSection,
+  renderOmission,
+  renderSection,
   renderTable,
   renderUserText,
   type ReportContext,
@@ -36,7 +37,9 @@ const renderEarlier = (results: LabResult[], latest: LabResult, context: ReportC
       context.formatter.formatDate(result.date),
       result.range !== latest.range && renderUserText(describeReferenceRange(result.range, context)),
     ]);
-    return html`<span class="item">${renderUserText(describeLabValue(result))} <span class="detail">(${details})</span></span> `;
+    return html`<span class="item"
+      >${renderUserText(describeLabValue(result))} <span class="detail">(${details})</span></span
+    > `;
   });
   return [items, renderOmission(results.length, MAX_EARLIER_RESULT_COUNT, context)];
 };
@@ -45,8 +48,13 @@ const renderDraws = (reports: LabReportDetail[], context: ReportContext): Conten
   const { t, formatter } = context;
   const lines = reports.flatMap(({ date, drawTime, doseGaps }) => {
     if (!drawTime) return [];
-    const drawnAt = t('care.dayAtTime', { day: formatter.formatDate(date), time: formatter.formatTime(drawTime) });
-    return renderDetail(joinContents([drawnAt, ...doseGaps.map((gap) => renderUserText(describeDoseGap(gap, t)))]));
+    const drawnAt = t('care.dayAtTime', {
+      day: formatter.formatDate(date),
+      time: formatter.formatTime(drawTime),
+    });
+    return renderDetail(
+      joinContents([drawnAt, ...doseGaps.map((gap) => renderUserText(describeDoseGap(gap, t)))]),
+    );
   });
   return (
     lines.length > 0 && [
@@ -63,12 +71,23 @@ export const renderLabs = ({ labReports }: ReportData, context: ReportContext): 
   const results = labReports.flatMap((report) => report.results);
   const rows = [...groupByKey(results, ({ test }) => test.toLowerCase()).values()].flatMap(
     ([latest, ...earlier]): [Content, ...Content[]][] =>
-      latest ? [[renderUserText(latest.test), renderLatest(latest, context), renderEarlier(earlier, latest, context)]] : [],
+      latest
+        ? [
+            [
+              renderUserText(latest.test),
+              renderLatest(latest, context),
+              renderEarlier(earlier, latest, context),
+            ],
+          ]
+        : [],
   );
   const columns = [
     { title: t('care.labs.test'), widthPercent: 24 },
     { title: t('report.labs.latest'), widthPercent: 31 },
     { title: rows.length < results.length ? t('report.labs.earlier') : '', widthPercent: 45 },
   ];
-  return renderSection(t('report.sections.labs'), [renderTable(columns, rows), renderDraws(labReports, context)]);
+  return renderSection(t('report.sections.labs'), [
+    renderTable(columns, rows),
+    renderDraws(labReports, context),
+  ]);
 };

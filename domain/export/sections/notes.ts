@@ -1,7 +1,16 @@
 import type { ReportData } from '../../../types/export';
 import type { LocalDate } from '../../../types/time';
 import { getSourceName } from '../../../utils/sourceName';
-import { joinContents, renderDetail, renderLine, renderOmission, renderSection, renderTable, renderUserText, type ReportContext } from '../elements';
+import {
+  joinContents,
+  renderDetail,
+  renderLine,
+  renderOmission,
+  renderSection,
+  renderTable,
+  renderUserText,
+  type ReportContext,
+} from '../elements';
 import type { Markup } from '../html';
 
 const MAX_NOTE_COUNT = 500;
@@ -15,8 +24,12 @@ const listNotes = ({ entries, sources }: ReportData, { t }: ReportContext): Note
     .map(({ date, note, tags }) => ({ date, text: note, labels: tags }));
   const doseNotes = sources
     .flatMap(({ occurrences }) => occurrences)
-    .flatMap(({ date, event, source }) => (event?.note ? { date, text: event.note, labels: [getSourceName(source, t)] } : []));
-  return [...journalNotes, ...doseNotes].sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+    .flatMap(({ date, event, source }) =>
+      event?.note ? { date, text: event.note, labels: [getSourceName(source, t)] } : [],
+    );
+  return [...journalNotes, ...doseNotes].sort(
+    (first, second) => Number(first.date > second.date) - Number(first.date < second.date),
+  );
 };
 
 export const renderNotes = (data: ReportData, context: ReportContext): Markup | null => {
@@ -33,5 +46,8 @@ export const renderNotes = (data: ReportData, context: ReportContext): Markup | 
         [text && renderLine(renderUserText(text)), renderDetail(joinContents(labels.map(renderUserText)))],
       ]),
   );
-  return renderSection(t('report.notes.title'), [table, renderOmission(notes.length, MAX_NOTE_COUNT, context)]);
+  return renderSection(t('report.notes.title'), [
+    table,
+    renderOmission(notes.length, MAX_NOTE_COUNT, context),
+  ]);
 };

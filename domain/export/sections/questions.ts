@@ -9,11 +9,19 @@ export const renderQuestionList = (questions: Question[]): Content => {
   const items = questions.map(
     ({ text, isAsked }) => html`<li><span class="box">${isAsked && '✓'}</span>${renderUserText(text)}</li>`,
   );
-  return items.length > 0 && html`<ol>${items}</ol>`;
+  return (
+    items.length > 0 &&
+    html`<ol>
+      ${items}
+    </ol>`
+  );
 };
 
 export const describeVisitTime = ({ at }: Appointment, { t, formatter }: ReportContext): string =>
-  t('care.dayAtTime', { day: formatter.formatDate(getDatePart(at)), time: formatter.formatTime(getTimePart(at)) });
+  t('care.dayAtTime', {
+    day: formatter.formatDate(getDatePart(at)),
+    time: formatter.formatTime(getTimePart(at)),
+  });
 
 export const renderQuestions = (data: ReportData, context: ReportContext): Markup | null => {
   const { t, formatter } = context;
@@ -21,7 +29,10 @@ export const renderQuestions = (data: ReportData, context: ReportContext): Marku
   if (questions.length === 0 && !leftOpen) return null;
 
   const section = renderSection(t('report.sections.questions'), [
-    visit && renderDetail(joinContents([renderUserText(getAppointmentLabel(visit, t)), describeVisitTime(visit, context)])),
+    visit &&
+      renderDetail(
+        joinContents([renderUserText(getAppointmentLabel(visit, t)), describeVisitTime(visit, context)]),
+      ),
     renderQuestionList(questions),
     leftOpen && [
       html`<h3>${t('report.questions.leftOpen', { date: formatter.formatDate(leftOpen.date) })}</h3>`,

@@ -8,7 +8,8 @@ import {
   joinContents,
   renderDetail,
   renderLine,
-  renderOmission, renderSection,
+  renderOmission,
+  renderSection,
   renderTable,
   renderUserText,
   type ReportContext,
@@ -23,7 +24,10 @@ const MAX_DOSE_DATE_COUNT = 6;
 type DescribedPeriod = Period & { dose: string; description: string; isDated: boolean };
 
 /** Phases and pauses in order. A new pack starts a phase but changes nothing, so equal neighbors are merged. */
-const listPeriods = ({ source, hasHiddenDoses }: ReportSource, { t, formatter }: ReportContext): DescribedPeriod[] => {
+const listPeriods = (
+  { source, hasHiddenDoses }: ReportSource,
+  { t, formatter }: ReportContext,
+): DescribedPeriod[] => {
   const periods: DescribedPeriod[] = [];
   for (const { startsAt, endsAt, dose, schedule } of source.phases) {
     const description = describeSchedule(schedule, source.type, t, formatter);
@@ -35,7 +39,13 @@ const listPeriods = ({ source, hasHiddenDoses }: ReportSource, { t, formatter }:
     } else periods.push({ startsAt, endsAt, dose, description, isDated });
   }
   for (const { startsAt, endsAt, kind } of source.pauses) {
-    periods.push({ startsAt, endsAt, dose: '', description: t(`report.routine.pauseKinds.${kind}`), isDated: true });
+    periods.push({
+      startsAt,
+      endsAt,
+      dose: '',
+      description: t(`report.routine.pauseKinds.${kind}`),
+      isDated: true,
+    });
   }
   return periods.sort((first, second) => first.startsAt.localeCompare(second.startsAt));
 };
@@ -49,20 +59,34 @@ const describePeriodDates = (period: Period, context: ReportContext): string => 
 };
 
 /** The periods that overlap `range`, are current or are planned, latest first. */
-const renderSchedule = (reportSource: ReportSource, { range, today }: ReportData, context: ReportContext): Content => {
+const renderSchedule = (
+  reportSource: ReportSource,
+  { range, today }: ReportData,
+  context: ReportContext,
+): Content => {
   const periods = listPeriods(reportSource, context)
     .filter((period) => isOverlapping(period, range) || (getLastDate(period) ?? today) >= today)
     .reverse();
   return [
-    periods.slice(0, MAX_PERIOD_COUNT).map((period) => [
-      renderLine(joinContents([period.dose && html`<strong>${renderUserText(period.dose)}</strong>`, period.description])),
-      period.isDated && renderDetail(describePeriodDates(period, context)),
-    ]),
+    periods
+      .slice(0, MAX_PERIOD_COUNT)
+      .map((period) => [
+        renderLine(
+          joinContents([
+            period.dose && html`<strong>${renderUserText(period.dose)}</strong>`,
+            period.description,
+          ]),
+        ),
+        period.isDated && renderDetail(describePeriodDates(period, context)),
+      ]),
     renderOmission(periods.length, MAX_PERIOD_COUNT, context),
   ];
 };
 
-const renderCounts = ({ occurrences, hasHiddenDoses, lastChangeDate, nextChangeDate }: ReportSource, { t }: ReportContext): Content => {
+const renderCounts = (
+  { occurrences, hasHiddenDoses, lastChangeDate, nextChangeDate }: ReportSource,
+  { t }: ReportContext,
+): Content => {
   if (occurrences.length === 0) {
     return !hasHiddenDoses && !lastChangeDate && !nextChangeDate && renderDetail(t('report.routine.none'));
   }
@@ -71,7 +95,12 @@ const renderCounts = ({ occurrences, hasHiddenDoses, lastChangeDate, nextChangeD
     return count > 0 && t(`report.routine.${status === 'due' ? 'unrecorded' : status}`, { count });
   });
   return [
-    renderLine(t('report.routine.done', { doneCount: countByStatus(occurrences, 'done'), dueCount: occurrences.length })),
+    renderLine(
+      t('report.routine.done', {
+        doneCount: countByStatus(occurrences, 'done'),
+        dueCount: occurrences.length,
+      }),
+    ),
     renderDetail(joinParts(otherCounts)),
   ];
 };
@@ -79,15 +108,23 @@ const renderCounts = ({ occurrences, hasHiddenDoses, lastChangeDate, nextChangeD
 const renderRecord = (reportSource: ReportSource, context: ReportContext): Content => {
   const { t, formatter } = context;
   const { occurrences, hasHiddenDoses, lastChangeDate, nextChangeDate } = reportSource;
-  const doneDates = occurrences.filter(({ status, cadence }) => status === 'done' && cadence !== 'daily').map(({ date }) => date);
+  const doneDates = occurrences
+    .filter(({ status, cadence }) => status === 'done' && cadence !== 'daily')
+    .map(({ date }) => date);
   const latestDates = [...new Set(doneDates)].slice(-MAX_DOSE_DATE_COUNT).reverse();
   return [
     renderCounts(reportSource, context),
-    lastChangeDate && lastChangeDate !== latestDates[0] &&
+    lastChangeDate &&
+      lastChangeDate !== latestDates[0] &&
       renderDetail(t('report.routine.lastChange', { date: formatter.formatDate(lastChangeDate) })),
     latestDates.length > 0 &&
-      renderDetail(t('report.routine.latest', { dates: joinParts(latestDates.map((date) => formatter.formatDate(date))) })),
-    nextChangeDate && renderDetail(t('report.routine.nextChange', { date: formatter.formatDate(nextChangeDate) })),
+      renderDetail(
+        t('report.routine.latest', {
+          dates: joinParts(latestDates.map((date) => formatter.formatDate(date))),
+        }),
+      ),
+    nextChangeDate &&
+      renderDetail(t('report.routine.nextChange', { date: formatter.formatDate(nextChangeDate) })),
     hasHiddenDoses && renderDetail(t('report.routine.hidden')),
   ];
 };
@@ -114,7 +151,11 @@ export const renderRoutine = (data: ReportData, context: ReportContext): Markup 
       { title: t('report.routine.schedule'), widthPercent: 40 },
       { title: t('report.routine.recorded'), widthPercent: 33 },
     ],
-    sources.map((source) => [renderName(source, context), renderSchedule(source, data, context), renderRecord(source, context)]),
+    sources.map((source) => [
+      renderName(source, context),
+      renderSchedule(source, data, context),
+      renderRecord(source, context),
+    ]),
   );
   return renderSection(t('report.sections.routine'), table);
 };

@@ -1,5 +1,11 @@
 import type { ReportData } from '../../../types/export';
-import { countDaysBetween, createLocalDate, getMonthPart, getMonthRange, listDates } from '../../../utils/localDate';
+import {
+  countDaysBetween,
+  createLocalDate,
+  getMonthPart,
+  getMonthRange,
+  listDates,
+} from '../../../utils/localDate';
 import { renderDetail, renderSection, renderUserText, type ReportContext } from '../elements';
 import { html, type Markup } from '../html';
 import { listTimelineRows, type Granularity, type TimelineRow } from '../timelineRows';
@@ -17,10 +23,12 @@ const createMonthBlock = (month: string, { formatter }: ReportContext): Block =>
 
 const createYearBlock = (year: string, { formatter }: ReportContext): Block => ({
   title: year,
-  columns: Array.from({ length: 12 }, (_, index) => createLocalDate(Number(year), index + 1, 1)).map((date) => ({
-    key: getMonthPart(date),
-    title: formatter.formatDate(date, 'shortMonth'),
-  })),
+  columns: Array.from({ length: 12 }, (_, index) => createLocalDate(Number(year), index + 1, 1)).map(
+    (date) => ({
+      key: getMonthPart(date),
+      title: formatter.formatDate(date, 'shortMonth'),
+    }),
+  ),
 });
 
 /** The blocks that have a record, earliest first. */
@@ -32,14 +40,30 @@ const listBlocks = (rows: TimelineRow[], granularity: Granularity, context: Repo
 };
 
 const renderBlock = ({ title, columns }: Block, rows: TimelineRow[], granularity: Granularity): Markup => {
-  const titles = [title, ...columns.map((column) => column.title)].map((text) => html`<th scope="col">${text}</th>`);
+  const titles = [title, ...columns.map((column) => column.title)].map(
+    (text) => html`<th scope="col">${text}</th>`,
+  );
   const body = rows
     .filter(({ cells }) => columns.some(({ key }) => cells.has(key)))
     .map(({ label, cells }) => {
       const values = columns.map(({ key }) => html`<td>${cells.get(key)}</td>`);
-      return html`<tr><th scope="row">${renderUserText(label)}</th>${values}</tr>`;
+      return html`<tr>
+        <th scope="row">${renderUserText(label)}</th>
+        ${values}
+      </tr>`;
     });
-  return html`<div class="timeline ${granularity}"><table><thead><tr>${titles}</tr></thead><tbody>${body}</tbody></table></div>`;
+  return html`<div class="timeline ${granularity}">
+    <table>
+      <thead>
+        <tr>
+          ${titles}
+        </tr>
+      </thead>
+      <tbody>
+        ${body}
+      </tbody>
+    </table>
+  </div>`;
 };
 
 /** Doses, bleeding and symptoms on one time axis, so that a reader can relate them. */

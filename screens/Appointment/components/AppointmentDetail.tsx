@@ -25,7 +25,11 @@ export const AppointmentDetail = ({ appointmentId }: Props) => {
   const query = useServiceQuery(loadAppointment, appointmentId);
   const title = t('care.appointments.single');
   const openNotes = () => navigation.navigate('AppointmentNotes', { appointmentId });
-  const editNotes = { label: t('common.edit'), accessibilityLabel: t('care.discussion.edit'), onPress: openNotes };
+  const editNotes = {
+    label: t('common.edit'),
+    accessibilityLabel: t('care.discussion.edit'),
+    onPress: openNotes,
+  };
 
   const editButton = (
     <IconButton
@@ -38,9 +42,15 @@ export const AppointmentDetail = ({ appointmentId }: Props) => {
   return (
     <RecordScreen title={title} query={query}>
       {(appointment) => (
-        <Screen header={<StackHeader title={title} trailing={editButton} />} hero={<AppointmentHero appointment={appointment} />}>
+        <Screen
+          header={<StackHeader title={title} trailing={editButton} />}
+          hero={<AppointmentHero appointment={appointment} />}
+        >
           <QuestionSection appointment={appointment} />
-          <SectionHeader title={t('care.discussion.title')} action={appointment.discussed ? editNotes : undefined} />
+          <SectionHeader
+            title={t('care.discussion.title')}
+            action={appointment.discussed ? editNotes : undefined}
+          />
           {appointment.discussed ? (
             <Card>
               <Text>{appointment.discussed}</Text>

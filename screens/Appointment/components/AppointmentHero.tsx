@@ -42,7 +42,13 @@ export const AppointmentHero = ({ appointment }: Props) => {
       </View>
       {reminderTimes.length > 0 && (
         <>
-          <Hint icon={Bell} text={t('care.appointments.reminders', { count: reminderTimes.length, times: joinParts(reminderTimes) })} />
+          <Hint
+            icon={Bell}
+            text={t('care.appointments.reminders', {
+              count: reminderTimes.length,
+              times: joinParts(reminderTimes),
+            })}
+          />
           <ReminderProblemBanner />
         </>
       )}

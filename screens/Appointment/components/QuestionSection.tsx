@@ -30,7 +30,11 @@ export const QuestionSection = ({ appointment }: Props) => {
   const hasStarted = toInstant(appointment.at, clock.getTimeZone()) <= useNow();
   const hasQuestions = appointment.questions.length > 0;
   const openCount = countOpenQuestions(appointment);
-  const addAction = { label: t('common.add'), accessibilityLabel: t('care.questions.add'), onPress: () => setIsAdding(true) };
+  const addAction = {
+    label: t('common.add'),
+    accessibilityLabel: t('care.questions.add'),
+    onPress: () => setIsAdding(true),
+  };
 
   const moveToNextVisit = () =>
     runAction(async (services) => {

@@ -61,7 +61,8 @@ export const CareTiles = ({ overview: { upcoming, nextCheckup, lastLabDate } }: 
   const describeNextCheckup = () => {
     const due = nextCheckup && getCheckupDue(nextCheckup, today);
     if (!nextCheckup || !due || due.status === 'none') return t('care.overview.checkupNone');
-    if (due.status === 'later') return t('care.overview.checkupNext', { date: formatNearDate(due.date, today) });
+    if (due.status === 'later')
+      return t('care.overview.checkupNext', { date: formatNearDate(due.date, today) });
     const name = getCheckupName(nextCheckup, t);
     return t(due.status === 'soon' ? 'care.overview.checkupDueSoon' : 'care.overview.checkupDue', { name });
   };
@@ -73,17 +74,27 @@ export const CareTiles = ({ overview: { upcoming, nextCheckup, lastLabDate } }: 
         tone="appointment"
         title={t('care.appointments.title')}
         subtitle={
-          upcoming.length > 0 ? t('care.overview.upcomingCount', { count: upcoming.length }) : t('care.overview.noUpcoming')
+          upcoming.length > 0
+            ? t('care.overview.upcomingCount', { count: upcoming.length })
+            : t('care.overview.noUpcoming')
         }
         routeName="Appointments"
       />
-      <Tile icon={ClipboardCheck} tone="accent" title={t('care.checkups.title')} subtitle={describeNextCheckup()} routeName="Checkups" />
+      <Tile
+        icon={ClipboardCheck}
+        tone="accent"
+        title={t('care.checkups.title')}
+        subtitle={describeNextCheckup()}
+        routeName="Checkups"
+      />
       <Tile
         icon={FlaskConical}
         tone="fertile"
         title={t('care.labs.title')}
         subtitle={
-          lastLabDate ? t('care.overview.labLast', { date: formatNearDate(lastLabDate, today) }) : t('care.overview.labNone')
+          lastLabDate
+            ? t('care.overview.labLast', { date: formatNearDate(lastLabDate, today) })
+            : t('care.overview.labNone')
         }
         routeName="Labs"
       />
@@ -91,7 +102,9 @@ export const CareTiles = ({ overview: { upcoming, nextCheckup, lastLabDate } }: 
         icon={MapPin}
         tone="therapy"
         title={t('care.overview.sites')}
-        subtitle={siteId ? t('sites.next', { site: t(`sites.names.${siteId}`) }) : t('care.overview.sitesNone')}
+        subtitle={
+          siteId ? t('sites.next', { site: t(`sites.names.${siteId}`) }) : t('care.overview.sitesNone')
+        }
         routeName="InjectionSites"
       />
     </View>

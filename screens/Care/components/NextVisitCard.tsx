@@ -35,7 +35,9 @@ export const NextVisitCard = ({ overview: { upcoming, waitingQuestionCount } }: 
 
   const [visit] = upcoming;
   const title = visit ? getAppointmentLabel(visit, t) : t('care.overview.noVisitTitle');
-  const subtitle = visit ? describeDateTime(visit.at, today, t, formatter) : t('care.overview.noVisitMessage');
+  const subtitle = visit
+    ? describeDateTime(visit.at, today, t, formatter)
+    : t('care.overview.noVisitMessage');
   const count = visit ? countOpenQuestions(visit) : waitingQuestionCount;
   const noQuestionKey = visit?.questions.length ? 'care.questions.allAsked' : 'care.questions.none';
 
@@ -84,7 +86,11 @@ export const NextVisitCard = ({ overview: { upcoming, waitingQuestionCount } }: 
 };
 
 const useStyles = createStyleHook((colors) => ({
-  card: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.panel, backgroundColor: colors.appointmentTint },
+  card: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.appointmentTint,
+  },
   visit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.lg },
   iconTile: {
     width: TILE_SIZE,
@@ -95,6 +101,11 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.card,
   },
   text: { flex: 1 },
-  questions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  questions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   questionCount: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

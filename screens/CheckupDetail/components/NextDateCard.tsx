@@ -47,7 +47,13 @@ export const NextDateCard = ({ checkup }: Props) => {
         onPress={() => navigation.navigate('CheckupForm', { checkupId })}
       >
         {nextDate && (
-          <Button label={t('care.checkups.book')} icon={CalendarPlus} variant="tonal" tone="appointment" onPress={book} />
+          <Button
+            label={t('care.checkups.book')}
+            icon={CalendarPlus}
+            variant="tonal"
+            tone="appointment"
+            onPress={book}
+          />
         )}
       </ListCard>
       {futureDate && <ReminderProblemBanner />}

@@ -31,7 +31,11 @@ export const CheckupEditor = ({ checkupId, defaultValues }: Props) => {
       title={t(checkupId ? 'care.checkups.edit' : 'care.checkups.addTitle')}
       form={form}
       saveValues={(services, values) => saveCheckup(services, values, checkupId)}
-      deletion={checkupId ? { area: 'checkups', deleteRecord: (services) => deleteCheckup(services, checkupId) } : undefined}
+      deletion={
+        checkupId
+          ? { area: 'checkups', deleteRecord: (services) => deleteCheckup(services, checkupId) }
+          : undefined
+      }
     >
       <Card title={defaultValues.type && t(`care.checkups.types.${defaultValues.type}`)}>
         {!defaultValues.type && (
@@ -62,8 +66,19 @@ export const CheckupEditor = ({ checkupId, defaultValues }: Props) => {
         />
         {date ? (
           <>
-            <FormDateTimeField control={control} name="date" mode="date" label={t('common.date')} maximumDate={today} />
-            <FormTextField control={control} name="result" label={t('care.checkups.result')} hint={t('care.checkups.resultHint')} />
+            <FormDateTimeField
+              control={control}
+              name="date"
+              mode="date"
+              label={t('common.date')}
+              maximumDate={today}
+            />
+            <FormTextField
+              control={control}
+              name="result"
+              label={t('care.checkups.result')}
+              hint={t('care.checkups.resultHint')}
+            />
           </>
         ) : null}
       </Card>

@@ -39,7 +39,12 @@ export const NextDateField = ({ baseDate }: Props) => {
         {CHECKUP_INTERVAL_MONTHS.map((monthCount) => {
           const date = addLocalMonths(baseDate, monthCount);
           return (
-            <Chip key={monthCount} label={describeInterval(monthCount)} isSelected={date === field.value} onPress={() => field.onChange(date)} />
+            <Chip
+              key={monthCount}
+              label={describeInterval(monthCount)}
+              isSelected={date === field.value}
+              onPress={() => field.onChange(date)}
+            />
           );
         })}
       </ChipGroup>

@@ -12,13 +12,21 @@ type Props<Value> = {
 };
 
 /** Checkboxes that are all on until the user leaves one out. */
-export const InclusionCard = <Value extends string>({ title, hint, choices, excludedValues, onChange }: Props<Value>) => (
+export const InclusionCard = <Value extends string>({
+  title,
+  hint,
+  choices,
+  excludedValues,
+  onChange,
+}: Props<Value>) => (
   <Card title={title}>
     <ChipGroup>
       {choices.map(({ value, label }) => {
         const isIncluded = !excludedValues.includes(value);
         const toggle = () =>
-          onChange(isIncluded ? [...excludedValues, value] : excludedValues.filter((other) => other !== value));
+          onChange(
+            isIncluded ? [...excludedValues, value] : excludedValues.filter((other) => other !== value),
+          );
         return <Chip key={value} role="checkbox" label={label} isSelected={isIncluded} onPress={toggle} />;
       })}
     </ChipGroup>

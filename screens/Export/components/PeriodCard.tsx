@@ -20,7 +20,10 @@ export const PeriodCard = ({ range: { startDate, endDate }, firstRecordDate, onC
     range: getRecentMonthsRange(today, count),
   }));
   if (firstRecordDate && firstRecordDate <= today) {
-    shortcuts.push({ label: t('care.export.everything'), range: { startDate: firstRecordDate, endDate: today } });
+    shortcuts.push({
+      label: t('care.export.everything'),
+      range: { startDate: firstRecordDate, endDate: today },
+    });
   }
 
   return (
@@ -36,10 +39,22 @@ export const PeriodCard = ({ range: { startDate, endDate }, firstRecordDate, onC
         ))}
       </ChipGroup>
       <FieldRow>
-        <DateTimeField mode="date" label={t('care.export.from')} value={startDate} onChange={(date) => onChange({ startDate: date, endDate })} />
-        <DateTimeField mode="date" label={t('care.export.to')} value={endDate} onChange={(date) => onChange({ startDate, endDate: date })} />
+        <DateTimeField
+          mode="date"
+          label={t('care.export.from')}
+          value={startDate}
+          onChange={(date) => onChange({ startDate: date, endDate })}
+        />
+        <DateTimeField
+          mode="date"
+          label={t('care.export.to')}
+          value={endDate}
+          onChange={(date) => onChange({ startDate, endDate: date })}
+        />
       </FieldRow>
-      <FieldError message={isRangeOrdered({ startDate, endDate }) ? undefined : t('care.errors.periodOrder')} />
+      <FieldError
+        message={isRangeOrdered({ startDate, endDate }) ? undefined : t('care.errors.periodOrder')}
+      />
     </Card>
   );
 };

@@ -39,7 +39,9 @@ export const LabReportCard = ({ report: { id, date, drawTime, results, doseGaps 
         <View key={result.id} accessible style={styles.result}>
           <View style={styles.test}>
             <Text>{result.test}</Text>
-            {result.range !== '' && <Text variant="secondary">{t('care.labs.rangeValue', { range: result.range })}</Text>}
+            {result.range !== '' && (
+              <Text variant="secondary">{t('care.labs.rangeValue', { range: result.range })}</Text>
+            )}
           </View>
           <Text variant="cardTitle">
             {result.value}
