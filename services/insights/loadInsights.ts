@@ -2,6 +2,7 @@ import { listBucketTotals, readFirstRecordDate } from '../../database/insights';
 import { listLabResultsInRange } from '../../database/labResults';
 import { readProfile } from '../../database/profile';
 import { listSources } from '../../database/sources';
+import { isCycleShown } from '../../domain/cycle/buildCycleOverview';
 import { isCountedCycle } from '../../domain/cycle/deriveCycles';
 import { listDoseChanges } from '../../domain/insights/doseChanges';
 import { listLabSeries } from '../../domain/insights/labSeries';
@@ -34,10 +35,9 @@ const readVisibleCycles = async (
   profile: Profile,
   range: DateRange,
 ): Promise<CompletedCycle[] | null> => {
-  if (!profile.cycleFeatures) return null;
+  if (!isCycleShown(profile)) return null;
   const cycles = (await listCycles(sql, range)).filter(isCountedCycle);
-  const expectsCycles = profile.lifeStage === 'cycling' || profile.lifeStage === 'tryingToConceive';
-  return expectsCycles || cycles.length > 1 ? cycles : null;
+  return profile.lifeStage !== 'none' || cycles.length > 1 ? cycles : null;
 };
 
 const readTrends = async (sql: SqlExecutor, profile: Profile, range: DateRange): Promise<Trend[]> => {
