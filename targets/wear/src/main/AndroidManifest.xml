@@ -32,7 +32,6 @@
         <action android:name="android.support.wearable.complications.ACTION_COMPLICATION_UPDATE_REQUEST" />
       </intent-filter>
       <meta-data android:name="android.support.wearable.complications.SUPPORTED_TYPES" android:value="RANGED_VALUE,SHORT_TEXT" />
-      <!-- Watches before Wear OS 4 may ignore the timeline, and then roll over with this update. -->
       <meta-data android:name="android.support.wearable.complications.UPDATE_PERIOD_SECONDS" android:value="3600" />
     </service>
   </application>

@@ -1,0 +1,63 @@
+import { listRecentAppliedActionIds } from '../../database/appliedActions';
+import { readProfile } from '../../database/profile';
+import { readDatasetId } from '../../database/reminderSettings';
+import { isPremiumActive } from '../../domain/premium/premiumStatus';
+import { buildSnapshotTimeline, type TimelineLimit } from '../../domain/widgets/buildSnapshotTimeline';
+import { createNoticeTimeline } from '../../domain/widgets/notices';
+import type { SnapshotTimeline } from '../../types/snapshot';
+import type { SnapshotStyle } from '../../types/widget';
+import { getBleedingTerm } from '../../utils/getBleedingTerm';
+import { addLocalDays } from '../../utils/localDate';
+import type { Services } from '../createServices';
+import { readCurrentOccurrences } from '../doses/readCurrentOccurrences';
+import { getFormatter } from '../preferences';
+import { loadPremiumStatus } from '../premium/loadPremiumStatus';
+import { readToday } from '../today/loadToday';
+
+export type TimelineOptions = { style: SnapshotStyle; dayCount: number };
+
+const APPLIED_ACTION_ID_COUNT = 50;
+
+/** The timeline of the stored data, whatever the Premium status. */
+export const loadTimeline = (
+  services: Services,
+  { style, dayCount }: TimelineOptions,
+  limit?: TimelineLimit,
+): Promise<SnapshotTimeline> =>
+  services.database.read(async (sql) => {
+    const { clock, i18n } = services;
+    const { context: schedule, ...ringInput } = await readToday(sql, clock);
+    const endDate = addLocalDays(schedule.today, dayCount - 1);
+    const input = {
+      schedule,
+      endDate,
+      ringInput,
+      datasetId: await readDatasetId(sql),
+      appliedActionIds: await listRecentAppliedActionIds(sql, APPLIED_ACTION_ID_COUNT),
+      occurrences: await readCurrentOccurrences(sql, schedule, endDate),
+    };
+    const context = {
+      style,
+      t: i18n.t,
+      formatter: getFormatter(services),
+      bleedingTerm: getBleedingTerm(await readProfile(sql), i18n.t),
+      deviceTimeZone: clock.getTimeZone(),
+      now: schedule.now,
+    };
+    return buildSnapshotTimeline(input, context, limit);
+  });
+
+/** The timeline for a surface. It is a notice while the surface is off, and from the end of Premium. */
+export const loadSurfaceTimeline = async (
+  services: Services,
+  { isEnabled, ...options }: TimelineOptions & { isEnabled: boolean },
+): Promise<SnapshotTimeline> => {
+  if (!isEnabled) return createNoticeTimeline('off', services.i18n.t);
+  const status = await loadPremiumStatus(services);
+  // A subscription that renews has probably not ended: the app has only not asked the store.
+  const reason = status.willRenew ? 'outOfDate' : 'lapsed';
+  if (status.premiumUntil === null || !isPremiumActive(status, services.clock.getNow())) {
+    return createNoticeTimeline(reason, services.i18n.t);
+  }
+  return loadTimeline(services, options, { endsAt: status.premiumUntil, reason });
+};

@@ -1,0 +1,3 @@
+// plugins/withWidgets.js registers these names.
+export const IOS_WIDGET_NAME = 'RondelWidget';
+export const ANDROID_WIDGET_NAMES = ['RondelSmall', 'RondelMedium'];
