@@ -67,12 +67,15 @@ export const readLatestIntervalEvent = (sql: SqlExecutor, sourceId: string): Pro
     [sourceId],
   );
 
-export const readEventOfStep = (
+export const readIntervalEvent = (
   sql: SqlExecutor,
   sourceId: string,
   stepId: string,
 ): Promise<DoseEvent | null> =>
-  selectEvent(sql, 'WHERE source_id = ? AND step_id = ? ORDER BY date DESC', [sourceId, stepId]);
+  selectEvent(sql, 'WHERE source_id = ? AND step_id = ? AND interval_index IS NOT NULL ORDER BY date DESC', [
+    sourceId,
+    stepId,
+  ]);
 
 /** The events that are listed on a date in the range, oldest first. */
 export const listDoseEventsInRange = (

@@ -1,6 +1,6 @@
-import { EXTRA_STEP_PREFIX, GRACE_HOURS } from '../../constants/schedule';
+import { EXTRA_STEP_PREFIX, GRACE_HOURS, STEP_IDS } from '../../constants/schedule';
 import type { CurrentOccurrence, Occurrence, SourceHistory } from '../../types/dose';
-import type { ScheduleContext } from '../../types/schedule';
+import type { Period, Phase, ScheduleContext } from '../../types/schedule';
 import type { Instant, LocalDate } from '../../types/time';
 import { addLocalDays, getEarlierDate, joinDateTime } from '../../utils/localDate';
 import { MILLISECONDS_PER_HOUR, toInstant } from '../../utils/timeZone';
@@ -36,9 +36,23 @@ const getScheduledExpiry = (
   return Math.min(Math.max(getDayStartInstant(endDate, context), graceEnd), successor?.dueAt ?? Infinity);
 };
 
-const getPauseExpiry = ({ source, dueDate, dueTime }: Occurrence, context: ScheduleContext): Instant => {
-  const pause = source.pauses.find(({ startsAt }) => startsAt > joinDateTime(dueDate, dueTime));
-  return pause ? toInstant(pause.startsAt, context.timeZone) : Infinity;
+/** Whether an edit gave the same dose of a series a later date. */
+const reschedulesDose = ({ schedule }: Phase, { intervalIndex, dueDate }: Occurrence): boolean =>
+  schedule.kind === 'interval' &&
+  (schedule.firstIntervalIndex ?? 0) === intervalIndex &&
+  schedule.firstDueDate > dueDate;
+
+/** A pause ends every dose before it, and so does a new date for that dose. */
+const getInterruptionExpiry = (occurrence: Occurrence, context: ScheduleContext): Instant => {
+  const { source, dueDate, dueTime, stepId } = occurrence;
+  const dueDateTime = joinDateTime(dueDate, dueTime);
+  const phases =
+    stepId === STEP_IDS.interval ? source.phases.filter((phase) => reschedulesDose(phase, occurrence)) : [];
+  const startTimes = [source.pauses, phases].map((periods: Period[]) => {
+    const period = periods.find(({ startsAt }) => startsAt > dueDateTime);
+    return period ? toInstant(period.startsAt, context.timeZone) : Infinity;
+  });
+  return Math.min(...startTimes);
 };
 
 /** `timeline` holds consecutive occurrences of one source, in order of due time. */
@@ -47,7 +61,7 @@ export const addExpiry = (timeline: Occurrence[], context: ScheduleContext): Cur
     const successor = findSuccessor(timeline, index, occurrence.dueAt);
     const expiresAt = Math.min(
       getScheduledExpiry(occurrence, successor, context),
-      getPauseExpiry(occurrence, context),
+      getInterruptionExpiry(occurrence, context),
     );
     return { ...occurrence, expiresAt: expiresAt === Infinity ? null : expiresAt };
   });

@@ -34,14 +34,17 @@ export const continueInterval = (
   context: ScheduleContext,
 ): IntervalSchedule => {
   const isDateUnchanged = edited.firstDueDate === old.firstDueDate;
-  const isNextDate = listUpcomingOccurrences(history, 1, context)[0]?.dueDate === edited.firstDueDate;
+  const [next] = listUpcomingOccurrences(history, 1, context);
+  const isNextDate = next?.dueDate === edited.firstDueDate;
   if (hasSameRhythm(old, edited) && (isDateUnchanged || isNextDate)) return { ...old, time: edited.time };
 
   const previous = findPreviousDose(history, old, context);
   if (!previous) return { ...edited, firstIntervalIndex: old.firstIntervalIndex };
   const previousIndex = previous.intervalIndex ?? 0;
   if (!isDateUnchanged) {
-    return { ...edited, firstIntervalIndex: previousIndex + (edited.firstDueDate > previous.date ? 1 : 0) };
+    // A later date is that of the open dose, also of an overdue one. An earlier date is that of the previous dose.
+    const nextIndex = next?.intervalIndex ?? previousIndex + 1;
+    return { ...edited, firstIntervalIndex: edited.firstDueDate > previous.date ? nextIndex : previousIndex };
   }
   if (
     edited.anchor === 'completionDate' &&

@@ -1,5 +1,6 @@
 import { deleteDoseCourse, writeDoseCourse } from '../../database/doseCourses';
 import { readLastDoneEvent } from '../../database/doseEvents';
+import { isFirstOfCourse } from '../../domain/doses/createDoseEvent';
 import { DoseError } from '../../domain/doses/errors';
 import { findOneOffReminder } from '../../domain/doses/summarizeSource';
 import { createCourseOccurrence, findExtendableCourse } from '../../domain/schedule/onDemandOccurrences';
@@ -45,7 +46,8 @@ export const startOnDemandDose = (
     const { doneAt = context.now } = details;
     const { source, createCourse, oneOffReminder } = await readOnDemandState(sql, sourceId, context);
     const lastDone = await readLastDoneEvent(sql, sourceId, doneAt);
-    if (lastDone?.doneAt && doneAt - lastDone.doneAt < MILLISECONDS_PER_MINUTE) return lastDone.id;
+    if (lastDone && isFirstOfCourse(lastDone) && doneAt - lastDone.dueAt < MILLISECONDS_PER_MINUTE)
+      return lastDone.id;
 
     let occurrence = toLocalDate(doneAt, context.timeZone) === context.today ? oneOffReminder : null;
     if (!occurrence) {

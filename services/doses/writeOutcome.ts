@@ -1,6 +1,6 @@
 import { MAX_DURATION_MINUTES, STEP_IDS } from '../../constants/schedule';
 import { writeCourseStart } from '../../database/doseCourses';
-import { deleteDoseEvent, readEventOfStep, writeDoseEvent } from '../../database/doseEvents';
+import { deleteDoseEvent, readIntervalEvent, writeDoseEvent } from '../../database/doseEvents';
 import { writeReversal } from '../../database/doseReversals';
 import { writeSource, writeSupply } from '../../database/sources';
 import { deleteStaleDoneNotice } from '../../database/staleDoneNotices';
@@ -22,8 +22,8 @@ const assertInSequence = async (
 ): Promise<void> => {
   if (intervalIndex === null || stepId === STEP_IDS.interval) return;
   const readNeighbor = (offset: number) =>
-    readEventOfStep(sql, sourceId, getRollingStepId(intervalIndex + offset));
-  const previous = (await readNeighbor(-1)) ?? (await readEventOfStep(sql, sourceId, STEP_IDS.interval));
+    readIntervalEvent(sql, sourceId, getRollingStepId(intervalIndex + offset));
+  const previous = (await readNeighbor(-1)) ?? (await readIntervalEvent(sql, sourceId, STEP_IDS.interval));
   const next = await readNeighbor(1);
   const isBeforePrevious =
     previous !== null && previous.intervalIndex === intervalIndex - 1 && date < previous.date;

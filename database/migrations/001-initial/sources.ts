@@ -89,6 +89,8 @@ CREATE TABLE dose_events (
 CREATE INDEX dose_events_by_due_date ON dose_events (source_id, due_date);
 CREATE INDEX dose_events_by_source_date ON dose_events (source_id, date, due_at);
 CREATE INDEX dose_events_by_done_at ON dose_events (source_id, done_at);
+CREATE INDEX dose_events_by_status ON dose_events (source_id, status);
+CREATE INDEX dose_events_by_step ON dose_events (source_id, step_id, date) WHERE interval_index IS NOT NULL;
 CREATE INDEX dose_events_by_date ON dose_events (date);
 CREATE INDEX dose_events_by_site ON dose_events (site, done_at) WHERE site IS NOT NULL;
 CREATE INDEX dose_events_by_course ON dose_events (course_id) WHERE course_id IS NOT NULL;
