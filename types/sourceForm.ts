@@ -55,6 +55,8 @@ export type SourceFormValues = {
   form: DoseForm;
   surgeryDate: LocalDate | null;
   phases: [PhaseValues, ...PhaseValues[]];
+  /** "Today is day N" as typed. It is kept so that a number outside the cycle is rejected, not wrapped. */
+  typedDayNumber: number | null;
   /** Whether the start date of an interval is the last dose, not the next one. */
   isStartDone: boolean;
   /** The answer about the latest ring or patch change that fell due before setup. */

@@ -1,4 +1,7 @@
+import type { SourceSection } from '../../types/sourceForm';
+
 export type RoutineRoutes = {
-  SourceForm: { sourceId?: string } | undefined;
+  SourceForm: { sourceId?: string; section?: SourceSection } | undefined;
   SourceDetail: { sourceId: string };
+  SourceHistory: { sourceId: string };
 };

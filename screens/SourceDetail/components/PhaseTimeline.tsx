@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { describePeriod } from '../../../components/sources/describePeriod';
+import { getSourceAppearance } from '../../../components/sources/sourceAppearance';
+import { Text } from '../../../components/Text';
+import { supportsPhases } from '../../../domain/presets/formSetup';
+import { getSourceStatus, hasEnded, isInPeriod } from '../../../domain/schedule/phases';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/tokens';
+import { createStyleHook, useTheme } from '../../../theme/useTheme';
+import type { ScheduleContext } from '../../../types/schedule';
+import type { Source } from '../../../types/source';
+import { describePhase } from '../../../utils/describeSchedule';
+
+const SHOWN_PAST_PHASE_COUNT = 3;
+const DOT_SIZE = 14;
+
+type Props = { source: Source; context: ScheduleContext };
+
+export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [showsAll, setShowsAll] = useState(false);
+  const isEditable = supportsPhases(source);
+  if (!isEditable && source.phases.length === 1) return null;
+
+  const { tone } = getSourceAppearance(source);
+  const isActive = getSourceStatus(source, localNow) === 'active';
+  const pastCount = source.phases.filter((phase) => hasEnded(phase, localNow)).length;
+  const hiddenCount = showsAll ? 0 : Math.max(0, pastCount - SHOWN_PAST_PHASE_COUNT);
+  const phases = source.phases.slice(hiddenCount);
+  const editAction = {
+    label: t(source.phases.length === 1 ? 'routine.timeline.plan' : 'routine.timeline.edit'),
+    onPress: () => navigation.navigate('SourceForm', { sourceId: source.id, section: 'phases' }),
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title={t(isEditable ? 'routine.timeline.phases' : 'routine.timeline.title')}
+        action={isEditable ? editAction : undefined}
+      />
+      <Card>
+        {hiddenCount > 0 && (
+          <Button
+            label={t('routine.timeline.showEarlier', { count: hiddenCount })}
+            variant="plain"
+            isCompact
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+        <View>
+          {phases.map((phase, index) => {
+            const isLast = index === phases.length - 1;
+            const isPlanned = phase.startsAt > localNow;
+            const dotColor = hasEnded(phase, localNow) ? colors.controlOutline : colors[tone];
+            return (
+              <View key={phase.id} accessible style={styles.row}>
+                <View style={styles.rail}>
+                  <View style={[styles.dot, { borderColor: dotColor }, !isPlanned && { backgroundColor: dotColor }]} />
+                  {!isLast && <View style={styles.line} />}
+                </View>
+                <View style={[styles.text, !isLast && styles.textAboveNext]}>
+                  <Text variant="cardTitle">{describePhase(phase, source.type, t, formatter)}</Text>
+                  <Text variant="secondary">{describePeriod(phase, today, t, formatter)}</Text>
+                </View>
+                <View>
+                  {isActive && isInPeriod(phase, localNow) && <Badge tone={tone} label={t('routine.timeline.now')} />}
+                </View>
+              </View>
+            );
+          })}
+        </View>
+      </Card>
+    </>
+  );
+};
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  rail: { alignItems: 'center', gap: SPACING.xs, paddingTop: SPACING.xs },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 2 },
+  line: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.divider },
+  text: { flex: 1 },
+  textAboveNext: { paddingBottom: SPACING.lg },
+}));

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Chip, ChipGroup } from '../../../components/Chip';
+import { ChoiceChips } from '../../../components/ChoiceChips';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
+import { TextField } from '../../../components/TextField';
+import { isDeviceType } from '../../../domain/presets/formSetup';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { loadReminderSettings } from '../../../services/reminders/reminderSettings';
+import type { SourceReminderSettings } from '../../../types/source';
+import { usePhaseValues } from '../useFormValues';
+
+const MAX_LABEL_LENGTH = 60;
+const NO_REPEAT = 0;
+const REPEAT_MINUTES = [15, 30, 60];
+const NOTICE_DAYS = [60, 14, 7, 1];
+
+/** `hasChanges` is true when a dose stays due for days, so that it gets follow-ups instead of a same-day repeat. */
+export const ReminderFields = ({ hasChanges }: { hasChanges: boolean }) => {
+  const { t } = useTranslation();
+  const { values, kind, phase, updateValues } = usePhaseValues();
+  const textId = useServiceQuery(loadReminderSettings).data?.textId;
+  const { reminders } = values;
+  const offersNotice = phase.rhythm === 'interval' || phase.rhythm === 'once' || reminders.noticeDays.length > 0;
+
+  const updateReminders = (changes: Partial<SourceReminderSettings>) =>
+    updateValues({ reminders: { ...reminders, ...changes } });
+
+  const toggleNotice = (toggled: number) =>
+    updateReminders({
+      noticeDays: NOTICE_DAYS.filter((days) => reminders.noticeDays.includes(days) !== (days === toggled)),
+    });
+
+  return (
+    <Card>
+      <SwitchRow
+        label={t('routine.form.reminders.toggle')}
+        hint={hasChanges ? t('routine.form.reminders.followUpHint') : undefined}
+        value={reminders.isEnabled}
+        onChange={(isEnabled) => updateReminders({ isEnabled })}
+      />
+      {reminders.isEnabled && (
+        <TextField
+          label={t('routine.form.reminders.label')}
+          hint={t('routine.form.reminders.labelHint')}
+          placeholder={textId && t(`notifications.texts.${textId}`)}
+          value={reminders.label}
+          onChangeText={(label) => updateReminders({ label })}
+          maxLength={MAX_LABEL_LENGTH}
+        />
+      )}
+      {reminders.isEnabled && !hasChanges && phase.rhythm !== 'asNeeded' && (
+        <ChoiceChips
+          label={t('routine.form.reminders.repeat')}
+          choices={[
+            { value: NO_REPEAT, label: t('routine.form.reminders.noRepeat') },
+            ...REPEAT_MINUTES.map((minutes) => ({
+              value: minutes,
+              label: t('routine.form.reminders.repeatMinutes', { minutes }),
+            })),
+          ]}
+          value={reminders.repeatAfterMinutes ?? NO_REPEAT}
+          onChange={(minutes) => updateReminders({ repeatAfterMinutes: minutes === NO_REPEAT ? null : minutes })}
+        />
+      )}
+      {reminders.isEnabled && offersNotice && (
+        <>
+          <Text variant="cardTitle">{t('routine.form.reminders.notice')}</Text>
+          <ChipGroup>
+            {NOTICE_DAYS.slice(isDeviceType(kind.type) ? 0 : 1).map((days) => (
+              <Chip
+                key={days}
+                role="checkbox"
+                label={t('routine.form.reminders.noticeDays', { count: days })}
+                isSelected={reminders.noticeDays.includes(days)}
+                onPress={() => toggleNotice(days)}
+              />
+            ))}
+          </ChipGroup>
+        </>
+      )}
+    </Card>
+  );
+};
