@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
+import { OnDemandButton } from '../../../components/doses/OnDemandButton';
 import { ListCard } from '../../../components/ListCard';
 import { describeStatus } from '../../../components/sources/describeStatus';
 import { getSourceAppearance } from '../../../components/sources/sourceAppearance';
@@ -35,10 +35,7 @@ export const SourceCard = ({ summary, today }: Props) => {
     if (summary.isSupplyLow && remainingDoseCount !== null) {
       return <Badge tone="change" label={t('doses.remaining', { count: remainingDoseCount })} />;
     }
-    if (phase.schedule.kind === 'onDemand' && !summary.canAddDay) {
-      return <Button label={t('doses.onDemand.start')} variant="tonal" isCompact onPress={openDetail} />;
-    }
-    return null;
+    return phase.schedule.kind === 'onDemand' && !summary.canAddDay ? <OnDemandButton summary={summary} /> : null;
   };
 
   return (

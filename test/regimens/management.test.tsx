@@ -1,0 +1,297 @@
+import { screen } from '@testing-library/react-native';
+import { strFromU8 } from 'fflate';
+import { loadSourceSummaries } from '../../services/sources/loadSources';
+import { getControl, mountApp, pickDateTime, press, queryControls, setAppTime, typeText } from '../support/renderApp';
+import {
+  card,
+  completeRemindersUntil,
+  listDueDates,
+  listHistory,
+  listPendingTimes,
+  openPreset,
+  renderRoutineTab,
+} from './support';
+
+const now = '2027-01-12T07:00';
+const LAST_DAY = 'Last day \\(optional\\)';
+
+const addPill = async (regimen: string, dayNumber: number) => {
+  await openPreset('Birth control', 'Pill');
+  await press(regimen, 'Next');
+  await typeText('Or: today is day', String(dayNumber));
+  await press('Next', 'Save');
+};
+
+const addDailyMedication = async (dose: string) => {
+  await openPreset('Medication or supplement', 'Medication');
+  await typeText('Name', 'Sertraline');
+  await typeText('Dose (optional)', dose);
+  await press('Next', 'Every day', 'Next', 'Next', 'Save');
+};
+
+describe('setup', () => {
+  test('no pill regimen is preselected', async () => {
+    await renderRoutineTab({ now });
+    await openPreset('Birth control', 'Pill');
+
+    await press('Next');
+
+    expect(screen.getByText('Choose one of these.')).toBeOnTheScreen();
+  });
+
+  test('"today is day 20" puts the break two days ahead', async () => {
+    const services = await renderRoutineTab({ now });
+
+    await addPill('With a break', 20);
+
+    expect(await listDueDates(services, '2027-01-01', '2027-01-21')).toEqual([
+      '2027-01-12 dose',
+      '2027-01-13 dose',
+      '2027-01-21 dose',
+    ]);
+  });
+
+  test('a day number beyond the pack is rejected instead of wrapped', async () => {
+    await renderRoutineTab({ now });
+    await openPreset('Birth control', 'Pill');
+    await press('With a break', 'Next');
+
+    await typeText('Or: today is day', '30');
+    await press('Next');
+
+    expect(screen.getByText(/from 1 to 28/)).toBeOnTheScreen();
+    expect(queryControls('Save')).toHaveLength(0);
+  });
+
+  test('a ring entered 24 days in asks about its removal and shows it as overdue', async () => {
+    await renderRoutineTab({ now });
+    await openPreset('Birth control', 'Ring');
+    await press('With a break', 'Next');
+    await typeText('Or: today is day', '24');
+    await press('Next');
+    expect(screen.getByText('Choose an answer.')).toBeOnTheScreen();
+
+    await press('Not recorded yet', 'Next', 'Save', card('Ring'));
+
+    expect(screen.getByText('Was due 2 days ago')).toBeOnTheScreen();
+  });
+
+  test('an IUD offers a calendar entry that names nothing medical', async () => {
+    const services = await renderRoutineTab({ now });
+    await openPreset('Birth control', 'IUD');
+    await pickDateTime('Put in on \\(optional\\)', '2026-03-10');
+
+    await press('5 years', 'Next', 'Add to calendar', 'Save');
+
+    const [{ name, bytes }] = services.fileStore.sharedFiles;
+    expect(name).toBe('reminder.ics');
+    expect(strFromU8(bytes)).toContain('DTSTART;VALUE=DATE:20310109\r\nDTEND;VALUE=DATE:20310110\r\nSUMMARY:Open Rondel');
+    expect(getControl('IUD, Replace by 10 Mar 2031')).toBeOnTheScreen();
+  });
+
+  test('the lookup, a label of your own and a supply count are saved', async () => {
+    const services = await renderRoutineTab({ now });
+    await openPreset('Medication or supplement', 'Medication');
+    await typeText('Name', 'LÉVOTH');
+    await press('Levothyroxine', 'Next', 'Every day', 'Next', 'Next', 'Count my supply');
+    await typeText('Your own wording (optional)', 'Water the plants');
+    await typeText('Units left', '2,5');
+    await typeText('Units per dose', '0,5');
+
+    await press('Save');
+
+    expect(getControl(card('Levothyroxine'))).toBeOnTheScreen();
+    expect(screen.getByText('5 left')).toBeOnTheScreen();
+    expect(services.reminderScheduler.getPending().find(({ kind }) => kind === 'dose').body).toBe('Water the plants');
+  });
+
+  test('closing a form with input asks first', async () => {
+    await renderRoutineTab({ now });
+    await openPreset('Something else');
+    await typeText('Name', 'Eye drops');
+
+    await press('Close', 'Keep editing');
+
+    expect(screen.getByDisplayValue('Eye drops')).toBeOnTheScreen();
+  });
+});
+
+describe('invalid schedules', () => {
+  test('a zero interval gets a message at the field and keeps what was typed', async () => {
+    await renderRoutineTab({ now });
+    await openPreset('Something else');
+    await typeText('Name', 'Eye drops');
+    await press('Next', 'At an interval');
+
+    await typeText('Days apart', '0');
+    await press('Next');
+
+    expect(screen.getByText(/from 1 to 999/)).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByDisplayValue('Eye drops')).toBeOnTheScreen();
+  });
+
+  test('an end before the start gets a message until the start is corrected', async () => {
+    await renderRoutineTab({ now });
+    await openPreset('Testosterone', 'Gel');
+    await press('Next', 'Every day', 'Next');
+
+    await pickDateTime(LAST_DAY, '2027-01-10');
+    await press('Next');
+
+    expect(screen.getByText('The last day can’t be before the first.')).toBeOnTheScreen();
+    await pickDateTime('First day', '2027-01-01');
+    expect(screen.queryByText('The last day can’t be before the first.')).toBeNull();
+  });
+
+  test('overlapping phases get a message at the later start and are not saved', async () => {
+    const services = await renderRoutineTab({ now });
+    await addDailyMedication('2 mg');
+    await press(card('Sertraline'), 'Plan phases', 'Edit phase 1');
+    await pickDateTime(LAST_DAY, '2027-01-20');
+    await press('Add a phase');
+    await typeText('Dose (optional)', '4 mg');
+
+    await pickDateTime('First day', '2027-01-18');
+    await press('Save');
+
+    expect(screen.getByText('Another phase is still running on this day.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('4 mg')).toBeOnTheScreen();
+    expect((await loadSourceSummaries(services))[0].source.phases).toHaveLength(1);
+  });
+});
+
+describe('editing', () => {
+  const takeForThreeDays = async (dose: string) => {
+    const services = await renderRoutineTab({ now });
+    await addDailyMedication(dose);
+    await completeRemindersUntil(services, '2027-01-15T07:00');
+    await mountApp(services);
+    await press('Routine', card('Sertraline'), card('Dose and schedule'));
+    return services;
+  };
+
+  test('a change from today keeps the earlier doses', async () => {
+    const services = await takeForThreeDays('2 mg');
+
+    await typeText('Dose (optional)', '4 mg');
+    await press('Next');
+    await pickDateTime('Time', '21:00');
+    await press('Save');
+
+    expect((await listHistory(services)).map(({ dose }) => dose)).toEqual(['2 mg', '2 mg', '2 mg']);
+    expect(screen.getByText('4 mg · Every day at 21:00')).toBeOnTheScreen();
+    expect(listPendingTimes(services)[0]).toBe('2027-01-15T21:00');
+  });
+
+  test('a correction also fixes the recorded doses', async () => {
+    const services = await takeForThreeDays('20 mg');
+
+    await typeText('Dose (optional)', '2 mg');
+    await press('Next', 'Correct a mistake', 'Save');
+
+    expect((await listHistory(services)).map(({ dose }) => dose)).toEqual(['2 mg', '2 mg', '2 mg']);
+  });
+
+  test('correcting the last injection moves the next one', async () => {
+    const services = await renderRoutineTab({ now });
+    await openPreset('Birth control', 'Injection');
+    await press('Next', 'The last one');
+    await pickDateTime('Last done on', '2027-01-11');
+    await press('Next', 'Save', card('Injection'), card('Schedule'), 'Next', 'Correct a mistake');
+
+    await pickDateTime('Last done on', '2027-01-04');
+    await press('Save');
+
+    expect(listPendingTimes(services).map((time) => time.slice(5, 10))).toEqual(['03-15', '03-29', '03-30', '03-31']);
+  });
+
+  test('a phase can be entered for the past', async () => {
+    await renderRoutineTab({ now });
+    await addDailyMedication('4 mg');
+    await press(card('Sertraline'), 'Plan phases', 'Add a phase');
+
+    await typeText('Dose (optional)', '2 mg');
+    await pickDateTime('First day', '2026-11-01');
+    await press('Save');
+
+    expect(screen.getByText('1 Nov 2026 to 11 Jan')).toBeOnTheScreen();
+  });
+});
+
+describe('interruptions', () => {
+  test('a flexible break has no reminder until its restart date', async () => {
+    const services = await renderRoutineTab({ now });
+    await addPill('Continuous', 25);
+    await press(card('Pill'), card('Take a break'));
+
+    await pickDateTime('Start again on', '2027-01-16');
+    await press('Save the break');
+
+    expect(screen.getByText('On a break until 16 Jan')).toBeOnTheScreen();
+    expect(listPendingTimes(services)[0]).toBe('2027-01-16T08:00');
+  });
+
+  test('resuming a paused pill starts a new pack', async () => {
+    const services = await renderRoutineTab({ now });
+    await addPill('With a break', 10);
+    await press(card('Pill'), 'Pause', 'Pause reminders');
+    expect(listPendingTimes(services)).toEqual([]);
+    await setAppTime(services, '2027-01-20T07:00');
+
+    await press('Resume', 'Save');
+
+    expect(screen.getByText('Day 1 of 28')).toBeOnTheScreen();
+    expect(listPendingTimes(services)[0]).toBe('2027-01-20T08:00');
+  });
+
+  test('a time change keeps a new pack that is planned for later', async () => {
+    const services = await renderRoutineTab({ now });
+    await addPill('With a break', 21);
+    await press(card('Pill'), card('Start a new pack'));
+    await pickDateTime('New day 1', '2027-01-17');
+    await press('Save', card('Schedule'), 'Next');
+
+    await pickDateTime('Time', '21:00');
+    await press('Save');
+
+    expect(listPendingTimes(services).slice(0, 2)).toEqual(['2027-01-12T21:00', '2027-01-17T21:00']);
+  });
+
+  test('stopping a ring asks for its removal and reminds only of that', async () => {
+    const services = await renderRoutineTab({ now });
+    await openPreset('Birth control', 'Ring');
+    await press('With a break', 'Next');
+    await typeText('Or: today is day', '5');
+    await press('Next', 'Save', card('Ring'), 'Stop');
+
+    await pickDateTime('Ring out on', '2027-01-15');
+    await press('Stop reminders');
+
+    expect(await listDueDates(services, '2027-01-01', '2027-04-01')).toEqual(['2027-01-08 apply', '2027-01-15 remove']);
+  });
+
+  test('deleting asks first and then removes the source with its reminders', async () => {
+    const services = await renderRoutineTab({ now });
+    await addPill('Extended', 1);
+
+    await press(card('Pill'), 'Delete', 'Delete with history');
+
+    expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
+    expect(listPendingTimes(services)).toEqual([]);
+  });
+});
+
+test('the history is paged from the newest record', async () => {
+  const services = await renderRoutineTab({ now });
+  await addDailyMedication('');
+  await completeRemindersUntil(services, '2027-02-13T07:00');
+  await mountApp(services);
+
+  await press('Routine', card('Sertraline'), 'See all', 'Older');
+
+  expect(queryControls(/done at/).map(({ props }) => props.accessibilityLabel ?? props['aria-label'])).toEqual([
+    'Wed 13 Jan, done at 08:00',
+    'Tue 12 Jan, done at 08:00',
+  ]);
+});
