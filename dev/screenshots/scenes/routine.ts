@@ -1,3 +1,101 @@
 import type { Scene } from '../types';
 
-export const ROUTINE_SCENES: Scene[] = [];
+const card = (title: string) => new RegExp(`^${title},`);
+const OPEN_FORM = ['Routine', 'Add to your routine'];
+const TALL = 1300;
+
+export const ROUTINE_SCENES: Scene[] = [
+  {
+    name: 'routine-pill',
+    fixture: 'routine-empty',
+    prepare: async ({ press, typeText }, capture) => {
+      await press('Routine');
+      await capture('empty');
+      await press('Add to your routine');
+      await capture('purpose');
+      await press(card('Birth control'));
+      await capture('presets');
+      await press(card('Pill'), 'With a break');
+      await capture('rhythm');
+      await press('Next');
+      await typeText('Or: today is day', '20');
+      await capture('start');
+      await press('Next', 'Count my supply', 'Save');
+    },
+  },
+  {
+    name: 'routine-injection',
+    fixture: 'routine-empty',
+    prepare: async ({ press, typeText }, capture) => {
+      await press(...OPEN_FORM, card('Hormone therapy'), card('Injection'));
+      await typeText('Name', 'estra');
+      await capture('name');
+      await press('Estradiol valerate', 'Next', 'At an interval');
+      await typeText('Days apart', '0');
+      await press('Next');
+      await capture('invalid');
+      await typeText('Days apart', '5');
+      await press('Keep my dates', 'Next');
+      await capture('start');
+      await press('Next');
+    },
+  },
+  {
+    name: 'routine-iud',
+    fixture: 'routine-empty',
+    prepare: async ({ press, pickDateTime }, capture) => {
+      await press(...OPEN_FORM, card('Birth control'), card('IUD'));
+      await pickDateTime('Put in on \\(optional\\)', '2026-03-10');
+      await press('5 years');
+      await capture('dates');
+      await press('Next');
+    },
+  },
+  {
+    name: 'routine-pep',
+    fixture: 'routine-empty',
+    prepare: async ({ press }, capture) => {
+      await press(...OPEN_FORM, card('Prevention'), card('PEP'), 'Twice a day');
+      await capture('rhythm');
+      await press('Next');
+      await capture('start');
+      await press('Next', 'Save', card('PEP'));
+    },
+  },
+  {
+    name: 'routine-ring',
+    fixture: 'routine-empty',
+    prepare: async ({ press, typeText }, capture) => {
+      await press(...OPEN_FORM, card('Birth control'), card('Ring'), 'With a break', 'Next');
+      await typeText('Or: today is day', '24');
+      await press('Not recorded yet');
+      await capture('start');
+      await press('Next', 'Save', card('Ring'));
+      await capture('overdue');
+      await press('Pause');
+    },
+  },
+  { name: 'routine-list', fixture: 'routine', prepare: ({ press }) => press('Routine') },
+  {
+    name: 'routine-detail',
+    fixture: 'routine',
+    height: TALL,
+    prepare: async ({ press }, capture) => {
+      await press('Routine', card('Testosterone'));
+      await capture('injection');
+      await press(card('Dose and schedule'), 'Next', 'Correct a mistake');
+      await capture('edit');
+      await press('Close', 'Discard', 'Back', card('Hormonal IUD'));
+      await capture('iud');
+      await press('Back', card('Iron'));
+      await capture('paused');
+      await press('Back', card('Doxy-PEP'));
+      await capture('on-demand');
+      await press('Back', card('Scar care'));
+      await capture('phases');
+      await press('See all');
+      await capture('history');
+      await press('Back', 'Edit phases', 'Edit phase 2');
+    },
+  },
+];
