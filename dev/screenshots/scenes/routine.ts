@@ -7,7 +7,7 @@ const TALL = 1300;
 export const ROUTINE_SCENES: Scene[] = [
   {
     name: 'routine-pill',
-    fixture: 'routine-empty',
+    fixture: 'empty',
     prepare: async ({ press, typeText }, capture) => {
       await press('Routine');
       await capture('empty');
@@ -25,7 +25,7 @@ export const ROUTINE_SCENES: Scene[] = [
   },
   {
     name: 'routine-injection',
-    fixture: 'routine-empty',
+    fixture: 'empty',
     prepare: async ({ press, typeText }, capture) => {
       await press(...OPEN_FORM, card('Hormone therapy'), card('Injection'));
       await typeText('Name', 'estra');
@@ -42,7 +42,7 @@ export const ROUTINE_SCENES: Scene[] = [
   },
   {
     name: 'routine-iud',
-    fixture: 'routine-empty',
+    fixture: 'empty',
     prepare: async ({ press, pickDateTime }, capture) => {
       await press(...OPEN_FORM, card('Birth control'), card('IUD'));
       await pickDateTime('Put in on \\(optional\\)', '2026-03-10');
@@ -53,7 +53,7 @@ export const ROUTINE_SCENES: Scene[] = [
   },
   {
     name: 'routine-pep',
-    fixture: 'routine-empty',
+    fixture: 'empty',
     prepare: async ({ press }, capture) => {
       await press(...OPEN_FORM, card('Prevention'), card('PEP'), 'Twice a day');
       await capture('rhythm');
@@ -64,7 +64,7 @@ export const ROUTINE_SCENES: Scene[] = [
   },
   {
     name: 'routine-ring',
-    fixture: 'routine-empty',
+    fixture: 'empty',
     prepare: async ({ press, typeText }, capture) => {
       await press(...OPEN_FORM, card('Birth control'), card('Ring'), 'With a break', 'Next');
       await typeText('Or: today is day', '24');

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { isLate } from '../../../components/doses/doseState';
+import { needsLateHint } from '../../../components/doses/doseState';
 import { useDoseText } from '../../../components/doses/useDoseText';
 import { Text } from '../../../components/Text';
 import type { SourceDetail } from '../../../services/routine/loadSourceDetail';
@@ -48,7 +48,7 @@ export const FactsCard = ({ summary, context }: SourceDetail) => {
           </View>
         ))}
       </View>
-      {next && isLate(next, context) && <Text variant="secondary">{t('doses.lateHint')}</Text>}
+      {next && needsLateHint(next, context) && <Text variant="secondary">{t('doses.lateHint')}</Text>}
     </Card>
   );
 };
