@@ -30,7 +30,9 @@ export const HistoryCard = ({ occurrence, context }: Props) => {
           </Text>
         ) : null}
       </ListCard>
-      {isSheetOpen && <DoseSheet occurrence={occurrence} context={context} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <DoseSheet occurrence={occurrence} context={context} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 };

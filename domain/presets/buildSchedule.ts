@@ -11,7 +11,10 @@ type Cycle = { lengthDays: number; ranges: StepRange[]; breakStartDay?: number }
 
 const TWO_ONE_ONE_ADDITIONAL_DOSE_COUNT = 2;
 
-const getCycleWithBreak = ({ activeDays, breakDays, hasPlacebo }: PhaseValues, { type }: SourceKind): Cycle => {
+const getCycleWithBreak = (
+  { activeDays, breakDays, hasPlacebo }: PhaseValues,
+  { type }: SourceKind,
+): Cycle => {
   const breakStartDay = activeDays + 1;
   const lengthDays = activeDays + breakDays;
   const ranges: StepRange[] = [];
@@ -21,7 +24,8 @@ const getCycleWithBreak = ({ activeDays, breakDays, hasPlacebo }: PhaseValues, {
   } else {
     ranges.push(['apply', 1]);
     if (type === 'patch') {
-      for (let day = 1 + DAYS_PER_WEEK; day < breakStartDay; day += DAYS_PER_WEEK) ranges.push(['replace', day]);
+      for (let day = 1 + DAYS_PER_WEEK; day < breakStartDay; day += DAYS_PER_WEEK)
+        ranges.push(['replace', day]);
     }
     ranges.push(['remove', breakStartDay]);
   }
@@ -44,14 +48,19 @@ const getCycle = (rhythm: Rhythm, values: PhaseValues, kind: SourceKind): Cycle 
       return getCycleWithoutBreak(values.continuousDays, kind);
     case 'weekdays': {
       const anchorWeekday = getWeekday(values.anchorDate ?? values.startDate);
-      const dayNumbers = values.weekdays.map((day) => ((day - anchorWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1);
+      const dayNumbers = values.weekdays.map(
+        (day) => ((day - anchorWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK) + 1,
+      );
       return {
         lengthDays: DAYS_PER_WEEK,
         ranges: dayNumbers.sort().map((dayNumber) => [kind.form === 'patch' ? 'replace' : action, dayNumber]),
       };
     }
     case 'sequence':
-      return { lengthDays: values.cycleDays, ranges: [[action, values.firstDayNumber, values.lastDayNumber]] };
+      return {
+        lengthDays: values.cycleDays,
+        ranges: [[action, values.firstDayNumber, values.lastDayNumber]],
+      };
     default:
       return { lengthDays: 1, ranges: [[action, 1]] };
   }

@@ -21,10 +21,18 @@ const buildSupply = (values: SourceFormValues): Supply | null => {
   const remainingUnits = parseDecimal(values.remainingUnits);
   const unitsPerDose = parseDecimal(values.unitsPerDose);
   if (!values.hasSupply || remainingUnits === null || unitsPerDose === null) return null;
-  return { remainingUnits, unitsPerDose, refillAtDoseCount: values.hasRefillReminder ? values.refillAtDoseCount : null };
+  return {
+    remainingUnits,
+    unitsPerDose,
+    refillAtDoseCount: values.hasRefillReminder ? values.refillAtDoseCount : null,
+  };
 };
 
-const buildIdentity = ({ name, form, surgeryDate }: SourceFormValues) => ({ name: name.trim(), form, surgeryDate });
+const buildIdentity = ({ name, form, surgeryDate }: SourceFormValues) => ({
+  name: name.trim(),
+  form,
+  surgeryDate,
+});
 
 const buildReminderDetails = ({ reminders, enabledSiteIds }: SourceFormValues) => ({
   reminders: { ...reminders, label: reminders.label.trim() },
@@ -78,7 +86,9 @@ export const buildEditedPhase = (
 ): PhaseInput | null => {
   const [phaseValues] = values.phases;
   const { phase: saved, otherPhases } = getEditedPhase(summary);
-  const laterStarts = otherPhases.map(({ startsAt }) => startsAt).filter((startsAt) => startsAt > saved.startsAt);
+  const laterStarts = otherPhases
+    .map(({ startsAt }) => startsAt)
+    .filter((startsAt) => startsAt > saved.startsAt);
   const phase = buildPhase(phaseValues, getSourceKind(values, setup), laterStarts);
   if (phase === null) return null;
   if (!values.isCorrection) {
@@ -100,7 +110,10 @@ const buildScheduleUpdate = (
   if (!values.isCorrection) return { details, change: { dose, schedule, endsAt } };
 
   const lastDoneDate = values.lastDoneDate === summary.lastDone?.date ? null : values.lastDoneDate;
-  return { details, correction: { dose, schedule, startsAt, endsAt, lastDoneDate: lastDoneDate ?? undefined } };
+  return {
+    details,
+    correction: { dose, schedule, startsAt, endsAt, lastDoneDate: lastDoneDate ?? undefined },
+  };
 };
 
 /** Holds only the edited section. Returns null until the schedule is complete. */

@@ -45,6 +45,7 @@ export const getLastDoneChangeDate = (
   isLatestChangeDone: boolean | null,
 ): LocalDate | undefined => {
   const [latest, previous] = listRecentChanges(schedule, today);
-  const isLatestDue = latest?.date === today || (findUnconfirmedChange(schedule, today) && !isLatestChangeDone);
+  const isLatestDue =
+    latest?.date === today || (findUnconfirmedChange(schedule, today) && !isLatestChangeDone);
   return (isLatestDue ? previous : latest)?.date;
 };

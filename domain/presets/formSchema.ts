@@ -1,5 +1,15 @@
 import type { TFunction } from 'i18next';
-import { array, boolean, lazy, number, object, string, ValidationError, type AnyObjectSchema } from 'yup';
+import {
+  array,
+  boolean,
+  lazy,
+  number,
+  object,
+  string,
+  ValidationError,
+  type AnyObjectSchema,
+  type ObjectShape,
+} from 'yup';
 import { CYCLE_LIMITS, INTERVAL_LIMITS, PACK_LIMITS, REFILL_LIMITS } from '../../constants/presets';
 import type { PhaseInput } from '../../types/schedule';
 import type { FormStep, PhaseValues, SourceFormValues } from '../../types/sourceForm';
@@ -19,7 +29,7 @@ const createRangeSchema = (limits: Limits, t: TFunction) => {
   return number().nullable().min(limits.minimum, message).max(limits.maximum, message);
 };
 
-const getRhythmFields = (phase: PhaseValues, { t }: SchemaInput) => {
+const getRhythmFields = (phase: PhaseValues, { t }: SchemaInput): ObjectShape => {
   const inRange = (limits: Limits) => createRangeSchema(limits, t);
   switch (phase.rhythm) {
     case null:
@@ -54,7 +64,8 @@ const getTimingFields = (phase: PhaseValues, { values, setup, t }: SchemaInput) 
     const times = listUsedTimes(phase, getSourceKind(values, setup));
     return new Set(times).size === times.length;
   }),
-  anchorDate: phase.rhythm === 'once' ? string().required(t('routine.form.errors.date')) : string().nullable(),
+  anchorDate:
+    phase.rhythm === 'once' ? string().required(t('routine.form.errors.date')) : string().nullable(),
 });
 
 /** The phases of the form in their listed order, followed by the saved phases that the form leaves as they are. */
@@ -75,7 +86,8 @@ const listPeriodErrors = (input: SchemaInput): ValidationError[] => {
     new ValidationError(message, undefined, `phases.${phaseIndex}.${field}`);
 
   return validatePhases(phases).flatMap(({ phaseIndex, code }) => {
-    if (code === 'endBeforeStart') return createError(phaseIndex, 'lastDate', t('routine.form.errors.endBeforeStart'));
+    if (code === 'endBeforeStart')
+      return createError(phaseIndex, 'lastDate', t('routine.form.errors.endBeforeStart'));
     if (code !== 'overlap') return [];
     return phaseIndex < values.phases.length
       ? createError(phaseIndex, 'startDate', t('routine.form.errors.startOverlaps'))
@@ -95,11 +107,17 @@ const createStartSchema = (input: SchemaInput) => {
   const schedule = buildSchedule(values.phases[0], getSourceKind(values, setup));
   const cycle = schedule?.kind === 'cyclic' ? schedule : null;
   const isWornPack = setup.edit === null && (type === 'ring' || type === 'patch');
-  const needsAnswer = isWornPack && cycle !== null && findUnconfirmedChange(cycle, setup.context.today) !== null;
+  const needsAnswer =
+    isWornPack && cycle !== null && findUnconfirmedChange(cycle, setup.context.today) !== null;
   return createPhasesSchema(input).shape({
     phases: array(lazy((phase: PhaseValues) => object(getTimingFields(phase, input)))),
-    typedDayNumber: cycle && cycle.lengthDays > 1 ? createRangeSchema({ minimum: 1, maximum: cycle.lengthDays }, t) : number().nullable(),
-    isLatestChangeDone: needsAnswer ? boolean().required(t('routine.form.errors.answer')) : boolean().nullable(),
+    typedDayNumber:
+      cycle && cycle.lengthDays > 1
+        ? createRangeSchema({ minimum: 1, maximum: cycle.lengthDays }, t)
+        : number().nullable(),
+    isLatestChangeDone: needsAnswer
+      ? boolean().required(t('routine.form.errors.answer'))
+      : boolean().nullable(),
     lastDoneDate: string()
       .nullable()
       .test(
@@ -115,8 +133,16 @@ const createSupplySchema = ({ values, t }: SchemaInput) => {
   // "1,000" is a thousand in some locales and one in others.
   const parseUnits = (text = '') => (/[.,]\d{3}/.test(text) ? null : parseDecimal(text));
   return object({
-    remainingUnits: string().test('number', t('routine.form.errors.units'), (text) => parseUnits(text) !== null),
-    unitsPerDose: string().test('positive', t('routine.form.errors.unitsPerDose'), (text) => !!parseUnits(text)),
+    remainingUnits: string().test(
+      'number',
+      t('routine.form.errors.units'),
+      (text) => parseUnits(text) !== null,
+    ),
+    unitsPerDose: string().test(
+      'positive',
+      t('routine.form.errors.unitsPerDose'),
+      (text) => !!parseUnits(text),
+    ),
     refillAtDoseCount: values.hasRefillReminder ? createRangeSchema(REFILL_LIMITS, t) : number(),
   });
 };
@@ -127,7 +153,9 @@ export const createStepSchema = (step: FormStep, input: SchemaInput): AnyObjectS
   switch (step) {
     case 'details':
       return object({
-        name: isNameRequired(setup.preset.type) ? string().trim().required(t('routine.form.errors.name')) : string(),
+        name: isNameRequired(setup.preset.type)
+          ? string().trim().required(t('routine.form.errors.name'))
+          : string(),
       });
     case 'rhythm':
       return object({ phases: array(lazy((phase: PhaseValues) => object(getRhythmFields(phase, input)))) });
@@ -136,7 +164,9 @@ export const createStepSchema = (step: FormStep, input: SchemaInput): AnyObjectS
     case 'phases':
       return createPhasesSchema(input).shape({
         phases: array(
-          lazy((phase: PhaseValues) => object({ ...getRhythmFields(phase, input), ...getTimingFields(phase, input) })),
+          lazy((phase: PhaseValues) =>
+            object({ ...getRhythmFields(phase, input), ...getTimingFields(phase, input) }),
+          ),
         ),
       });
     case 'reminders':

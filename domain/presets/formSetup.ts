@@ -12,7 +12,9 @@ export type FormSetup = { preset: Preset; context: ScheduleContext; edit: Source
 
 /** The preset whose rhythms apply to a saved source. */
 export const findPreset = ({ type, purpose, form }: SourceDetails): Preset => {
-  const candidates = Object.values(PRESETS).filter((preset) => preset.type === type && preset.purpose === purpose);
+  const candidates = Object.values(PRESETS).filter(
+    (preset) => preset.type === type && preset.purpose === purpose,
+  );
   const preset = candidates.find((candidate) => candidate.form === form) ?? candidates[0] ?? PRESETS.other;
   return { ...preset, type, purpose, form };
 };
@@ -22,7 +24,9 @@ export const findPreset = ({ type, purpose, form }: SourceDetails): Preset => {
  * `otherPhases` are the phases that it leaves as they are.
  */
 export const getEditedPhase = ({ source, phase }: SourceSummary) => {
-  const editedPhases = getPhaseGroup(source.phases, phase).filter(({ startsAt }) => startsAt >= phase.startsAt);
+  const editedPhases = getPhaseGroup(source.phases, phase).filter(
+    ({ startsAt }) => startsAt >= phase.startsAt,
+  );
   return {
     phase: { ...phase, endsAt: getPlannedPeriod(source, phase).endsAt },
     otherPhases: source.phases.filter((other) => !editedPhases.includes(other)),
@@ -31,7 +35,8 @@ export const getEditedPhase = ({ source, phase }: SourceSummary) => {
 
 export const isDeviceType = (type: SourceType): boolean => type === 'implant' || type === 'iud';
 
-export const isOnDemandRhythm = (rhythm: Rhythm | null): boolean => rhythm === 'asNeeded' || rhythm === 'twoOneOne';
+export const isOnDemandRhythm = (rhythm: Rhythm | null): boolean =>
+  rhythm === 'asNeeded' || rhythm === 'twoOneOne';
 
 export const isFormSelectable = (type: SourceType): boolean =>
   type === 'medication' || type === 'supplement' || type === 'other';
@@ -43,7 +48,8 @@ export const isNameRequired = (type: SourceType): boolean => isFormSelectable(ty
 export const supportsPhases = ({ type, purpose }: Pick<SourceDetails, 'type' | 'purpose'>): boolean =>
   type === 'other' || (purpose !== 'contraception' && purpose !== 'prevention');
 
-export const hasDetailsStep = (preset: Preset): boolean => supportsPhases(preset) || preset.type === 'doxypep';
+export const hasDetailsStep = (preset: Preset): boolean =>
+  supportsPhases(preset) || preset.type === 'doxypep';
 
 export const listFormSteps = ({ preset, edit }: FormSetup, rhythm: Rhythm | null): FormStep[] => {
   const scheduleSteps: FormStep[] = [];

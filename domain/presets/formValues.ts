@@ -92,7 +92,8 @@ export const getAnchorDateForRhythm = (
   initialPhase: PhaseValues | undefined,
   { edit, context }: FormSetup,
 ): LocalDate | null => {
-  if (initialPhase && (initialPhase.rhythm === rhythm || isPackRhythm(rhythm))) return initialPhase.anchorDate;
+  if (initialPhase && (initialPhase.rhythm === rhythm || isPackRhythm(rhythm)))
+    return initialPhase.anchorDate;
   const isRunning = edit?.section === 'schedule' && hasEditablePast(edit.summary);
   return isRunning && rhythm !== 'once' ? context.today : null;
 };

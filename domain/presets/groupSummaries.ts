@@ -1,6 +1,14 @@
 import type { SourceSummary } from '../../types/dose';
 
-const GROUP_IDS = ['contraception', 'therapy', 'postOp', 'prevention', 'medication', 'paused', 'ended'] as const;
+const GROUP_IDS = [
+  'contraception',
+  'therapy',
+  'postOp',
+  'prevention',
+  'medication',
+  'paused',
+  'ended',
+] as const;
 
 type GroupId = (typeof GROUP_IDS)[number];
 
@@ -12,6 +20,7 @@ const getGroupId = ({ source, status, pause }: SourceSummary): GroupId => {
 
 /** The non-empty sections of the Routine tab, in display order. */
 export const groupSummaries = (summaries: readonly SourceSummary[]) =>
-  GROUP_IDS.map((id) => ({ id, summaries: summaries.filter((summary) => getGroupId(summary) === id) })).filter(
-    (group) => group.summaries.length > 0,
-  );
+  GROUP_IDS.map((id) => ({
+    id,
+    summaries: summaries.filter((summary) => getGroupId(summary) === id),
+  })).filter((group) => group.summaries.length > 0);

@@ -163,7 +163,9 @@ export const getPhaseStart = ({ startDate, startTime }: PhaseValues): LocalDateT
 const getPhaseEnd = (values: PhaseValues, allStarts: readonly LocalDateTime[]): LocalDateTime | null => {
   const { lastDate, endTime } = values;
   if (lastDate === null) return allStarts.filter((start) => start > getPhaseStart(values)).sort()[0] ?? null;
-  return endTime === null ? joinDateTime(addLocalDays(lastDate, 1), MIDNIGHT) : joinDateTime(lastDate, endTime);
+  return endTime === null
+    ? joinDateTime(addLocalDays(lastDate, 1), MIDNIGHT)
+    : joinDateTime(lastDate, endTime);
 };
 
 /** Returns null until the schedule is complete. `allStarts` are the starts of all phases of the source. */
@@ -174,7 +176,13 @@ export const buildPhase = (
 ): PhaseInput | null => {
   const schedule = buildSchedule(values, kind);
   if (schedule === null) return null;
-  return { id: values.phaseId ?? undefined, startsAt: getPhaseStart(values), endsAt: getPhaseEnd(values, allStarts), dose: values.dose.trim(), schedule };
+  return {
+    id: values.phaseId ?? undefined,
+    startsAt: getPhaseStart(values),
+    endsAt: getPhaseEnd(values, allStarts),
+    dose: values.dose.trim(),
+    schedule,
+  };
 };
 
 /** In chronological order. Returns null until every schedule is complete. */

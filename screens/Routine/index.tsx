@@ -33,7 +33,9 @@ export const RoutineScreen = () => {
             groupSummaries(summaries).map(({ id, summaries: groupedSummaries }) => (
               <Fragment key={id}>
                 <SectionHeader
-                  title={t(id === 'paused' || id === 'ended' ? `routine.sections.${id}` : `routine.purposes.${id}`)}
+                  title={t(
+                    id === 'paused' || id === 'ended' ? `routine.sections.${id}` : `routine.purposes.${id}`,
+                  )}
                 />
                 {groupedSummaries.map((summary) => (
                   <SourceCard key={summary.source.id} summary={summary} today={context.today} />

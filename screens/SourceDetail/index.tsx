@@ -51,7 +51,9 @@ export const SourceDetailScreen = ({ route }: ScreenProps<'SourceDetail'>) => {
       header={<StackHeader title={data ? getSourceName(data.summary.source, t) : undefined} />}
       hero={data && <SourceHero summary={data.summary} today={data.context.today} />}
     >
-      <QueryView query={query}>{(detail) => (detail ? <DetailContent {...detail} /> : <MissingSource />)}</QueryView>
+      <QueryView query={query}>
+        {(detail) => (detail ? <DetailContent {...detail} /> : <MissingSource />)}
+      </QueryView>
     </Screen>
   );
 };

@@ -27,7 +27,8 @@ export const useScheduleSheet = (onClose: () => void) => {
       showToast({ message: t('common.saved') });
     });
 
-  const getError = (code: DateErrorCode) => (errorCode === code ? t(`routine.pause.errors.${code}`) : undefined);
+  const getError = (code: DateErrorCode) =>
+    errorCode === code ? t(`routine.pause.errors.${code}`) : undefined;
 
   return { submit, getError, isSubmitting: isRunning };
 };

@@ -22,7 +22,8 @@ const AddSource = () => {
   const [group, setGroup] = useRetainedState<PresetGroup | null>('group', null);
   const [presetId, setPresetId] = useRetainedState<PresetId | null>('presetId', null);
 
-  if (presetId === null) return <PresetPicker group={group} onSelectGroup={setGroup} onSelectPreset={setPresetId} />;
+  if (presetId === null)
+    return <PresetPicker group={group} onSelectGroup={setGroup} onSelectPreset={setPresetId} />;
   if (context === undefined) {
     return (
       <Screen header={<StackHeader />}>

@@ -1,7 +1,12 @@
 import type { DoseEvent, Occurrence, SourceSummary } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Services } from '../createServices';
-import { loadDoseHistory, loadScheduleContext, loadSourceSummaries, loadSourceSummary } from '../sources/loadSources';
+import {
+  loadDoseHistory,
+  loadScheduleContext,
+  loadSourceSummaries,
+  loadSourceSummary,
+} from '../sources/loadSources';
 
 export const HISTORY_PAGE_SIZE = 30;
 
@@ -13,7 +18,10 @@ export const loadRoutine = async (services: Services) => ({
 });
 
 /** Null when the source has been deleted. */
-export const loadSourceDetail = async (services: Services, sourceId: string): Promise<SourceDetail | null> => {
+export const loadSourceDetail = async (
+  services: Services,
+  sourceId: string,
+): Promise<SourceDetail | null> => {
   const summary = await loadSourceSummary(services, sourceId);
   return summary && { summary, context: await loadScheduleContext(services) };
 };

@@ -28,8 +28,17 @@ const requireComplete = <Result>(result: Result | null): Result => {
   return result;
 };
 
-export const saveSourceForm = async (services: Services, values: SourceFormValues, setup: FormSetup): Promise<void> => {
+export const saveSourceForm = async (
+  services: Services,
+  values: SourceFormValues,
+  setup: FormSetup,
+): Promise<void> => {
   const { edit } = setup;
   if (edit === null) await addSource(services, requireComplete(buildSourceInput(values, setup)));
-  else await updateSource(services, edit.summary.source.id, requireComplete(buildSourceUpdate(values, setup, edit)));
+  else
+    await updateSource(
+      services,
+      edit.summary.source.id,
+      requireComplete(buildSourceUpdate(values, setup, edit)),
+    );
 };

@@ -27,7 +27,9 @@ export const listPendingTimes = (services: TestServices) =>
   services.reminderScheduler.getPending().map(({ fireAt }) => toLocalTime(services, fireAt));
 
 export const listDueDates = async (services: TestServices, startDate: LocalDate, endDate: LocalDate) =>
-  (await loadOccurrences(services, { startDate, endDate })).map(({ dueDate, action }) => `${dueDate} ${action}`);
+  (await loadOccurrences(services, { startDate, endDate })).map(
+    ({ dueDate, action }) => `${dueDate} ${action}`,
+  );
 
 /** The records of the source at `sourceIndex`, oldest first. */
 export const listHistory = async (services: TestServices, sourceIndex = 0) => {

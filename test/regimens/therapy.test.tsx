@@ -29,7 +29,9 @@ test('weekly testosterone keeps its weekday and rotates through the enabled site
     await press('Done, Testosterone', /^Use /);
   }
 
-  expect((await listHistory(services)).map(({ dueDate, dose, event }) => [dueDate, dose, event.site])).toEqual([
+  expect(
+    (await listHistory(services)).map(({ dueDate, dose, event }) => [dueDate, dose, event.site]),
+  ).toEqual([
     ['2027-01-12', '50 mg', 'leftThigh'],
     ['2027-01-19', '50 mg', 'rightThigh'],
     ['2027-01-26', '50 mg', 'leftBelly'],
@@ -53,7 +55,9 @@ test('estradiol every 5 days and a daily blocker each keep their own dates', asy
 
   const injectionDates = ['2027-01-12', '2027-01-17', '2027-01-22', '2027-01-27'];
   const blockerDates = listDateRange('2027-01-12', '2027-01-27');
-  expect(times).toEqual([...listDailyTimes(injectionDates, ['08:00']), ...listDailyTimes(blockerDates, ['21:00'])].sort());
+  expect(times).toEqual(
+    [...listDailyTimes(injectionDates, ['08:00']), ...listDailyTimes(blockerDates, ['21:00'])].sort(),
+  );
   expect((await listHistory(services, 0)).map(({ date }) => date)).toEqual(injectionDates);
   expect((await listHistory(services, 1)).map(({ date }) => date)).toEqual(blockerDates);
   expect(listNotificationTexts(services)).toEqual([NEUTRAL_TEXT]);
@@ -68,9 +72,13 @@ test('a twice-weekly therapy patch is changed every week, with no patch-free wee
 
   const times = await completeRemindersUntil(services, '2027-02-12T00:00');
 
-  const dates = ['01-14', '01-18', '01-21', '01-25', '01-28', '02-01', '02-04', '02-08', '02-11'].map((day) => `2027-${day}`);
+  const dates = ['01-14', '01-18', '01-21', '01-25', '01-28', '02-01', '02-04', '02-08', '02-11'].map(
+    (day) => `2027-${day}`,
+  );
   expect(times).toEqual(listDailyTimes(dates, ['08:00']));
-  expect((await listHistory(services)).map(({ date, action }) => [date, action])).toEqual(dates.map((date) => [date, 'replace']));
+  expect((await listHistory(services)).map(({ date, action }) => [date, action])).toEqual(
+    dates.map((date) => [date, 'replace']),
+  );
 });
 
 test('gel is due every day and progesterone only on days 15 to 26', async () => {
@@ -86,7 +94,9 @@ test('gel is due every day and progesterone only on days 15 to 26', async () => 
 
   const gelDates = listDateRange('2027-01-12', '2027-02-12');
   const progesteroneDates = [...listDateRange('2027-01-14', '2027-01-25'), '2027-02-11', '2027-02-12'];
-  expect(times).toEqual([...listDailyTimes(gelDates, ['08:00']), ...listDailyTimes(progesteroneDates, ['21:00'])].sort());
+  expect(times).toEqual(
+    [...listDailyTimes(gelDates, ['08:00']), ...listDailyTimes(progesteroneDates, ['21:00'])].sort(),
+  );
   expect((await listHistory(services, 1)).map(({ date }) => date)).toEqual(progesteroneDates);
 });
 
@@ -151,10 +161,10 @@ test('Doxy-PEP shows its last dose and has only the one reminder that the user s
   await press('Next', 'Save', 'Take now, Doxy-PEP', card('Doxy-PEP'));
   expect(screen.getByText('Last: Today, 07:00')).toBeOnTheScreen();
   expect(listPendingTimes(services)).toEqual([]);
-  await press(/^Doxy-PEP, Last/);
+  await press(/^Doxy-PEP, Last/, 'Remind me once');
   await pickDateTime('Date', '2027-01-15');
   await pickDateTime('Time', '10:00');
-  await press('Remind me once');
+  await press('Save');
 
   const times = await completeRemindersUntil(services, '2027-04-30T00:00');
 

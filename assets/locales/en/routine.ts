@@ -10,7 +10,13 @@ export const routine = {
     title: 'Nothing here yet',
     message: 'Add birth control, hormone therapy, PrEP or anything else you take, and Rondel reminds you.',
   },
-  missing: { title: 'This has been deleted', message: 'It is no longer part of your routine.', action: 'Go back' },
+  missing: {
+    title: 'This has been deleted',
+    message: 'It is no longer part of your routine.',
+    action: 'Go back',
+  },
+  remaining_one: '{{count}} left',
+  remaining_other: '{{count}} left',
   sections: { paused: 'Paused', ended: 'Ended' },
   typeNames: {
     pill: 'Pill',
@@ -122,7 +128,8 @@ export const routine = {
     break: {
       title: 'Take a break',
       hint: 'With a reminder to start again',
-      message: 'Check your leaflet or ask your clinician how long a break may be. Rondel reminds you to start again.',
+      message:
+        'Check your leaflet or ask your clinician how long a break may be. Rondel reminds you to start again.',
       startDate: 'First day of the break',
       confirm: 'Save the break',
     },
@@ -207,7 +214,8 @@ export const routine = {
   },
   longTerm: {
     title: 'Keep a second reminder',
-    message: 'This date may outlast your phone. Add an entry to your calendar for {{date}}. It only says “{{eventTitle}}”.',
+    message:
+      'This date may outlast your phone. Add an entry to your calendar for {{date}}. It only says “{{eventTitle}}”.',
     androidMessage:
       'Android stops the reminders of apps that go unused for a few months. In the app’s settings, turn off “Pause app activity if unused”. You can also add an entry to your calendar for {{date}}. It only says “{{eventTitle}}”.',
     eventTitle: 'Open Rondel',

@@ -119,7 +119,10 @@ export const routineForm = {
     noticeDays_one: '{{count}} day before',
     noticeDays_other: '{{count}} days before',
   },
-  sites: { title: 'Sites you use', hint: 'Rondel suggests the one you used longest ago. Choose none to leave sites out.' },
+  sites: {
+    title: 'Sites you use',
+    hint: 'Rondel suggests the one you used longest ago. Choose none to leave sites out.',
+  },
   supply: {
     toggle: 'Count my supply',
     remainingUnits: 'Units left',

@@ -28,7 +28,11 @@ export const routinePresets = {
     },
     blocker: { title: 'Blocker tablets', hint: 'Every day or every few days', heading: 'Add a blocker' },
     blockerInjection: { title: 'Blocker injection', hint: 'Weeks or months apart', heading: 'Add a blocker' },
-    testosteroneInjection: { title: 'Injection', hint: 'Every few days or weeks', heading: 'Add testosterone' },
+    testosteroneInjection: {
+      title: 'Injection',
+      hint: 'Every few days or weeks',
+      heading: 'Add testosterone',
+    },
     testosteroneDepot: {
       title: 'Long-acting injection',
       hint: 'Many weeks apart, usually at a clinic',
@@ -36,10 +40,22 @@ export const routinePresets = {
     },
     testosteroneGel: { title: 'Gel', hint: 'Pump, tube or sachet', heading: 'Add testosterone' },
     testosteronePatch: { title: 'Patch', hint: 'Every day or on set days', heading: 'Add testosterone' },
-    testosteroneCapsules: { title: 'Capsules', hint: 'Once or several times a day', heading: 'Add testosterone' },
+    testosteroneCapsules: {
+      title: 'Capsules',
+      hint: 'Once or several times a day',
+      heading: 'Add testosterone',
+    },
     prepTablets: { title: 'PrEP tablets', hint: 'Every day, or 2-1-1', heading: 'Add PrEP' },
-    prepEveryTwoMonths: { title: 'PrEP every 2 months', hint: 'An injection at a clinic', heading: 'Add PrEP' },
-    prepEverySixMonths: { title: 'PrEP every 6 months', hint: 'An injection at a clinic', heading: 'Add PrEP' },
+    prepEveryTwoMonths: {
+      title: 'PrEP every 2 months',
+      hint: 'An injection at a clinic',
+      heading: 'Add PrEP',
+    },
+    prepEverySixMonths: {
+      title: 'PrEP every 6 months',
+      hint: 'An injection at a clinic',
+      heading: 'Add PrEP',
+    },
     pep: { title: 'PEP', hint: 'A course of 28 days', heading: 'Add PEP' },
     doxyPep: { title: 'Doxy-PEP', hint: 'When needed', heading: 'Add Doxy-PEP' },
     medication: { title: 'Medication', hint: 'Prescribed or over the counter', heading: 'Add a medication' },

@@ -33,9 +33,11 @@ export const SourceCard = ({ summary, today }: Props) => {
   const renderTrailing = () => {
     if (status !== 'active') return null;
     if (summary.isSupplyLow && remainingDoseCount !== null) {
-      return <Badge tone="change" label={t('doses.remaining', { count: remainingDoseCount })} />;
+      return <Badge tone="change" label={t('routine.remaining', { count: remainingDoseCount })} />;
     }
-    return phase.schedule.kind === 'onDemand' && !summary.canAddDay ? <OnDemandButton summary={summary} /> : null;
+    return phase.schedule.kind === 'onDemand' && !summary.canAddDay ? (
+      <OnDemandButton summary={summary} />
+    ) : null;
   };
 
   return (

@@ -44,13 +44,31 @@ export const EndActions = ({ summary, today }: SummaryProps) => {
       {canStop && (
         <FieldRow>
           {status === 'active' && (
-            <Button label={t('routine.pause.pause.title')} icon={Pause} variant="tonal" onPress={() => setSheetKind('pause')} />
+            <Button
+              label={t('routine.pause.pause.title')}
+              icon={Pause}
+              variant="tonal"
+              onPress={() => setSheetKind('pause')}
+            />
           )}
-          <Button label={t('routine.pause.stop.title')} icon={CircleStop} variant="tonal" onPress={() => setSheetKind('stop')} />
+          <Button
+            label={t('routine.pause.stop.title')}
+            icon={CircleStop}
+            variant="tonal"
+            onPress={() => setSheetKind('stop')}
+          />
         </FieldRow>
       )}
-      <Button label={t('common.delete')} icon={Trash} variant="plain" tone="bleeding" onPress={confirmDeletion} />
-      {sheetKind && <PauseSheet kind={sheetKind} summary={summary} today={today} onClose={() => setSheetKind(null)} />}
+      <Button
+        label={t('common.delete')}
+        icon={Trash}
+        variant="plain"
+        tone="bleeding"
+        onPress={confirmDeletion}
+      />
+      {sheetKind && (
+        <PauseSheet kind={sheetKind} summary={summary} today={today} onClose={() => setSheetKind(null)} />
+      )}
     </>
   );
 };

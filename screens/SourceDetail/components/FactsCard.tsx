@@ -34,7 +34,10 @@ export const FactsCard = ({ summary, context }: SourceDetail) => {
       label: t('routine.detail.supply'),
       value: remainingDoseCount !== null && t('routine.detail.dosesLeft', { count: remainingDoseCount }),
     },
-    { label: t('routine.detail.surgery'), value: source.surgeryDate && formatter.formatDate(source.surgeryDate) },
+    {
+      label: t('routine.detail.surgery'),
+      value: source.surgeryDate && formatter.formatDate(source.surgeryDate),
+    },
   ].filter(({ value }) => value);
   if (facts.length === 0) return null;
 

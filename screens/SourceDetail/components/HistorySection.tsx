@@ -25,10 +25,15 @@ export const HistorySection = ({ sourceId }: { sourceId: string }) => {
 
   return (
     <>
-      <SectionHeader title={t('routine.history.title')} action={query.data?.hasOlder ? seeAllAction : undefined} />
+      <SectionHeader
+        title={t('routine.history.title')}
+        action={query.data?.hasOlder ? seeAllAction : undefined}
+      />
       <QueryView query={query}>
         {({ occurrences, context }) =>
-          occurrences.map((occurrence) => <HistoryCard key={occurrence.id} occurrence={occurrence} context={context} />)
+          occurrences.map((occurrence) => (
+            <HistoryCard key={occurrence.id} occurrence={occurrence} context={context} />
+          ))
         }
       </QueryView>
       {counts && (

@@ -19,7 +19,12 @@ const isWorn = ({ source, status, lastDone, nextChange }: SourceSummary): boolea
   lastDone?.action !== 'remove' &&
   nextChange?.action !== 'apply';
 
-export const PauseSheet = ({ kind, summary, today, onClose }: SummarySheetProps & { kind: Pause['kind'] }) => {
+export const PauseSheet = ({
+  kind,
+  summary,
+  today,
+  onClose,
+}: SummarySheetProps & { kind: Pause['kind'] }) => {
   const { t } = useTranslation();
   const { submit, getError, isSubmitting } = useScheduleSheet(onClose);
   const [startDate, setStartDate] = useState(today);
@@ -31,7 +36,8 @@ export const PauseSheet = ({ kind, summary, today, onClose }: SummarySheetProps 
 
   const savePause = (services: Services) => {
     if (kind === 'stop') return stopSource(services, id, { removalDate });
-    if (kind === 'break' && restartDate) return startFlexibleBreak(services, id, { startDate, restartDate, removalDate });
+    if (kind === 'break' && restartDate)
+      return startFlexibleBreak(services, id, { startDate, restartDate, removalDate });
     return pauseSource(services, id, { startDate, restartDate: restartDate ?? undefined, removalDate });
   };
 
@@ -58,7 +64,11 @@ export const PauseSheet = ({ kind, summary, today, onClose }: SummarySheetProps 
             minimumDate={startDate}
             onChange={setRestartDate}
             onClear={kind === 'pause' ? () => setRestartDate(null) : undefined}
-            error={isRestartMissing && !restartDate ? t('routine.form.errors.date') : getError('restartBeforeStart')}
+            error={
+              isRestartMissing && !restartDate
+                ? t('routine.form.errors.date')
+                : getError('restartBeforeStart')
+            }
           />
         </>
       )}

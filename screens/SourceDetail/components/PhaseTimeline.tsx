@@ -66,7 +66,13 @@ export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) =
             return (
               <View key={phase.id} accessible style={styles.row}>
                 <View style={styles.rail}>
-                  <View style={[styles.dot, { borderColor: dotColor }, !isPlanned && { backgroundColor: dotColor }]} />
+                  <View
+                    style={[
+                      styles.dot,
+                      { borderColor: dotColor },
+                      !isPlanned && { backgroundColor: dotColor },
+                    ]}
+                  />
                   {!isLast && <View style={styles.line} />}
                 </View>
                 <View style={[styles.text, !isLast && styles.textAboveNext]}>
@@ -74,7 +80,9 @@ export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) =
                   <Text variant="secondary">{describePeriod(phase, today, t, formatter)}</Text>
                 </View>
                 <View>
-                  {isActive && isInPeriod(phase, localNow) && <Badge tone={tone} label={t('routine.timeline.now')} />}
+                  {isActive && isInPeriod(phase, localNow) && (
+                    <Badge tone={tone} label={t('routine.timeline.now')} />
+                  )}
                 </View>
               </View>
             );

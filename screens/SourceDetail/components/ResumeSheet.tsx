@@ -10,14 +10,19 @@ import { getRhythm, isPackType } from '../../../utils/scheduleShape';
 import type { SummarySheetProps } from '../types';
 import { useScheduleSheet } from '../useScheduleSheet';
 
-export const ResumeSheet = ({ summary: { source, phase, pause, startDate }, today, onClose }: SummarySheetProps) => {
+export const ResumeSheet = ({
+  summary: { source, phase, pause, startDate },
+  today,
+  onClose,
+}: SummarySheetProps) => {
   const { t } = useTranslation();
   const { submit, getError, isSubmitting } = useScheduleSheet(onClose);
   const [restartDate, setRestartDate] = useState(startDate ?? today);
   const [newPackChoice, setNewPackChoice] = useState<boolean | null>(null);
   const hasCycle = isPackType(source.type) || getRhythm(phase.schedule, source.type) === 'sequence';
   // A pause that is ended on the day it began has interrupted nothing, unless a ring or patch was removed.
-  const isInterrupted = pause !== null && (getDatePart(pause.startsAt) < restartDate || pause.removalDate !== null);
+  const isInterrupted =
+    pause !== null && (getDatePart(pause.startsAt) < restartDate || pause.removalDate !== null);
   const startsNewPack = newPackChoice ?? (isInterrupted && pause.startsNewPack);
 
   return (
@@ -40,7 +45,9 @@ export const ResumeSheet = ({ summary: { source, phase, pause, startDate }, toda
       <Button
         label={t('common.save')}
         isBusy={isSubmitting}
-        onPress={() => submit((services) => resumeSource(services, source.id, { restartDate, startsNewPack }))}
+        onPress={() =>
+          submit((services) => resumeSource(services, source.id, { restartDate, startsNewPack }))
+        }
       />
     </Sheet>
   );

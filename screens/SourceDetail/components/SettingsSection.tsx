@@ -16,7 +16,8 @@ export const SettingsSection = ({ summary: { source, status } }: { summary: Sour
   const navigation = useNavigation();
   const { isEnabled, label } = source.reminders;
   const hasSupply = !isDeviceType(source.type) && source.form !== 'session';
-  const openSection = (section: SourceSection) => navigation.navigate('SourceForm', { sourceId: source.id, section });
+  const openSection = (section: SourceSection) =>
+    navigation.navigate('SourceForm', { sourceId: source.id, section });
 
   const describeReminders = () => {
     if (!isEnabled) return t('routine.settings.remindersOff');
@@ -28,7 +29,11 @@ export const SettingsSection = ({ summary: { source, status } }: { summary: Sour
       <SectionHeader title={t('routine.settings.title')} />
       {status !== 'stopped' && status !== 'finished' && (
         <ListCard
-          title={t(source.purpose === 'contraception' ? 'routine.settings.schedule' : 'routine.settings.doseAndSchedule')}
+          title={t(
+            source.purpose === 'contraception'
+              ? 'routine.settings.schedule'
+              : 'routine.settings.doseAndSchedule',
+          )}
           subtitle={t('routine.settings.scheduleHint')}
           icon={Repeat}
           onPress={() => openSection('schedule')}

@@ -24,7 +24,9 @@ export const CourseStartFields = () => {
           mode="time"
           label={t('routine.form.course.firstTime')}
           value={startTime}
-          onChange={(time) => updatePhase({ ...getCourseValues(startDate, time), times: listCourseTimes(time) })}
+          onChange={(time) =>
+            updatePhase({ ...getCourseValues(startDate, time), times: listCourseTimes(time) })
+          }
         />
       </FieldRow>
       {phase.rhythm === 'twiceDailyCourse' && (

@@ -48,7 +48,9 @@ export const CycleStartFields = ({ schedule }: { schedule: CyclicSchedule }) => 
         error={phaseErrors?.startDate?.message}
       />
       {anchorDate > today ? (
-        <Text variant="secondary">{t('routine.status.startsIn', { count: countDaysBetween(today, anchorDate) })}</Text>
+        <Text variant="secondary">
+          {t('routine.status.startsIn', { count: countDaysBetween(today, anchorDate) })}
+        </Text>
       ) : (
         <Stepper
           label={t('routine.form.dayNumber')}
@@ -61,9 +63,12 @@ export const CycleStartFields = ({ schedule }: { schedule: CyclicSchedule }) => 
       )}
       {unconfirmedChange && (
         <ChoiceChips
-          label={t(`routine.form.latestChange.${unconfirmedChange.action === 'remove' ? 'removal' : 'change'}`, {
-            date: formatDate(unconfirmedChange.date, 'longWithWeekday'),
-          })}
+          label={t(
+            `routine.form.latestChange.${unconfirmedChange.action === 'remove' ? 'removal' : 'change'}`,
+            {
+              date: formatDate(unconfirmedChange.date, 'longWithWeekday'),
+            },
+          )}
           choices={[
             { value: 'done', label: t('routine.form.latestChange.done') },
             { value: 'due', label: t('routine.form.latestChange.due') },

@@ -26,7 +26,9 @@ export const DatePreview = ({ occurrences, today }: Props) => {
     <Card title={t('routine.form.preview')}>
       {occurrences.map((occurrence) => (
         <View key={occurrence.id} accessible style={styles.row}>
-          <Text color={occurrence.dueDate < today ? 'change' : 'text'}>{describeDate(occurrence.dueDate)}</Text>
+          <Text color={occurrence.dueDate < today ? 'change' : 'text'}>
+            {describeDate(occurrence.dueDate)}
+          </Text>
           <Text variant="secondary">
             {joinParts([getActionLabel(occurrence, t), formatTime(occurrence.dueTime)])}
           </Text>

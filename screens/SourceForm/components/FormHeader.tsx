@@ -23,7 +23,9 @@ export const FormHeader = ({ title, stepNumber, stepCount, onBack }: Props) => {
       <StackHeader
         title={title}
         onBack={onBack}
-        trailing={onBack && <IconButton label={t('common.close')} icon={X} onPress={() => navigation.goBack()} />}
+        trailing={
+          onBack && <IconButton label={t('common.close')} icon={X} onPress={() => navigation.goBack()} />
+        }
       />
       {stepCount > 1 && <StepProgress stepNumber={stepNumber} stepCount={stepCount} />}
     </>

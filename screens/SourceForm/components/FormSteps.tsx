@@ -61,7 +61,11 @@ export const FormSteps = ({ title, setup: currentSetup, onLeaveFirstStep }: Prop
   const form = useForm<SourceFormValues>({
     defaultValues: initialValues,
     resolver: (values, context, options) =>
-      yupResolver(createStepSchema(getStep(values), { values, setup, t }), {}, { raw: true })(values, context, options),
+      yupResolver(createStepSchema(getStep(values), { values, setup, t }), {}, { raw: true })(
+        values,
+        context,
+        options,
+      ),
   });
   useRetainedForm('source', form);
   const { isDirty, errors } = form.formState;
@@ -81,7 +85,9 @@ export const FormSteps = ({ title, setup: currentSetup, onLeaveFirstStep }: Prop
       showToast({ message: t('common.saved') });
     });
 
-  const submitStep = form.handleSubmit((values) => (isLastStep ? saveValues(values) : setStepIndex(stepIndex + 1)));
+  const submitStep = form.handleSubmit((values) =>
+    isLastStep ? saveValues(values) : setStepIndex(stepIndex + 1),
+  );
 
   const showPreviousStep = async () => {
     form.clearErrors();
@@ -106,8 +112,14 @@ export const FormSteps = ({ title, setup: currentSetup, onLeaveFirstStep }: Prop
           hero={<PageTitle title={getStepQuestion(step, setup, t)} />}
           footer={
             <>
-              <FieldError message={Object.keys(errors).length > 0 ? t('routine.form.errors.summary') : undefined} />
-              <Button label={t(isLastStep ? 'common.save' : 'common.next')} isBusy={isRunning} onPress={submitStep} />
+              <FieldError
+                message={Object.keys(errors).length > 0 ? t('routine.form.errors.summary') : undefined}
+              />
+              <Button
+                label={t(isLastStep ? 'common.save' : 'common.next')}
+                isBusy={isRunning}
+                onPress={submitStep}
+              />
             </>
           }
         >

@@ -50,7 +50,10 @@ export const IntervalFields = ({ phaseIndex }: { phaseIndex: number }) => {
       {!isContraceptive && (
         <ChoiceChips
           label={t('routine.form.interval.anchor')}
-          choices={ANCHORS.map((anchor) => ({ value: anchor, label: t(`routine.form.interval.anchors.${anchor}`) }))}
+          choices={ANCHORS.map((anchor) => ({
+            value: anchor,
+            label: t(`routine.form.interval.anchors.${anchor}`),
+          }))}
           value={phase.intervalAnchor}
           onChange={(intervalAnchor) => updatePhase({ intervalAnchor })}
           error={phaseErrors?.intervalAnchor?.message}

@@ -13,30 +13,31 @@ export const IntervalStartFields = ({ nextDueDate }: { nextDueDate: LocalDate | 
 
   // A series that began with the recorded dose moves with it.
   const correctLastDate = (lastDoneDate: LocalDate) => {
-    if (values.lastDoneDate === (phase.anchorDate ?? phase.startDate)) updatePhase({ anchorDate: lastDoneDate });
+    if (values.lastDoneDate === (phase.anchorDate ?? phase.startDate))
+      updatePhase({ anchorDate: lastDoneDate });
     updateValues({ lastDoneDate });
   };
 
   if (setup.edit !== null) {
     return (
       <>
-      {values.isCorrection && values.lastDoneDate !== null && (
+        {values.isCorrection && values.lastDoneDate !== null && (
+          <DateTimeField
+            mode="date"
+            label={t('routine.form.intervalStart.lastDate')}
+            value={values.lastDoneDate}
+            maximumDate={today}
+            onChange={correctLastDate}
+          />
+        )}
         <DateTimeField
           mode="date"
-          label={t('routine.form.intervalStart.lastDate')}
-          value={values.lastDoneDate}
-          maximumDate={today}
-          onChange={correctLastDate}
+          label={t('routine.form.intervalStart.nextDate')}
+          value={nextDueDate ?? phase.anchorDate ?? phase.startDate}
+          minimumDate={values.isCorrection ? undefined : today}
+          onChange={(anchorDate) => updatePhase({ anchorDate })}
+          error={phaseErrors?.startDate?.message}
         />
-      )}
-      <DateTimeField
-        mode="date"
-        label={t('routine.form.intervalStart.nextDate')}
-        value={nextDueDate ?? phase.anchorDate ?? phase.startDate}
-        minimumDate={values.isCorrection ? undefined : today}
-        onChange={(anchorDate) => updatePhase({ anchorDate })}
-        error={phaseErrors?.startDate?.message}
-      />
       </>
     );
   }

@@ -84,7 +84,9 @@ export const PhasesStep = () => {
         );
       })}
       <Button label={t('routine.form.phases.add')} icon={Plus} variant="tonal" onPress={addPhase} />
-      <Hint text={t(kind.type === 'postOp' ? 'routine.form.phases.postOpHint' : 'routine.form.phases.hint')} />
+      <Hint
+        text={t(kind.type === 'postOp' ? 'routine.form.phases.postOpHint' : 'routine.form.phases.hint')}
+      />
       <DatePreview occurrences={preview} today={today} />
     </>
   );

@@ -52,7 +52,9 @@ export const PresetPicker = ({ group, onSelectGroup, onSelectPreset }: Props) =>
           onBack={group ? () => onSelectGroup(null) : undefined}
         />
       }
-      hero={<PageTitle title={t(group ? 'routine.form.questions.preset' : 'routine.form.questions.purpose')} />}
+      hero={
+        <PageTitle title={t(group ? 'routine.form.questions.preset' : 'routine.form.questions.purpose')} />
+      }
     >
       {group
         ? group.presetIds.map((presetId) => (

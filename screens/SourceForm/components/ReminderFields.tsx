@@ -22,7 +22,8 @@ export const ReminderFields = ({ hasChanges }: { hasChanges: boolean }) => {
   const { values, kind, phase, updateValues } = usePhaseValues();
   const textId = useServiceQuery(loadReminderSettings).data?.textId;
   const { reminders } = values;
-  const offersNotice = phase.rhythm === 'interval' || phase.rhythm === 'once' || reminders.noticeDays.length > 0;
+  const offersNotice =
+    phase.rhythm === 'interval' || phase.rhythm === 'once' || reminders.noticeDays.length > 0;
 
   const updateReminders = (changes: Partial<SourceReminderSettings>) =>
     updateValues({ reminders: { ...reminders, ...changes } });
@@ -61,7 +62,9 @@ export const ReminderFields = ({ hasChanges }: { hasChanges: boolean }) => {
             })),
           ]}
           value={reminders.repeatAfterMinutes ?? NO_REPEAT}
-          onChange={(minutes) => updateReminders({ repeatAfterMinutes: minutes === NO_REPEAT ? null : minutes })}
+          onChange={(minutes) =>
+            updateReminders({ repeatAfterMinutes: minutes === NO_REPEAT ? null : minutes })
+          }
         />
       )}
       {reminders.isEnabled && offersNotice && (

@@ -8,7 +8,14 @@ import { IntervalFields } from './IntervalFields';
 import { PhaseStepper } from './PhaseStepper';
 import { WeekdayField } from './WeekdayField';
 
-const RHYTHMS_WITH_FIELDS: readonly Rhythm[] = ['break', 'extended', 'continuous', 'weekdays', 'interval', 'sequence'];
+const RHYTHMS_WITH_FIELDS: readonly Rhythm[] = [
+  'break',
+  'extended',
+  'continuous',
+  'weekdays',
+  'interval',
+  'sequence',
+];
 
 /** The contraceptive patch is always changed weekly, so it has nothing to adjust. */
 export const hasRhythmFields = (rhythm: Rhythm, type: SourceType): boolean =>
@@ -28,7 +35,10 @@ export const RhythmFields = ({ phaseIndex }: { phaseIndex: number }) => {
     />
   );
 
-  const renderSequenceStepper = (field: 'cycleDays' | 'firstDayNumber' | 'lastDayNumber', minimum: number) => (
+  const renderSequenceStepper = (
+    field: 'cycleDays' | 'firstDayNumber' | 'lastDayNumber',
+    minimum: number,
+  ) => (
     <PhaseStepper
       phaseIndex={phaseIndex}
       field={field}

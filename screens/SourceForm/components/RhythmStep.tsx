@@ -19,7 +19,11 @@ export const RhythmStep = () => {
   return (
     <>
       {type === 'pep' && setup.edit === null && (
-        <Banner icon={TriangleAlert} title={t('routine.pep.urgentTitle')} message={t('routine.pep.urgentMessage')} />
+        <Banner
+          icon={TriangleAlert}
+          title={t('routine.pep.urgentTitle')}
+          message={t('routine.pep.urgentMessage')}
+        />
       )}
       {setup.edit !== null && (purpose !== 'contraception' || type === 'other') && (
         <Card>
@@ -47,7 +51,9 @@ export const RhythmStep = () => {
       <BreakHint />
       {phase.rhythm === 'twoOneOne' && <Hint text={t('routine.form.twoOneOneHint')} />}
       {phase.rhythm === 'interval' && (
-        <Hint text={t(type === 'injection3m' ? 'routine.form.injectionHint' : 'routine.form.prescriptionHint')} />
+        <Hint
+          text={t(type === 'injection3m' ? 'routine.form.injectionHint' : 'routine.form.prescriptionHint')}
+        />
       )}
     </>
   );

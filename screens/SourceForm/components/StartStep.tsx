@@ -25,7 +25,8 @@ export const StartStep = () => {
   const schedule = buildSchedule(phase, kind);
   const isStartEditable = edit === null || values.isCorrection;
   // After a change of its times, the current phase of a course no longer starts with the first dose.
-  const showsCourseStart = isCourseRhythm(rhythm) && isStartEditable && (edit?.summary.source.phases.length ?? 1) === 1;
+  const showsCourseStart =
+    isCourseRhythm(rhythm) && isStartEditable && (edit?.summary.source.phases.length ?? 1) === 1;
 
   const selectScope = (isCorrection: boolean) => {
     updateValues({ isCorrection });

@@ -22,10 +22,16 @@ export const TimeFields = ({ phaseIndex }: { phaseIndex?: number }) => {
           <DateTimeField
             key={index}
             mode="time"
-            label={times.length === 1 ? t('common.time') : t('routine.form.timeNumber', { timeNumber: index + 1 })}
+            label={
+              times.length === 1 ? t('common.time') : t('routine.form.timeNumber', { timeNumber: index + 1 })
+            }
             value={time}
-            onChange={(newTime) => updatePhase({ times: phase.times.map((old, i) => (i === index ? newTime : old)) })}
-            onClear={isRemovable ? () => updatePhase({ times: times.filter((_, i) => i !== index) }) : undefined}
+            onChange={(newTime) =>
+              updatePhase({ times: phase.times.map((old, i) => (i === index ? newTime : old)) })
+            }
+            onClear={
+              isRemovable ? () => updatePhase({ times: times.filter((_, i) => i !== index) }) : undefined
+            }
           />
         ))}
       </FieldRow>

@@ -19,7 +19,8 @@ import { toInstant } from '../../../utils/timeZone';
 const TIME_ZONE = 'Europe/Berlin';
 const TODAY = '2027-03-31';
 
-const createContext = (date: string) => createScheduleContext(toInstant(`${date}T07:00`, TIME_ZONE), TIME_ZONE);
+const createContext = (date: string) =>
+  createScheduleContext(toInstant(`${date}T07:00`, TIME_ZONE), TIME_ZONE);
 
 let idCount = 0;
 const createId = () => `id${++idCount}`;
@@ -38,7 +39,11 @@ const listPreview = (presetId: PresetId, changes: Partial<PhaseValues>, count: n
 test.each<[PresetId, Partial<PhaseValues>, string[]]>([
   ['ring', { rhythm: 'break' }, ['03-31 apply', '04-21 remove', '04-28 apply']],
   ['ring', { rhythm: 'continuous' }, ['03-31 replace', '04-21 replace', '05-12 replace']],
-  ['patch', { rhythm: 'break' }, ['03-31 apply', '04-07 replace', '04-14 replace', '04-21 remove', '04-28 apply']],
+  [
+    'patch',
+    { rhythm: 'break' },
+    ['03-31 apply', '04-07 replace', '04-14 replace', '04-21 remove', '04-28 apply'],
+  ],
   ['patch', { rhythm: 'continuous' }, ['03-31 replace', '04-07 replace']],
   ['injection', {}, ['03-31 dose', '06-23 dose']],
   ['testosteroneDepot', { firstIntervalCount: 6 }, ['03-31 dose', '05-12 dose', '07-21 dose']],
@@ -92,9 +97,11 @@ test('saving an edit form untouched changes no occurrence, for any preset, rhyth
       const source = applySourceUpdate(history, buildSourceUpdate(values, setup, edit), context, createId);
 
       const listSlots = (listedSource: typeof source) =>
-        listOccurrences({ ...history, source: listedSource }, { startDate: TODAY, endDate: '2027-06-15' }, context).map(
-          ({ dueAt, action }) => [dueAt, action],
-        );
+        listOccurrences(
+          { ...history, source: listedSource },
+          { startDate: TODAY, endDate: '2027-06-15' },
+          context,
+        ).map(({ dueAt, action }) => [dueAt, action]);
       expect(listSlots(source)).toEqual(listSlots(history.source));
     },
   );
@@ -112,8 +119,15 @@ test('every suggested name is in the bundled list', () => {
 });
 
 test('a calendar entry escapes the separators in its title', () => {
-  const entry = buildCalendarEntry({ uid: 'a', createdAt: 0, date: '2031-12-31', title: 'One, two; three\n' });
+  const entry = buildCalendarEntry({
+    uid: 'a',
+    createdAt: 0,
+    date: '2031-12-31',
+    title: 'One, two; three\n',
+  });
 
-  expect(entry).toContain('DTSTAMP:19700101T000000Z\r\nDTSTART;VALUE=DATE:20311231\r\nDTEND;VALUE=DATE:20320101');
+  expect(entry).toContain(
+    'DTSTAMP:19700101T000000Z\r\nDTSTART;VALUE=DATE:20311231\r\nDTEND;VALUE=DATE:20320101',
+  );
   expect(entry).toContain('SUMMARY:One\\, two\\; three\\n\r\n');
 });
