@@ -47,11 +47,10 @@ const createItem = (
   return { occurrenceId, title: getSourceName(source, t), detail, shortDetail };
 };
 
-const addPositions = (items: SnapshotItem[], { t }: SnapshotContext): SnapshotItem[] =>
+const addFollowingCounts = (items: SnapshotItem[], { t }: SnapshotContext): SnapshotItem[] =>
   items.map((item, index) => {
-    const position =
-      items.length > 1 && t('widgets.surface.position', { number: index + 1, total: items.length });
-    return { ...item, detail: joinParts([item.detail, position]) };
+    const count = items.length - index - 1;
+    return { ...item, detail: joinParts([item.detail, count > 0 && t('widgets.surface.more', { count })]) };
   });
 
 /** The text for when no item is left, which may be after taps that the snapshot does not know of. */
@@ -121,7 +120,7 @@ const listDaySnapshots = (
     .sort((first, second) => first - second)
     .map((startsAt) => {
       const items = dueItems.filter(({ expiresAt }) => expiresAt > startsAt).map(({ item }) => item);
-      return { startsAt, items: addPositions(items, context), ...content };
+      return { startsAt, items: addFollowingCounts(items, context), ...content };
     });
 };
 

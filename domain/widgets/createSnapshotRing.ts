@@ -33,13 +33,13 @@ const createDayRing = (ring: DayRing, context: SnapshotContext): SnapshotRing =>
   const { t, style } = context;
   const isDetailed = style === 'detailed';
   const dayText = t('widgets.surface.spokenDay', { dayNumber: ring.dayNumber });
-  const { caption, detail } = describeRing(ring, context);
+  const ringText = isDetailed ? describeRing(ring, context) : null;
   return {
     dots: listDots(ring, isDetailed),
     progress: Math.min(1, ring.dayNumber / ring.dayCount),
     value: String(ring.dayNumber),
     caption: t('widgets.surface.day'),
-    accessibilityLabel: isDetailed ? [caption, dayText, detail].filter(Boolean).join(', ') : dayText,
+    accessibilityLabel: [ringText?.caption, dayText, ringText?.detail].filter(Boolean).join(', '),
   };
 };
 

@@ -1,32 +1,34 @@
 import { SNAPSHOT_DAY_COUNT } from '../../constants/widgets';
 import { limitTimelineSize } from '../../domain/widgets/limitTimelineSize';
+import { createNoticeTimeline } from '../../domain/widgets/notices';
+import type { SnapshotTimeline } from '../../types/snapshot';
+import type { SnapshotStyle } from '../../types/widget';
 import { runAll } from '../../utils/runAll';
 import type { Services } from '../createServices';
-import { loadSurfaceTimeline } from './loadTimeline';
+import { loadPremiumTimeline } from './loadTimeline';
 import { redrawWidgets } from './redrawWidgets';
 import { loadWidgetSettings } from './widgetSettings';
 
-const storeWidgetTimeline = async (services: Services): Promise<void> => {
-  if (!services.widgetHost.storeTimeline) return;
-  const { areWidgetsEnabled: isEnabled, style } = await loadWidgetSettings(services);
-  await services.widgetHost.storeTimeline(
-    await loadSurfaceTimeline(services, { isEnabled, style, dayCount: SNAPSHOT_DAY_COUNT }),
-  );
-};
-
-const publishWatchTimeline = async (services: Services): Promise<void> => {
-  const { watchLink, i18n } = services;
-  const settings = await loadWidgetSettings(services);
-  const timeline = await loadSurfaceTimeline(services, {
-    isEnabled: settings.isWatchEnabled,
-    style: watchLink.isPrivate ? settings.style : 'discreet',
-    dayCount: SNAPSHOT_DAY_COUNT,
-  });
-  await watchLink.publishTimeline(limitTimelineSize(timeline, i18n.t));
-};
-
 /** Updates every surface, even when one fails. Call it on `synchronizationQueue`. */
-export const publishSnapshots = (services: Services): Promise<void> =>
-  runAll(
-    [storeWidgetTimeline, redrawWidgets, publishWatchTimeline].map((publish) => () => publish(services)),
-  );
+export const publishSnapshots = async (services: Services): Promise<void> => {
+  const { widgetHost, watchLink, i18n } = services;
+  const { areWidgetsEnabled, isWatchEnabled, style: chosenStyle } = await loadWidgetSettings(services);
+
+  const timelineByStyle: Partial<Record<SnapshotStyle, SnapshotTimeline>> = {};
+  const loadOnce = async (isEnabled: boolean, style: SnapshotStyle): Promise<SnapshotTimeline> => {
+    if (!isEnabled) return createNoticeTimeline('off', i18n.t);
+    return (timelineByStyle[style] ??= await loadPremiumTimeline(services, {
+      style,
+      dayCount: SNAPSHOT_DAY_COUNT,
+    }));
+  };
+
+  await runAll([
+    async () => widgetHost.storeTimeline?.(await loadOnce(areWidgetsEnabled, chosenStyle)),
+    () => redrawWidgets(services),
+    async () => {
+      const timeline = await loadOnce(isWatchEnabled, watchLink.isPrivate ? chosenStyle : 'discreet');
+      await watchLink.publishTimeline(limitTimelineSize(timeline, i18n.t));
+    },
+  ]);
+};

@@ -3,7 +3,7 @@ import { createNoticeTimeline } from '../../domain/widgets/notices';
 import { resolveWidgetView } from '../../domain/widgets/resolveWidgetView';
 import type { WidgetView } from '../../types/widget';
 import type { Services } from '../createServices';
-import { loadSurfaceTimeline } from './loadTimeline';
+import { loadPremiumTimeline } from './loadTimeline';
 import { loadWidgetSettings } from './widgetSettings';
 
 /** The second day covers a draw that runs across midnight. */
@@ -12,8 +12,10 @@ const DAY_COUNT = 2;
 const loadWidgetView = async (services: Services): Promise<WidgetView> => {
   // The queue is read first. An action that is applied in between is then in both, and never in neither.
   const queuedActions = (await services.actionQueue.list()).map(({ content }) => parseQueuedAction(content));
-  const { areWidgetsEnabled: isEnabled, style } = await loadWidgetSettings(services);
-  const timeline = await loadSurfaceTimeline(services, { isEnabled, style, dayCount: DAY_COUNT });
+  const { areWidgetsEnabled, style } = await loadWidgetSettings(services);
+  const timeline = areWidgetsEnabled
+    ? await loadPremiumTimeline(services, { style, dayCount: DAY_COUNT })
+    : createNoticeTimeline('off', services.i18n.t);
   const { lastAction, picker } = services.widgetRuntime;
   const completedOccurrenceIds = queuedActions.flatMap((action) =>
     action?.type === 'done' ? [action.occurrenceId] : [],

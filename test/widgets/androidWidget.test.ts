@@ -80,7 +80,7 @@ describe.each(ANDROID_WIDGET_NAMES)('%s', (widgetName) => {
   });
 
   test('each mood and pain button stores its level', async () => {
-    const services = await setUpAndroidPhone({ style: 'detailed' });
+    const services = await setUpAndroidPhone({ sources: [], style: 'detailed' });
     const painLevels = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
     const presses = [
       ...['Awful', 'Low', 'Okay', 'Good', 'Great'].map((name) => ['Mood', name]),

@@ -1,4 +1,5 @@
 import { CONFIRMATION_DURATION_MILLISECONDS, PICKER_DURATION_MILLISECONDS } from '../../constants/widgets';
+import { applyQueuedActions } from '../../services/actions/applyQueuedActions';
 import { undoDose } from '../../services/doses/recordDose';
 import { refreshPremiumStatus } from '../../services/premium/subscription';
 import { deleteSource } from '../../services/sources/deleteSource';
@@ -22,8 +23,8 @@ const HOME_FAMILIES = ['systemSmall', 'systemMedium'];
 const LOCK_FAMILIES = ['accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
 
 let runtime;
-beforeAll(() => {
-  runtime = loadIosRuntime();
+beforeAll(async () => {
+  runtime = await loadIosRuntime();
 });
 
 const setUp = async ({ widgetFamily = 'systemMedium', ...options } = {}) => {
@@ -190,7 +191,7 @@ describe('Done', () => {
 
     await frame.press('Done');
     await frame.press('Done');
-    await synchronize(services);
+    await applyQueuedActions(services);
 
     expect(await loadDoseEvents(services)).toMatchObject([{ dueTime: '08:00' }]);
   });
@@ -206,13 +207,19 @@ describe('Done', () => {
     },
   );
 
+  test('says how many items follow', async () => {
+    const { widget } = await setUp({ sources: [PILL, VITAMIN] });
+
+    expect((await widget.render()).texts).toContain('Due 08:00 · 1 more');
+  });
+
   test('offers the next item after the confirmation', async () => {
     const { services, widget } = await setUp({ sources: [PILL, VITAMIN] });
 
     await widget.press('Done');
     advanceClock(services, CONFIRMATION_DURATION_MILLISECONDS);
 
-    expect((await widget.render()).texts).toContain('Due 21:00 · 2 of 2');
+    expect((await widget.render()).texts).toContain('Due 21:00');
   });
 
   test('after midnight completes the dose of last night', async () => {
@@ -220,7 +227,7 @@ describe('Done', () => {
     services.clock.setLocalTime('2027-01-13T00:20');
 
     await widget.press('Done');
-    await synchronize(services);
+    await applyQueuedActions(services);
 
     expect(await loadDoneDates(services)).toEqual(['2027-01-12']);
   });
@@ -231,7 +238,7 @@ describe('Done', () => {
     services.clock.setLocalTime('2027-01-13T12:00');
 
     await frame.press('Done');
-    await synchronize(services);
+    await applyQueuedActions(services);
 
     expect(await loadDoneDates(services)).toEqual([]);
   });
@@ -263,7 +270,7 @@ describe('Done', () => {
     await widget.press('Check in', 'Good');
 
     await deleteSource(services, (await loadSourceSummaries(services))[0].source.id);
-    await synchronize(services);
+    await applyQueuedActions(services);
 
     expect(await loadJournalEntries(services)).toMatchObject([{ mood: 4 }]);
     expect(await services.actionQueue.list()).toEqual([]);
@@ -277,7 +284,7 @@ describe.each(HOME_FAMILIES)('mood and pain in %s', (widgetFamily) => {
       await widget.press(pickerLabel, levelLabel);
       advanceClock(services, 60_000);
     }
-    await synchronize(services);
+    await applyQueuedActions(services);
     return (await loadJournalEntries(services)).sort((first, second) => first.createdAt - second.createdAt);
   };
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import * as samples from '../../dev/fixtures/sampleSources';
 import { resolveWidgetView } from '../../domain/widgets/resolveWidgetView';
+import { applyQueuedActions } from '../../services/actions/applyQueuedActions';
 import { saveBleeding } from '../../services/cycle/bleeding';
 import { deleteAllData } from '../../services/deleteAllData';
 import { loadDoseOverview } from '../../services/doses/loadDoseOverview';
@@ -321,7 +322,7 @@ describe('watch actions', () => {
 
         for (const index of order) {
           await services.actionQueue.append(messages[index]);
-          await synchronize(services);
+          await applyQueuedActions(services);
         }
 
         expect((await loadDoneDates(services)).sort()).toEqual(['2027-01-12', '2027-01-14']);

@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { createContext, runInContext, runInNewContext } from 'node:vm';
 import { transformFileSync } from '@babel/core';
-import { buildSync } from 'esbuild';
+import { build, transform } from 'esbuild';
 
 const RUNTIME_DIRECTORY = join(dirname(require.resolve('expo-widgets/package.json')), 'bundle');
 
@@ -14,19 +15,36 @@ const STUB_BY_MODULE = {
   'react-native': 'react-native-stub.ts',
 };
 
-const bundleRuntime = () =>
-  buildSync({
+const EMPTY_MODULES = /^react-native(\/|-worklets$|-reanimated$)/;
+
+const stubPlugin = {
+  name: 'stubs',
+  setup: (bundler) => {
+    bundler.onResolve({ filter: EMPTY_MODULES }, ({ path }) => ({ path, namespace: 'empty' }));
+    bundler.onLoad({ filter: /./, namespace: 'empty' }, () => ({ contents: 'module.exports = {}' }));
+    // The stubs export only a part of each module, which esbuild allows for CommonJS alone.
+    bundler.onLoad({ filter: /-stub\.ts$/ }, async ({ path }) => ({
+      contents: (await transform(readFileSync(path, 'utf8'), { loader: 'ts', format: 'cjs' })).code,
+    }));
+    bundler.onResolve({ filter: /^(expo|react)/ }, ({ path }) =>
+      path in STUB_BY_MODULE ? { path: join(RUNTIME_DIRECTORY, STUB_BY_MODULE[path]) } : undefined,
+    );
+  },
+};
+
+const bundleRuntime = async () => {
+  const { outputFiles } = await build({
     entryPoints: [join(RUNTIME_DIRECTORY, 'index.ts')],
     bundle: true,
     write: false,
     jsx: 'automatic',
+    tsconfigRaw: '{}',
     logLevel: 'silent',
     define: { __DEV__: 'false' },
-    external: ['react-native/*', 'react-native-worklets', 'react-native-reanimated'],
-    alias: Object.fromEntries(
-      Object.entries(STUB_BY_MODULE).map(([name, fileName]) => [name, join(RUNTIME_DIRECTORY, fileName)]),
-    ),
-  }).outputFiles[0].text;
+    plugins: [stubPlugin],
+  });
+  return outputFiles[0].text;
+};
 
 /** Returns the string that a release build passes to `createWidget`. */
 const compileLayout = () => {
@@ -40,9 +58,9 @@ const compileLayout = () => {
 };
 
 /** The JavaScript that the widget extension runs: expo-widgets' runtime, with the app's layout loaded. */
-export const loadIosRuntime = () => {
+export const loadIosRuntime = async () => {
   const context = createContext({});
-  runInContext(bundleRuntime(), context);
+  runInContext(await bundleRuntime(), context);
   runInContext(`globalThis.__expoWidgetLayout = (${compileLayout()})`, context);
   return {
     render: (props, environment) => context.__expoWidgetRender(props, environment),

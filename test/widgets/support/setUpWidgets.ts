@@ -3,7 +3,6 @@ import { listJournalEntries } from '../../../database/journalEntries';
 import { createDailyMedication, createPill } from '../../../dev/fixtures/sampleSources';
 import { updateProfile } from '../../../services/profile';
 import { addSource } from '../../../services/sources/addSource';
-import { synchronize } from '../../../services/synchronize';
 import { saveWidgetSettings } from '../../../services/widgets/widgetSettings';
 import { activatePremium } from '../../support/activatePremium';
 import { createTestServices } from '../../support/createTestServices';
@@ -24,9 +23,9 @@ export const setUpWidgets = async ({
   const services = createTestServices(options);
   await updateProfile(services, { isOnboarded: true, ...profile });
   for (const source of sources) await addSource(services, source);
-  await activatePremium(services);
   await saveWidgetSettings(services, { areWidgetsEnabled: true, isWatchEnabled: true, style });
-  await synchronize(services);
+  // The change of the Premium status synchronizes.
+  await activatePremium(services);
   return services;
 };
 
