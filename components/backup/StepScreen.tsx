@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { PageTitle } from '../PageTitle';
 import { Screen } from '../Screen';
@@ -12,10 +13,14 @@ export type StepFrame = {
   onBack: () => void;
 };
 
-type Props = PropsWithChildren<{ frame: StepFrame; title: string; message: string; footer?: ReactNode }>;
+type Props = PropsWithChildren<{ frame: StepFrame; title: string; message: string; footer?: ReactNode;
+/** The iOS swipe leaves the whole flow, so only its first step allows it. */
+isFirstStep?: boolean }>;
 
 /** One step of a flow that has no route of its own, so Android's Back also calls `onBack`. */
-export const StepScreen = ({ frame, title, message, footer, children }: Props) => {
+export const StepScreen = ({ frame, title, message, footer, isFirstStep = false, children }: Props) => {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.setOptions({ gestureEnabled: isFirstStep }), [navigation, isFirstStep]);
   useBackHandler(true, frame.onBack);
   return (
     <Screen

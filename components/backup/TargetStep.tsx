@@ -75,7 +75,7 @@ export const TargetStep = ({
   );
 
   return (
-    <StepScreen frame={frame} title={title} message={message}>
+    <StepScreen frame={frame} title={title} message={message} isFirstStep>
       <BackupErrorBanner message={errorMessage} />
       {firstOption && renderOption(firstOption)}
       {renderTarget(platformKind, connectPlatformTarget)}

@@ -2,7 +2,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FONT_FAMILY, RADIUS, SPACING } from '../../theme/tokens';
-import { createStyleHook } from '../../theme/useTheme';
+import { createStyleHook, useTheme } from '../../theme/useTheme';
 import { Icon, type IconComponent } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -28,6 +28,7 @@ const DIGIT_ROWS = [
 export const PinKeypad = ({ onDigit, onDelete, isDisabled, isCompact, extraKey }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isDark } = useTheme();
   const keyStyle = [styles.key, isCompact && styles.compactKey];
 
   const renderDigit = (digit: string) => (
@@ -36,7 +37,7 @@ export const PinKeypad = ({ onDigit, onDelete, isDisabled, isCompact, extraKey }
       label={digit}
       isDisabled={isDisabled}
       onPress={() => onDigit(digit)}
-      style={[keyStyle, styles.digitKey]}
+      style={[keyStyle, isDark ? styles.darkDigitKey : styles.lightDigitKey]}
     >
       <Text variant="screenTitle" maxScale={1.3} style={styles.digit}>
         {digit}
@@ -74,6 +75,7 @@ const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.xxl },
   key: { width: 76, height: 76, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   compactKey: { width: 60, height: 60 },
-  digitKey: { backgroundColor: colors.panel },
+  lightDigitKey: { backgroundColor: colors.panel },
+  darkDigitKey: { backgroundColor: colors.card },
   digit: { fontFamily: FONT_FAMILY.regular },
 }));

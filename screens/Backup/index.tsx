@@ -12,9 +12,13 @@ import { useServiceAction } from '../../hooks/useServiceAction';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { loadBackupOverview, type BackupOverview } from '../../services/backup/loadBackupOverview';
 import { runBackup } from '../../services/backup/runBackup';
+import type { BackupErrorReason } from '../../types/backup';
 import { BackupActions } from './components/BackupActions';
 import { BackupIntroduction } from './components/BackupIntroduction';
 import { BackupStatusHero } from './components/BackupStatusHero';
+
+/** Failures that a retry does not resolve. */
+const LOCATION_PROBLEMS: BackupErrorReason[] = ['unauthorized', 'refused', 'directoryMissing', 'notWebDav'];
 
 const BackupPanel = ({ overview: { target, state, failureReason } }: { overview: BackupOverview }) => {
   const { t } = useTranslation();
@@ -22,6 +26,7 @@ const BackupPanel = ({ overview: { target, state, failureReason } }: { overview:
   const { runAction } = useServiceAction();
   const failureMessage =
     failureReason && state !== 'running' ? t(`backup.errors.${failureReason}`) : undefined;
+  const isLocationProblem = LOCATION_PROBLEMS.some((reason) => reason === failureReason);
   useAnnouncement(failureMessage);
 
   const backUpNow = () =>
@@ -35,7 +40,7 @@ const BackupPanel = ({ overview: { target, state, failureReason } }: { overview:
   return (
     <>
       {failureMessage && (
-        <Banner icon={CircleAlert} title={failureMessage} message={t('backup.status.retry')} />
+        <Banner icon={CircleAlert} title={failureMessage} message={t(isLocationProblem ? 'backup.status.checkLocation' : 'backup.status.retry')} />
       )}
       {target && (
         <Button label={t('backup.status.runNow')} isBusy={state === 'running'} onPress={backUpNow} />

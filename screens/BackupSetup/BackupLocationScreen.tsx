@@ -4,7 +4,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { changeBackupTarget } from '../../services/backup/backupSettings';
 import { loadBackupOverview } from '../../services/backup/loadBackupOverview';
-import { runBackupInBackground } from '../../services/backup/runBackup';
+import { requestBackup } from '../../services/backup/runBackup';
 import { LocationStep } from './components/LocationStep';
 
 /** Repeats the first step of the setup. The sync code stays the same. */
@@ -19,7 +19,7 @@ export const BackupLocationScreen = ({ navigation }: ScreenProps<'BackupLocation
       previousTarget={overview?.target}
       onChoose={async ({ target }) => {
         await changeBackupTarget(services, target);
-        runBackupInBackground(services);
+        requestBackup(services);
         navigation.goBack();
       }}
     />

@@ -3,7 +3,7 @@ import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { createSyncCode, saveBackupSettings } from '../../services/backup/backupSettings';
-import { runBackupInBackground } from '../../services/backup/runBackup';
+import { requestBackup } from '../../services/backup/runBackup';
 import { CodeConfirmationStep } from './components/CodeConfirmationStep';
 import { CodeStep } from './components/CodeStep';
 import { LocationStep, type BackupLocation } from './components/LocationStep';
@@ -45,7 +45,7 @@ export const BackupSetupScreen = ({ navigation }: ScreenProps<'BackupSetup'>) =>
 
   const turnOn = async () => {
     await saveBackupSettings(services, { syncCode, target: location.target });
-    runBackupInBackground(services);
+    requestBackup(services);
     navigation.goBack();
   };
   return <CodeConfirmationStep frame={frame} syncCode={syncCode} onConfirm={turnOn} />;

@@ -1,4 +1,6 @@
+import { MILLISECONDS_PER_DAY } from '../../constants/backup';
 import type { BackupSettings, BackupStatus, DataChange } from '../../types/backup';
+import type { Instant } from '../../types/time';
 import type { Services } from '../createServices';
 import { readJsonSecret } from '../jsonSecrets';
 
@@ -53,5 +55,11 @@ export const recordDataChange = async (services: Services): Promise<DataChange> 
   return change;
 };
 
-export const isBackupDue = (status: BackupStatus, change: DataChange): boolean =>
-  status.failure !== null || status.backedUpRevision !== change.revision;
+/**
+ * A backup is also due after a day without a recorded change. That notices a target that has lost its files,
+ * and covers a change whose record was cut off by the end of the process.
+ */
+export const isBackupDue = (status: BackupStatus, change: DataChange, now: Instant): boolean =>
+  status.failure !== null ||
+  status.backedUpRevision !== change.revision ||
+  now - (status.verifiedTimes.at(-1) ?? 0) >= MILLISECONDS_PER_DAY;

@@ -17,8 +17,9 @@ export const loadBackupOverview = async (services: Services): Promise<BackupOver
   const settings = await readBackupSettings(services);
   if (!settings) return null;
   const { isRunning, hasUnrecordedChange } = services.backupRuntime;
+  const now = services.clock.getNow();
   const status = await readBackupStatus(services);
-  const isQueued = hasUnrecordedChange || isBackupDue(status, await readDataChange(services));
+  const isQueued = hasUnrecordedChange || isBackupDue(status, await readDataChange(services), now);
   const idleState = isQueued ? 'queued' : 'upToDate';
   return {
     target: settings.target,
@@ -26,6 +27,6 @@ export const loadBackupOverview = async (services: Services): Promise<BackupOver
     state: isRunning ? 'running' : idleState,
     failureReason: status.failure?.reason ?? null,
     isFailingForWeek:
-      status.failure !== null && services.clock.getNow() - status.failure.since >= MILLISECONDS_PER_WEEK,
+      status.failure !== null && now - status.failure.since >= MILLISECONDS_PER_WEEK,
   };
 };

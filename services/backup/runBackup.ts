@@ -86,6 +86,7 @@ export const runBackup = (services: Services): Promise<BackupErrorReason | null>
   });
 };
 
-export const runBackupInBackground = (services: Services): void => {
+/** Starts a backup without waiting for it. */
+export const requestBackup = (services: Services): void => {
   runBackup(services).catch((error: unknown) => services.log.record('backup.failed', error));
 };

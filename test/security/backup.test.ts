@@ -79,6 +79,26 @@ describe('schedule', () => {
     expect(writeFile).not.toHaveBeenCalled();
   });
 
+  test('a start a day after the last backup replaces files that the target has lost', async () => {
+    const services = await createBackedUpServices();
+    await services.backupTargets.directory.deleteFile(services.backupTargets.listNames()[0]);
+    advanceClock(services, MILLISECONDS_PER_DAY);
+
+    await waitForBackup(await startApp(await restartServices(services)));
+
+    expect(countFiles(services)).toBe(1);
+  });
+
+  test('a change in the background is backed up without the debounce', async () => {
+    const services = await startApp(await createBackedUpServices());
+    services.lifecycle.setState('background');
+
+    await changeData(services);
+    await waitForBackup(services, 0);
+
+    expect((await loadBackupOverview(services)).state).toBe('upToDate');
+  });
+
   test('leaving the app starts a scheduled backup at once', async () => {
     const services = await startApp(await createBackedUpServices());
     await changeData(services);
