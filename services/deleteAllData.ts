@@ -5,9 +5,11 @@ import type { Services } from './createServices';
 import { applyLockSettings } from './lock/lockSettings';
 import { loadPreferences } from './preferences';
 import { clearReminders } from './reminders/clearReminders';
+import { clearSnapshots } from './widgets/clearSnapshots';
 
 const CLEANUP_STEPS: Record<string, (services: Services) => Promise<void>> = {
   clearReminders,
+  clearSnapshots,
   clearSecrets: async ({ secretStore }) => {
     for (const key of SECRET_KEYS_EXCEPT_DATABASE) await secretStore.deleteSecret(key);
   },

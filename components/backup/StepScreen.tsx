@@ -13,9 +13,14 @@ export type StepFrame = {
   onBack: () => void;
 };
 
-type Props = PropsWithChildren<{ frame: StepFrame; title: string; message: string; footer?: ReactNode;
-/** The iOS swipe leaves the whole flow, so only its first step allows it. */
-isFirstStep?: boolean }>;
+type Props = PropsWithChildren<{
+  frame: StepFrame;
+  title: string;
+  message: string;
+  footer?: ReactNode;
+  /** The iOS swipe leaves the whole flow, so only its first step allows it. */
+  isFirstStep?: boolean;
+}>;
 
 /** One step of a flow that has no route of its own, so Android's Back also calls `onBack`. */
 export const StepScreen = ({ frame, title, message, footer, isFirstStep = false, children }: Props) => {

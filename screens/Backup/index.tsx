@@ -40,7 +40,11 @@ const BackupPanel = ({ overview: { target, state, failureReason } }: { overview:
   return (
     <>
       {failureMessage && (
-        <Banner icon={CircleAlert} title={failureMessage} message={t(isLocationProblem ? 'backup.status.checkLocation' : 'backup.status.retry')} />
+        <Banner
+          icon={CircleAlert}
+          title={failureMessage}
+          message={t(isLocationProblem ? 'backup.status.checkLocation' : 'backup.status.retry')}
+        />
       )}
       {target && (
         <Button label={t('backup.status.runNow')} isBusy={state === 'running'} onPress={backUpNow} />

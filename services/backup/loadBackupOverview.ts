@@ -26,7 +26,6 @@ export const loadBackupOverview = async (services: Services): Promise<BackupOver
     lastBackupAt: (settings.target && status.verifiedTimes.at(-1)) ?? null,
     state: isRunning ? 'running' : idleState,
     failureReason: status.failure?.reason ?? null,
-    isFailingForWeek:
-      status.failure !== null && now - status.failure.since >= MILLISECONDS_PER_WEEK,
+    isFailingForWeek: status.failure !== null && now - status.failure.since >= MILLISECONDS_PER_WEEK,
   };
 };

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { setPin, updateLockOptions } from '../../services/lock/lockSettings';
 import { loadProfile } from '../../services/profile';
 import { addDailyMedication, advanceClock, createFirstBackup, PIN, WRONG_PIN } from '../security/support';
-import { advanceTimers, getControl, press, queryControls, renderApp, restartApp, runInApp } from '../support/renderApp';
+import {
+  advanceTimers,
+  getControl,
+  press,
+  queryControls,
+  renderApp,
+  restartApp,
+  runInApp,
+} from '../support/renderApp';
 
 const renderLockedApp = (options = {}, arrange = async (_services) => {}) =>
   renderApp({
@@ -60,24 +68,27 @@ test('an inactive app is covered until it is active again', async () => {
   expect(screen.getAllByText(/Estradiol/)).not.toEqual([]);
 });
 
-test.each([0, 60])('with autoLockSeconds=%i, a notification tap opens its route after unlocking', async (autoLockSeconds) => {
-  const services = await renderLockedApp({ autoLockSeconds });
-  await enterPin(PIN);
-  await press('Settings');
-  await setLifecycle(services, 'background');
-  const [reminder] = services.reminderScheduler.getPending();
+test.each([0, 60])(
+  'with autoLockSeconds=%i, a notification tap opens its route after unlocking',
+  async (autoLockSeconds) => {
+    const services = await renderLockedApp({ autoLockSeconds });
+    await enterPin(PIN);
+    await press('Settings');
+    await setLifecycle(services, 'background');
+    const [reminder] = services.reminderScheduler.getPending();
 
-  await runInApp(() => {
-    services.clock.setNow(reminder.fireAt);
-    services.reminderScheduler.tap(reminder.id);
-    services.lifecycle.setState('active');
-  });
+    await runInApp(() => {
+      services.clock.setNow(reminder.fireAt);
+      services.reminderScheduler.tap(reminder.id);
+      services.lifecycle.setState('active');
+    });
 
-  expectOnlyLockScreen();
-  await enterPin(PIN);
-  expect(queryControls(/^App lock/)).toEqual([]);
-  expect(screen.getAllByText(/Estradiol/)).not.toEqual([]);
-});
+    expectOnlyLockScreen();
+    await enterPin(PIN);
+    expect(queryControls(/^App lock/)).toEqual([]);
+    expect(screen.getAllByText(/Estradiol/)).not.toEqual([]);
+  },
+);
 
 test('five wrong PINs start a countdown, after which the PIN works again', async () => {
   const services = await renderLockedApp();
@@ -138,7 +149,11 @@ test('the sync code, the backup file and deleting all data each ask for the PIN'
   await enterPin(PIN);
   await press('Settings', /^Backup/);
 
-  for (const names of [[/^Show sync code/], [/^Save a backup file/], ['Back', /^Delete all data/, 'Delete all data', 'Delete everything']]) {
+  for (const names of [
+    [/^Show sync code/],
+    [/^Save a backup file/],
+    ['Back', /^Delete all data/, 'Delete all data', 'Delete everything'],
+  ]) {
     await press(...names);
     expect(screen.getByText('Enter your PIN to continue')).toBeOnTheScreen();
     await press('Back');

@@ -37,7 +37,8 @@ const openWithCode = async (syncCode) => {
   await press('Open backup');
 };
 
-const chooseOwnBackup = () => press('Settings', /^Backup/, 'Restore a backup', /^Your backup location/, /^12 Jan, 09:41/);
+const chooseOwnBackup = () =>
+  press('Settings', /^Backup/, 'Restore a backup', /^Your backup location/, /^12 Jan, 09:41/);
 
 const fillServerForm = async (url) => {
   await press('Settings', /^Backup/, 'Set up backup', /^Your own server/);
@@ -179,7 +180,13 @@ test('a backup that has failed for a week is shown on Today and leads to its las
 test('deleting all data with the backups ends at onboarding', async () => {
   const services = await renderApp({ arrange: arrangeBackup });
 
-  await press('Settings', /^Delete all data/, 'Also delete my backups', 'Delete all data', 'Delete everything');
+  await press(
+    'Settings',
+    /^Delete all data/,
+    'Also delete my backups',
+    'Delete all data',
+    'Delete everything',
+  );
 
   expect(getControl('Restore a backup')).toBeOnTheScreen();
   expect(services.backupTargets.listNames()).toEqual([]);

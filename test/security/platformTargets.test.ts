@@ -8,7 +8,10 @@ import { nativeState, resetNativeState } from '../fakes/security/nativeStorageMo
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-file-system', () => require('../fakes/security/nativeStorageModules').fileSystemModule);
-jest.mock('react-native-cloud-storage', () => require('../fakes/security/nativeStorageModules').cloudStorageModule);
+jest.mock(
+  'react-native-cloud-storage',
+  () => require('../fakes/security/nativeStorageModules').cloudStorageModule,
+);
 
 const BLOB = { installationId: 'abc123', createdAt: 1_799_743_260_000, bytes: Uint8Array.of(1, 2, 255) };
 const NAME = formatBackupFileName(BLOB);
@@ -61,7 +64,9 @@ describe('an iCloud file that is not downloaded', () => {
   });
 
   test('times out when it does not arrive', async () => {
-    const result = openICloud().get(BLOB).catch((error) => error.reason);
+    const result = openICloud()
+      .get(BLOB)
+      .catch((error) => error.reason);
 
     await jest.advanceTimersByTimeAsync(BACKUP_TIMEOUT_MILLISECONDS);
 

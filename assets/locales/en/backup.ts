@@ -25,7 +25,7 @@ export const backup = {
     manual: 'No automatic backup',
     manualMessage: 'Save a backup file now and then, or choose a location.',
     retry: 'Your changes are on this phone, and Rondel tries again when you next open it.',
- checkLocation: 'Your changes are on this phone. Tap Location to connect again or choose another place.',
+    checkLocation: 'Your changes are on this phone. Tap Location to connect again or choose another place.',
     runNow: 'Back up now',
     done: 'Backed up',
     failed: 'Not backed up yet',

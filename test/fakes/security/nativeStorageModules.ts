@@ -44,7 +44,9 @@ class File {
 
 class Directory {
   static async pickDirectoryAsync() {
-    throw Object.assign(new Error('The file picker was cancelled by the user'), { code: 'ERR_PICKER_CANCELLED' });
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
   }
   get exists() {
     return nativeState.isAvailable;
@@ -74,7 +76,8 @@ class CloudStorage {
   readdir = async () => [...nativeState.cloudFiles.keys()];
   stat = async (name: string) => ({ size: getExisting(nativeState.cloudFiles, name).length });
   triggerSync = async (name: string) => nativeState.requestedDownloads.push(name);
-  unlink = async (name: string) => getExisting(nativeState.cloudFiles, name) && nativeState.cloudFiles.delete(name);
+  unlink = async (name: string) =>
+    getExisting(nativeState.cloudFiles, name) && nativeState.cloudFiles.delete(name);
   uploadFile = async (name: string, path: string) =>
     nativeState.cloudFiles.set(name, getExisting(nativeState.localFiles, toUri(path)).bytes);
   downloadFile = async (name: string, path: string) =>
