@@ -11,6 +11,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Watch from 'lucide-react-native/icons/watch';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackupSummary } from '../../components/backup/useBackupSummary';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -53,6 +54,7 @@ const SECTIONS = [
 
 export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>) => {
   const { t } = useTranslation();
+  const backupSummary = useBackupSummary();
   return (
     <Screen header={<StackHeader title={t('common.settings')} />}>
       {SECTIONS.map((section) => (
@@ -64,7 +66,7 @@ export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>) => {
               icon={icon}
               tone={tone}
               title={t(`settings.rows.${key}.title`)}
-              subtitle={t(`settings.rows.${key}.hint`)}
+              subtitle={(key === 'backup' && backupSummary) || t(`settings.rows.${key}.hint`)}
               onPress={() => navigation.navigate(route)}
             />
           ))}
