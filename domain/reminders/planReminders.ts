@@ -29,8 +29,8 @@ export type PlannerInput = {
   maxCount: number;
 };
 
-/** The planner takes the shortest horizon that fills the plan. */
-const HORIZON_DAY_COUNTS = [30, 90, 180];
+const SAMPLE_DAY_COUNT = 14;
+const MAX_HORIZON_DAY_COUNT = 180;
 /** Pinned reminders leave the rest of the slots to daily doses. */
 const MAX_PINNED_SHARE = 0.75;
 const CONTENT_HASH_LENGTH = 8;
@@ -60,23 +60,27 @@ const listRequestDrafts = (requests: ReminderRequest[]): SourceDrafts => {
   };
 };
 
+/** The horizon is the number of days that fills the plan at the rate of the next two weeks. */
 const listDrafts = (
   { histories, snoozes, requests, maxCount }: PlannerInput,
   context: ScheduleContext,
 ): SourceDrafts => {
-  let result: SourceDrafts = { drafts: [], cutoffAt: Infinity };
-  for (const dayCount of HORIZON_DAY_COUNTS) {
+  const listParts = (dayCount: number) => {
     const endDate = addLocalDays(context.today, dayCount);
-    const parts = histories.map((history) => listSourceDrafts(history, { endDate, snoozes }, context));
-    const horizonAt = Math.min(...parts.map(({ cutoffAt }) => cutoffAt));
-    const requested = listRequestDrafts(requests);
-    const drafts = [...parts, requested]
-      .flatMap((part) => part.drafts)
-      .filter(({ fireAt }) => fireAt > context.now);
-    result = { drafts, cutoffAt: Math.min(horizonAt, requested.cutoffAt) };
-    if (drafts.filter(({ fireAt }) => fireAt < horizonAt).length >= maxCount) break;
-  }
-  return result;
+    return histories.map((history) => listSourceDrafts(history, { endDate, snoozes }, context));
+  };
+  const sampleCount = listParts(SAMPLE_DAY_COUNT)
+    .flatMap(({ drafts }) => drafts)
+    .filter(({ isPinned }) => !isPinned).length;
+  const horizonDayCount = Math.min(
+    MAX_HORIZON_DAY_COUNT,
+    Math.ceil((SAMPLE_DAY_COUNT * maxCount) / sampleCount),
+  );
+  const parts = [...listParts(horizonDayCount), listRequestDrafts(requests)];
+  return {
+    drafts: parts.flatMap(({ drafts }) => drafts).filter(({ fireAt }) => fireAt > context.now),
+    cutoffAt: Math.min(...parts.map(({ cutoffAt }) => cutoffAt)),
+  };
 };
 
 const sortByPriority = (drafts: ReminderDraft[], capacity: number): ReminderDraft[] => {

@@ -5,8 +5,8 @@ import { addLocalDays, getEarlierDate, getLaterDate, isDateInRange } from '../..
 import { listTimeline } from './listOccurrences';
 import { clampToLastActiveDate } from './phases';
 
-/** A search doubles its window, so its cost follows the distance to the result. It covers about 45 years. */
-const WINDOW_DAY_COUNTS = Array.from({ length: 13 }, (_, index) => 2 ** (index + 1));
+/** A search widens its window, so its cost follows the distance to the result. It covers 30 years. */
+const WINDOW_DAY_COUNTS = [2, 8, 32, 128, 512, 2048, 8192];
 
 const getLastPossibleDate = ({ source }: SourceHistory, date: LocalDate): LocalDate => {
   const removalDate = source.pauses.at(-1)?.removalDate;

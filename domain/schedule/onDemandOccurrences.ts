@@ -2,8 +2,9 @@ import type { DoseCourse, Occurrence, SourceHistory } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source } from '../../types/source';
 import type { DateRange, Instant } from '../../types/time';
-import { isDateInRange, joinDateTime } from '../../utils/localDate';
+import { addLocalDays, joinDateTime } from '../../utils/localDate';
 import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
+import { getDayStartInstant } from './context';
 import { createOccurrence, getDueFields } from './createOccurrence';
 import { getCurrentPhase, isPaused } from './phases';
 
@@ -33,17 +34,19 @@ export const listOnDemandOccurrences = (
   { source, courses }: SourceHistory,
   range: DateRange,
   context: ScheduleContext,
-): Occurrence[] =>
-  courses.flatMap((course, courseIndex) => {
-    const endsAt = (course.startedAt === null ? null : courses[courseIndex + 1]?.startedAt) ?? Infinity;
+): Occurrence[] => {
+  if (courses.length === 0) return [];
+  const startAt = getDayStartInstant(range.startDate, context);
+  const endAt = getDayStartInstant(addLocalDays(range.endDate, 1), context);
+  return courses.flatMap((course, courseIndex) => {
+    const replacedAt = (course.startedAt === null ? null : courses[courseIndex + 1]?.startedAt) ?? Infinity;
     return listDoseTimes(course)
-      .filter((dueAt) => dueAt < endsAt)
-      .map((dueAt, index) => createCourseOccurrence(source, { courseId: course.id, index, dueAt }, context))
-      .filter(
-        ({ dueDate, dueTime }) =>
-          isDateInRange(dueDate, range) && !isPaused(source, joinDateTime(dueDate, dueTime)),
-      );
+      .map((dueAt, index) => ({ courseId: course.id, index, dueAt }))
+      .filter(({ dueAt }) => dueAt >= startAt && dueAt < Math.min(endAt, replacedAt))
+      .map((dose) => createCourseOccurrence(source, dose, context))
+      .filter(({ dueDate, dueTime }) => !isPaused(source, joinDateTime(dueDate, dueTime)));
   });
+};
 
 /** The latest course while "Add a day" can extend it: until the dose that it would add is a day overdue. */
 export const findExtendableCourse = ({ courses }: SourceHistory, now: Instant): DoseCourse | null => {

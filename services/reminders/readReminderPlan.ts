@@ -10,7 +10,7 @@ import type { Services } from '../createServices';
 import { readCurrentHistories } from '../doses/readHistory';
 import { listJournalReminderRequests } from '../journal/journalReminder';
 
-const REFILL_PLAN_LENGTH = 256;
+const REFILL_PLAN_LENGTH = 128;
 
 export const readReminderPlan = async (
   sql: SqlExecutor,
