@@ -123,14 +123,6 @@ export const listOvulationTests = (
     [range.startDate, range.endDate],
   );
 
-export const readLastTemperatureUnit = async (sql: SqlExecutor): Promise<TemperatureUnit | null> => {
-  const [row] = await sql.getAll<{ unit: TemperatureUnit }>(
-    `SELECT basal_temp_unit AS unit FROM journal_entries
-     WHERE basal_temp IS NOT NULL ORDER BY date DESC, time DESC LIMIT 1`,
-  );
-  return row?.unit ?? null;
-};
-
 export const insertJournalEntries = async (sql: SqlExecutor, entries: JournalEntry[]): Promise<void> => {
   await insertRows(sql, { table: 'journal_entries', columns: COLUMNS, rows: entries.map(toRowValues) });
   await insertJournalLabels(sql, entries);

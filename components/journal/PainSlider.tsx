@@ -62,7 +62,7 @@ export const PainSlider = ({ value, onChange }: Props) => {
         onValueChange={onChange}
         onSlidingComplete={onChange}
         minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.controlOutline}
+        maximumTrackTintColor={colors.track}
         thumbTintColor={value === null ? colors.controlOutline : colors.accent}
         style={styles.slider}
       />

@@ -42,6 +42,7 @@ export const JournalScreen = () => {
 
   const isFiltered = isFilterActive(filter);
   const openEditor = () => navigation.navigate('JournalEditor');
+  const openBleedingSheet = () => setDaySheet({ kind: 'bleeding', date: today });
   const closeDaySheet = () => setDaySheet(null);
 
   const emptyState = isFiltered ? (
@@ -59,6 +60,13 @@ export const JournalScreen = () => {
       message={t('journal.list.emptyMessage')}
     >
       <Button label={t('journal.list.writeEntry')} icon={Plus} onPress={openEditor} />
+      <Button
+        label={t('cycle.bleeding.log', { term })}
+        icon={Droplet}
+        variant="tonal"
+        tone="bleeding"
+        onPress={openBleedingSheet}
+      />
     </EmptyState>
   );
 
@@ -73,7 +81,7 @@ export const JournalScreen = () => {
               <IconButton
                 label={t('cycle.bleeding.log', { term })}
                 icon={Droplet}
-                onPress={() => setDaySheet({ kind: 'bleeding', date: today })}
+                onPress={openBleedingSheet}
               />
               <IconButton
                 label={t('journal.reminder.title')}

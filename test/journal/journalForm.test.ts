@@ -1,5 +1,9 @@
 import { EMPTY_JOURNAL_VALUES } from '../../constants/journal';
-import { createJournalFormSchema, toJournalEntryInput, toJournalFormValues } from '../../domain/journal/journalForm';
+import {
+  createJournalFormSchema,
+  toJournalEntryInput,
+  toJournalFormValues,
+} from '../../domain/journal/journalForm';
 import { createI18n } from '../../utils/i18n';
 
 const EMPTY_INPUT = { ...EMPTY_JOURNAL_VALUES, date: '2027-01-12', time: '09:41' };
@@ -38,5 +42,8 @@ test('a blank temperature is unset', () => {
 
 test('a temperature opens in its own unit, whatever the preferred one', () => {
   const input = { ...EMPTY_INPUT, basalTemp: { value: 97.8, unit: 'fahrenheit' } };
-  expect(toJournalFormValues(input, 'celsius')).toMatchObject({ temperatureText: '97.8', temperatureUnit: 'fahrenheit' });
+  expect(toJournalFormValues(input, 'celsius')).toMatchObject({
+    temperatureText: '97.8',
+    temperatureUnit: 'fahrenheit',
+  });
 });

@@ -37,5 +37,5 @@ export const calendar = {
     emptyFutureMessage: 'Add an appointment',
   },
   cycleSection: 'Your cycle',
-  logRangeHint: 'One day or several, as far back as you like',
+  logRangeHint: 'One day or a range of past days',
 } as const;

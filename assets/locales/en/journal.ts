@@ -88,7 +88,7 @@ export const journal = {
     temperatureRange: 'Enter a temperature from {{min}} to {{max}} {{unit}}, or change the unit.',
     noteTooLong: 'A note holds up to {{limit}} characters. Move the rest to a second entry.',
     emptyName: 'Enter a name.',
-    seeField: 'Not saved yet. Check the field marked above.',
+    notSaved: 'Not saved yet. Please check “{{field}}”.',
   },
   toasts: { saved: 'Saved to your journal', updated: 'Entry updated', deleted: 'Entry deleted' },
   list: {

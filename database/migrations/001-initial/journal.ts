@@ -18,7 +18,6 @@ CREATE TABLE journal_entries (
 ) STRICT;
 CREATE INDEX journal_entries_by_date ON journal_entries (date, time, created_at);
 CREATE INDEX journal_entries_by_import ON journal_entries (import_id) WHERE import_id IS NOT NULL;
-CREATE INDEX journal_entries_with_temperature ON journal_entries (date, time) WHERE basal_temp IS NOT NULL;
 CREATE INDEX journal_entries_with_test ON journal_entries (date) WHERE ovulation_test IS NOT NULL;
 
 CREATE TABLE journal_labels (

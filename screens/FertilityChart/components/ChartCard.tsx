@@ -17,6 +17,8 @@ import { LevelBar, MARK_ROW_HEIGHT, TestMark } from './DayMarks';
 import { AXIS_WIDTH, PLOT_HEIGHT, TemperaturePlot } from './TemperaturePlot';
 
 const MIN_COLUMN_WIDTH = 8;
+/** Room for the label of the last day. */
+const END_PADDING = 4;
 const DAY_AXIS_HEIGHT = 18;
 const DAY_LABEL_INTERVAL = 7;
 
@@ -27,8 +29,8 @@ export const ChartCard = ({ chart: { days, fertileWindow }, unit }: Props) => {
   const { t, term } = useCycleText();
   const { colors } = useTheme();
   const { width: availableWidth, onLayout } = useMeasuredWidth(326);
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, (availableWidth - AXIS_WIDTH) / days.length);
-  const width = AXIS_WIDTH + columnWidth * days.length;
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH, (availableWidth - AXIS_WIDTH - END_PADDING) / days.length);
+  const width = AXIS_WIDTH + columnWidth * days.length + END_PADDING;
   const getX = (dayIndex: number) => AXIS_WIDTH + (dayIndex + 0.5) * columnWidth;
 
   const isFertile = ({ date }: FertilityChartDay) =>

@@ -1,7 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { Controller, useForm } from 'react-hook-form';
+import { useRef } from 'react';
+import { Controller, useForm, type FieldErrors } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useCycleText } from '../../../components/cycle/useCycleText';
@@ -10,7 +11,7 @@ import { FieldError } from '../../../components/FieldError';
 import { FieldRow } from '../../../components/FieldRow';
 import { IconButton } from '../../../components/IconButton';
 import { useEntryLogger } from '../../../components/journal/useEntryLogger';
-import { Screen } from '../../../components/Screen';
+import { Screen, type ScreenScrollRef } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';
 import { isCycleShown } from '../../../domain/cycle/buildCycleOverview';
 import { hasJournalContent } from '../../../domain/journal/hasJournalContent';
@@ -50,6 +51,7 @@ export const EntryForm = ({ entry, initialInput }: Props) => {
   const profile = useProfile();
   const showToast = useToast();
   const { runAction } = useServiceAction();
+  const scrollRef = useRef<ScreenScrollRef>(null);
   const maximumDate = getLaterDate(today, entry?.date ?? today);
   const form = useForm<JournalFormValues>({
     defaultValues: toJournalFormValues(initialInput, formatter.temperatureUnit),
@@ -76,7 +78,14 @@ export const EntryForm = ({ entry, initialInput }: Props) => {
       leaveScreen();
     });
 
-  const saveForm = form.handleSubmit((values) => {
+  const isFertilityFirst = profile.lifeStage === 'tryingToConceive';
+  const revealTemperatureError = ({ temperatureText }: FieldErrors<JournalFormValues>) => {
+    if (!temperatureText) return;
+    if (isFertilityFirst) scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollToEnd();
+  };
+
+  const saveValues = (values: JournalFormValues) => {
     const input = toJournalEntryInput(values);
     if (!hasJournalContent(input)) showToast({ message: t('journal.errors.emptyEntry'), isError: true });
     else if (!entry) logEntry(input);
@@ -84,18 +93,23 @@ export const EntryForm = ({ entry, initialInput }: Props) => {
       changeEntry(entry, t('journal.toasts.updated'), (services) =>
         updateJournalEntry(services, entry, input),
       );
-  });
+  };
 
   const hasFertilityValues = Boolean(entry?.basalTemp ?? entry?.mucus ?? entry?.ovulationTest);
   const fertilityFields = (isCycleShown(profile) || hasFertilityValues) && (
     <FertilityFields control={control} />
   );
-  const isFertilityFirst = profile.lifeStage === 'tryingToConceive';
-  // The field with the error can be scrolled out of view.
-  const hasFieldError = Object.keys(formState.errors).length > 0;
+
+  // The field with the error can be scrolled out of view, so the footer names it.
+  const { errors } = formState;
+  const invalidField =
+    (errors.temperatureText && t('journal.basalTemp')) ??
+    (errors.note && t('journal.note')) ??
+    (errors.date && t('common.date'));
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <StackHeader
           title={t(entry ? 'journal.editor.editTitle' : 'journal.editor.newTitle')}
@@ -116,8 +130,11 @@ export const EntryForm = ({ entry, initialInput }: Props) => {
       }
       footer={
         <>
-          <FieldError message={hasFieldError ? t('journal.errors.seeField') : undefined} />
-          <Button label={t('common.save')} onPress={() => void saveForm()} />
+          <FieldError message={invalidField && t('journal.errors.notSaved', { field: invalidField })} />
+          <Button
+            label={t('common.save')}
+            onPress={() => void form.handleSubmit(saveValues, revealTemperatureError)()}
+          />
         </>
       }
     >
