@@ -1,19 +1,30 @@
 import { base64 } from '@scure/base';
+import { readPdfPages } from '../../adapters/premium/pdf/readPdfPages';
 import type { TextRecognizer } from '../../types/dependencies/premium';
 import type { FileStore } from '../../types/files';
 import type { RecognizedPage } from '../../types/scan';
+import { recognizeImage } from './recognizeImage';
 
-const recognizeDataUrl = async (dataUrl: string) => {
-  const { recognizeImage } = await import('./recognizeImage');
-  const directoryUrl = `${location.origin}/recognizer`;
-  return recognizeImage(dataUrl, {
-    workerPath: `${directoryUrl}/worker.min.js`,
-    corePath: `${directoryUrl}/tesseract-core-simd-lstm.wasm.js`,
-    langPath: directoryUrl,
-  });
+const DIRECTORY_URL = `${location.origin}/recognizer`;
+
+const TESSERACT_PATHS = {
+  workerPath: `${DIRECTORY_URL}/worker.min.js`,
+  corePath: `${DIRECTORY_URL}/tesseract-core-simd-lstm.wasm.js`,
+  langPath: DIRECTORY_URL,
 };
 
-/** Reads PDFs with the phone's own pdf.js code, and images with tesseract.js. Both load on first use. */
+const recognizeDataUrl = (dataUrl: string) => recognizeImage(dataUrl, TESSERACT_PATHS);
+
+/** The browser loads pdf.js itself, because bundling it would slow down every start of the preview. */
+const loadPdfJs = async () => {
+  const pdfjs: typeof import('pdfjs-dist') = await import(
+    /* webpackIgnore: true */ `${DIRECTORY_URL}/pdf.min.mjs`
+  );
+  pdfjs.GlobalWorkerOptions.workerSrc = `${DIRECTORY_URL}/pdf.worker.min.mjs`;
+  return pdfjs;
+};
+
+/** Reads PDFs with the phone's own pdf.js code, and images with tesseract.js. */
 export const createBrowserTextRecognizer = (fileStore: FileStore): TextRecognizer => ({
   Host: () => null,
   recognize: async (document, { signal, onProgress }) => {
@@ -26,9 +37,9 @@ export const createBrowserTextRecognizer = (fileStore: FileStore): TextRecognize
       ];
     }
 
-    const { readPdfPages } = await import('../../adapters/premium/pdf/readPdfPages');
     const pages: RecognizedPage[] = [];
     await readPdfPages(
+      await loadPdfJs(),
       bytes.slice(),
       async ({ width, height, lines, pageNumber, pageCount, renderDataUrl }) => {
         signal.throwIfAborted();

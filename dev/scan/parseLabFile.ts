@@ -16,7 +16,8 @@ const readPages = async (path: string): Promise<TextPage[]> => {
     return [{ width: 0, height: 0, lines: await recognizeImage(path, TESSERACT_PATHS) }];
   }
   const pages: TextPage[] = [];
-  await readPdfPages(new Uint8Array(await readFile(path)), async (page) => {
+  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  await readPdfPages(pdfjs, new Uint8Array(await readFile(path)), async (page) => {
     const isScan = page.lines.length === 0;
     const lines = isScan ? await recognizeImage(await page.renderDataUrl(), TESSERACT_PATHS) : page.lines;
     pages.push({ ...page, lines });

@@ -2,6 +2,9 @@
 
 import { base64 } from '@scure/base';
 import type { DOMProps } from 'expo/dom';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+// Registers the worker's code on this thread, so that no script has to be fetched.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useEffect, useEffectEvent } from 'react';
 import type { ScanFailureReason, ScanProgress, TextPage } from '../../../types/scan';
 import { getScanFailureReason } from '../../../utils/ScanError';
@@ -20,8 +23,10 @@ export type PdfReaderActions = {
 const PdfReader = ({ readBase64, onPage, onEnd }: PdfReaderActions & { dom?: DOMProps }) => {
   const readPdf = useEffectEvent(async () => {
     try {
-      await readPdfPages(base64.decode(await readBase64()), async ({ renderDataUrl, ...page }) =>
-        onPage({ ...page, dataUrl: await renderDataUrl() }),
+      await readPdfPages(
+        { getDocument },
+        base64.decode(await readBase64()),
+        async ({ renderDataUrl, ...page }) => onPage({ ...page, dataUrl: await renderDataUrl() }),
       );
       await onEnd(null);
     } catch (error) {

@@ -1,12 +1,4 @@
-// This module runs in a web view or in Node. Importing it from native code would put pdf.js in the bytecode.
-import {
-  getDocument,
-  VerbosityLevel,
-  type PDFDocumentProxy,
-  type PDFPageProxy,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
-// Registers the worker's code on this thread, so that no script has to be fetched.
-import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import type { getDocument, PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { MAX_SCAN_PAGE_COUNT } from '../../../constants/scan';
 import type { ScanProgress, TextPage } from '../../../types/scan';
 import { ScanError } from '../../../utils/ScanError';
@@ -46,17 +38,14 @@ const readPage = async (pdf: PDFDocumentProxy, pageNumber: number): Promise<PdfP
   };
 };
 
-/** Calls `handlePage` for one page after the other. */
+/** Calls `handlePage` for one page after the other. The caller loads `pdfjs`, which needs a web view or Node. */
 export const readPdfPages = async (
+  pdfjs: { getDocument: typeof getDocument },
   data: Uint8Array,
   handlePage: (page: PdfPage) => Promise<void>,
 ): Promise<void> => {
-  const task = getDocument({
-    data,
-    isEvalSupported: false,
-    useWasm: false,
-    verbosity: VerbosityLevel.ERRORS,
-  });
+  // Verbosity 0 keeps warnings, which can quote the document, out of the console.
+  const task = pdfjs.getDocument({ data, isEvalSupported: false, useWasm: false, verbosity: 0 });
   try {
     const pdf = await task.promise;
     if (pdf.numPages > MAX_SCAN_PAGE_COUNT) throw new ScanError('tooManyPages', `pageCount=${pdf.numPages}`);

@@ -64,8 +64,7 @@ export const insights = {
     noneTitle: 'No clear pattern',
     noneMessage:
       'Nothing you logged keeps to the same days more than chance would explain. A longer time span can show more.',
-    noRhythm:
-      'Patterns need something that repeats, such as a pack or an injection, logged three times over.',
+    noRhythm: 'Patterns appear after 3 packs or injection intervals with entries.',
   },
   trends: {
     title: 'Trends',
@@ -81,7 +80,7 @@ export const insights = {
       title: 'Pain',
       mean: '{{value}} of 10 on average',
       value: '{{value}} of 10',
-      basis: 'From the strongest pain on each of {{count}} logged days.',
+      basis: 'From the strongest pain of {{count}} logged days.',
       missing_one: 'Appears after 1 more day with a pain level.',
       missing_other: 'Appears after {{count}} more days with a pain level.',
     },

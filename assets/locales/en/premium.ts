@@ -14,14 +14,14 @@ export const premium = {
     },
     scanning: {
       title: 'Lab scanning',
-      summary: 'From a photo or PDF, read on this phone',
+      summary: 'A photo or PDF instead of typing',
       upsellTitle: 'Scan a report instead of typing it',
       upsellMessage:
         'Take a photo or choose a PDF. It is read on this phone, and you check the values before they are saved.',
     },
     widgets: {
       title: 'Widgets',
-      summary: 'Your ring, mood, pain and Done, detailed or discreet',
+      summary: 'Your ring, Done, mood and pain',
       upsellTitle: 'Rondel on your home screen',
       upsellMessage:
         'See your ring, tap Done, and log mood or pain without opening the app. Widgets can be detailed or discreet.',

@@ -3,7 +3,7 @@ export const scan = {
   message: 'Your report is read on this phone. You check the values before anything is saved.',
   sources: {
     pdf: { title: 'Choose a PDF', subtitle: 'The most exact, if your lab sent one' },
-    camera: { title: 'Take a photo', subtitle: 'Flat, well lit, with the whole table in view' },
+    camera: { title: 'Take a photo', subtitle: 'One page, flat and well lit' },
     photo: { title: 'Choose a photo', subtitle: 'A picture or screenshot of one page' },
   },
   limits: 'Up to {{megabytes}} MB and {{pageCount}} pages. Rondel keeps no copy of the report.',

@@ -31,7 +31,7 @@ export const PREMIUM_SCENES: Scene[] = [
   { name: 'premium-offline', fixture: 'premium-offline', prepare: openPremium },
   { name: 'premium-lapsed', fixture: 'premium-lapsed', prepare: openScan },
   {
-    name: 'insights',
+    name: 'insights-filled',
     fixture: 'insights',
     prepare: async (driver, capture) => {
       await openInsights(driver);
