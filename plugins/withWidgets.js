@@ -53,7 +53,7 @@ module.exports = (config, { appGroupId }) =>
         ],
         widgets: [
           createAndroidWidget('RondelSmall', 2, '130dp'),
-          createAndroidWidget('RondelMedium', 4, '270dp'),
+          createAndroidWidget('RondelMedium', 4, '250dp'),
         ],
       },
     ],

@@ -205,7 +205,10 @@ export const RondelWidget = (props: IosWidgetProps, environment: WidgetEnvironme
     });
     const closeIcon = renderIcon('xmark', 14, colors.secondaryText);
     const closeColor = isFullColor ? colors.panel : translucentColor;
-    cells.push(renderButton('close', labels.close, () => ({ picker: closedPicker }), closeIcon, closeColor));
+    // Close lies over the summary's ring, so a double tap on it cannot reach Done.
+    cells.unshift(
+      renderButton('close', labels.close, () => ({ picker: closedPicker }), closeIcon, closeColor),
+    );
 
     const smallColumnCount = isMood ? 3 : 4;
     const columnCount = isMedium ? 6 : smallColumnCount;
@@ -256,9 +259,9 @@ export const RondelWidget = (props: IosWidgetProps, environment: WidgetEnvironme
   );
 
   const renderMediumSummary = () => (
-    <HStack spacing={14}>
-      {renderRing(112)}
-      <VStack spacing={0} modifiers={[frame({ height: 116 })]}>
+    <HStack spacing={12}>
+      {renderRing(104)}
+      <VStack spacing={0} modifiers={[frame({ height: 112 })]}>
         <VStack
           alignment="leading"
           spacing={2}
@@ -272,7 +275,7 @@ export const RondelWidget = (props: IosWidgetProps, environment: WidgetEnvironme
         </VStack>
         <HStack spacing={6} modifiers={[frame({ height: 44 })]}>
           {dueItem ? renderDoneButton(dueItem.occurrenceId, '') : null}
-          <HStack spacing={6} modifiers={dueItem ? [frame({ width: 94 })] : []}>
+          <HStack spacing={6} modifiers={dueItem ? [frame({ width: 88 })] : []}>
             {renderLevelButton('mood', !dueItem)}
             {renderLevelButton('pain', !dueItem)}
           </HStack>

@@ -37,7 +37,8 @@ const listCells = ({
     accessibilityLabel: labels.close,
     content: <Graphic svg={createIconSvg('close', colors.secondaryText)} size={18} />,
   };
-  return [...(levelType === 'mood' ? moodCells : painCells), closeCell];
+  // Close lies over the summary's ring, so a double tap on it cannot reach Done.
+  return [closeCell, ...(levelType === 'mood' ? moodCells : painCells)];
 };
 
 export const PickerLayout = (props: LayoutProps<PickerView>) => {

@@ -5,7 +5,10 @@ import type { LayoutProps } from './types';
 
 type Props = LayoutProps<SummaryView>;
 
-const COLUMN_GAP = 14;
+const COLUMN_GAP = 12;
+/** Room for Done in any language, beside the two level buttons. */
+const MIN_COLUMN_WIDTH = 192;
+const MAX_COLUMN_HEIGHT = 120;
 
 const Ring = ({ view, width: size, colors, primitives: { Box, Graphic, Label, Overlay } }: Props) => {
   const { dots, caption, value } = view.snapshot.ring;
@@ -113,7 +116,8 @@ export const MediumSummaryLayout = (props: Props) => {
   const { Box, Graphic, Label } = primitives;
   const { dueItem, snapshot } = view;
   const { title, detail } = dueItem ?? snapshot;
-  const ringSize = Math.min(height, width * 0.37);
+  const ringSize = Math.min(height, width * 0.37, width - MIN_COLUMN_WIDTH - COLUMN_GAP);
+  const columnHeight = Math.min(height, MAX_COLUMN_HEIGHT);
   const columnWidth = width - ringSize - COLUMN_GAP;
   const levelButton = {
     width: dueItem ? BUTTON_HEIGHT : (columnWidth - GAP) / 2,
@@ -123,8 +127,14 @@ export const MediumSummaryLayout = (props: Props) => {
   return (
     <Box width={width} height={height} isRow gap={COLUMN_GAP}>
       <Ring {...props} width={ringSize} />
-      <Box width={columnWidth} height={ringSize} justify="space-between">
-        <Box width={columnWidth} height={ringSize - BUTTON_HEIGHT} justify="center" isStartAligned gap={2}>
+      <Box width={columnWidth} height={columnHeight} justify="space-between">
+        <Box
+          width={columnWidth}
+          height={columnHeight - BUTTON_HEIGHT}
+          justify="center"
+          isStartAligned
+          gap={2}
+        >
           <Box isRow gap={4}>
             {!dueItem && snapshot.showsCheckmark ? (
               <Graphic svg={createIconSvg('check', colors.accent)} size={18} />

@@ -4,6 +4,6 @@ export const GAP = 6;
 export const BUTTON_HEIGHT = 44;
 export const TILE_RADIUS = 12;
 
-const MIN_MEDIUM_CONTENT_WIDTH = 240;
+const MIN_MEDIUM_CONTENT_WIDTH = 280;
 
 export const isMediumWidth = (contentWidth: number): boolean => contentWidth >= MIN_MEDIUM_CONTENT_WIDTH;

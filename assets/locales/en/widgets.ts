@@ -37,7 +37,7 @@ export const widgets = {
         'Names, doses and break days show. Anyone who sees your home screen can read them, even with the app lock on.',
     },
     widgets: {
-      ios: { label: 'Widgets', hint: 'On the Home Screen and the Lock Screen' },
+      ios: { label: 'Widgets', hint: 'Home Screen and Lock Screen' },
       android: { label: 'Widgets', hint: 'On the home screen' },
     },
     watch: {

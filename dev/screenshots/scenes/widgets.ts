@@ -22,7 +22,7 @@ const showPanelWidgets: Scene['prepare'] = async ({ page }, capture) => {
 
 export const WIDGETS_SCENES: Scene[] = [
   { name: 'widgets-upsell', fixture: 'today-pill', prepare: openSettings },
-  { name: 'widgets-settings', fixture: 'today-pill,widgets-discreet', height: 1560, prepare: openSettings },
+  { name: 'widgets-settings', fixture: 'today-pill,widgets-discreet', height: 1420, prepare: openSettings },
   { name: 'widgets-settings-empty', fixture: 'widgets-detailed', prepare: openSettings },
   { name: 'widgets-panel', fixture: 'today-pill,widgets-detailed', width: 900, prepare: showPanelWidgets },
 ];
