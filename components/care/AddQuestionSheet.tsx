@@ -1,10 +1,10 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeVisit } from '../../domain/care/describe';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToast } from '../../hooks/useOverlay';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { loadUpcomingAppointments } from '../../services/care/appointments';
 import { addQuestion } from '../../services/care/questions';
@@ -27,7 +27,7 @@ export const AddQuestionSheet = ({ onClose, initialText = '', appointmentId }: P
   const formatter = useFormatter();
   const today = useToday();
   const showToast = useToast();
-  const [chosenId, setChosenId] = useState(appointmentId);
+  const [chosenId, setChosenId] = useRetainedState('questionVisitId', appointmentId);
   const { data: visits } = useServiceQuery(loadUpcomingAppointments, MAX_CHOICE_COUNT);
 
   const saveText = async (services: Services, text: string) => {

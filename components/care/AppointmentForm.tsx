@@ -8,7 +8,6 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { saveAppointment } from '../../services/care/appointments';
 import type { AppointmentInput } from '../../types/care';
 import { Card } from '../Card';
-import { FieldRow } from '../FieldRow';
 import { Hint } from '../Hint';
 import { FormDateTimeField, FormTextField } from './FormFields';
 import { FormScreen } from './FormScreen';
@@ -41,10 +40,8 @@ export const AppointmentForm = ({ title, defaultValues, appointmentId, checkupId
           label={t('care.appointments.label')}
           hint={t('care.appointments.labelHint')}
         />
-        <FieldRow>
-          <FormDateTimeField control={control} name="date" mode="date" label={t('common.date')} />
-          <FormDateTimeField control={control} name="time" mode="time" label={t('common.time')} />
-        </FieldRow>
+        <FormDateTimeField control={control} name="date" mode="date" label={t('common.date')} />
+        <FormDateTimeField control={control} name="time" mode="time" label={t('common.time')} />
       </Card>
       <Hint
         icon={Bell}

@@ -9,8 +9,6 @@ import type { LabReportInput, LabRow } from '../../types/care';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
-import { FieldRow } from '../FieldRow';
-import { Text } from '../Text';
 import { FormDateTimeField, useErrorText } from './FormFields';
 import { LabRowEditor } from './LabRowEditor';
 
@@ -30,23 +28,21 @@ export const LabReportFields = ({ renderRowHeader }: Props) => {
   return (
     <>
       <Card>
-        <FieldRow>
-          <FormDateTimeField
-            control={control}
-            name="date"
-            mode="date"
-            label={t('common.date')}
-            maximumDate={today}
-          />
-          <FormDateTimeField
-            control={control}
-            name="drawTime"
-            mode="time"
-            label={t('care.labs.drawTime')}
-            isOptional
-          />
-        </FieldRow>
-        <Text variant="secondary">{t('care.labs.drawTimeHint')}</Text>
+        <FormDateTimeField
+          control={control}
+          name="date"
+          mode="date"
+          label={t('common.date')}
+          maximumDate={today}
+        />
+        <FormDateTimeField
+          control={control}
+          name="drawTime"
+          mode="time"
+          label={t('care.labs.drawTime')}
+          hint={t('care.labs.drawTimeHint')}
+          isOptional
+        />
       </Card>
       {fields.map((row, index) => (
         <LabRowEditor

@@ -1,9 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import { setQuestionAsked } from '../../services/care/questions';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -48,7 +48,7 @@ type Props = { questions: Question[] };
 /** A checklist whose items can be edited, reordered and deleted. */
 export const QuestionList = ({ questions }: Props) => {
   const styles = useStyles();
-  const [editedId, setEditedId] = useState<string | null>(null);
+  const [editedId, setEditedId] = useRetainedState<string | null>('editedQuestionId', null);
   const editedIndex = questions.findIndex(({ id }) => id === editedId);
   const editedQuestion = questions[editedIndex];
 

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { questionSchema } from '../../domain/care/schemas';
+import { useRetainedForm } from '../../hooks/useRetainedForm';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import type { Services } from '../../services/createServices';
 import { Button } from '../Button';
@@ -20,10 +21,13 @@ type Props = PropsWithChildren<{
 export const QuestionSheet = ({ title, initialText, saveText, onClose, children }: Props) => {
   const { t } = useTranslation();
   const { runAction, isRunning } = useServiceAction();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: yupResolver(questionSchema),
     defaultValues: { text: initialText },
   });
+
+  const { control, handleSubmit, formState } = form;
+  useRetainedForm('question', form);
 
   const submit = handleSubmit(({ text }) =>
     runAction(async (services) => {
@@ -34,13 +38,7 @@ export const QuestionSheet = ({ title, initialText, saveText, onClose, children 
 
   return (
     <Sheet title={title} isDirty={formState.isDirty} onClose={onClose}>
-      <FormTextField
-        control={control}
-        name="text"
-        label={t('care.questions.field')}
-        multiline
-        autoFocus={!initialText}
-      />
+      <FormTextField control={control} name="text" label={t('care.questions.field')} multiline />
       {children}
       <Button label={t('common.save')} isBusy={isRunning} onPress={submit} />
     </Sheet>

@@ -1,5 +1,5 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import FlaskRound from 'lucide-react-native/icons/flask-round';
 import Microscope from 'lucide-react-native/icons/microscope';
 import ScanHeart from 'lucide-react-native/icons/scan-heart';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
@@ -14,7 +14,7 @@ export const CHECKUP_ICONS: Record<CheckupType, IconComponent> = {
   breast: ScanHeart,
   prostate: Stethoscope,
   skin: ScanSearch,
-  bowel: CircleDot,
+  bowel: FlaskRound,
   vaccination: Syringe,
   sti: TestTube,
   other: ClipboardCheck,

@@ -88,5 +88,12 @@ export const labReportSchema: ObjectSchema<LabReportInput> = object({
   rows: array(labRowSchema)
     .defined()
     .max(MAX_LAB_ROW_COUNT, 'care.errors.tooManyRows')
-    .test('filled', 'care.errors.rowRequired', (rows) => !rows.every(isBlankLabRow)),
+    .test('filled', (rows, { path, createError }) => {
+      if (!rows.every(isBlankLabRow)) return true;
+      // A form clears an error when its own field changes, so this one belongs to the first field.
+      return createError({
+        path: rows.length > 0 ? `${path}[0].test` : path,
+        message: 'care.errors.rowRequired',
+      });
+    }),
 });

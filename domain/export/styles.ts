@@ -5,7 +5,7 @@ import type { Markup } from './html';
 const STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; background: white; }
-body { font: 9.5pt/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: black; overflow-wrap: anywhere; }
+body { padding: 0 1pt; font: 9.5pt/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif; color: black; overflow-wrap: anywhere; }
 bdi { white-space: pre-wrap; }
 h1 { font-size: 19pt; line-height: 1.15; }
 h2 { font-size: 11.5pt; margin-bottom: 4pt; padding-bottom: 2pt; border-bottom: 1.2pt solid black; break-after: avoid; }
@@ -29,7 +29,8 @@ li > bdi { min-width: 0; }
 .questions h2 { margin: 0; padding: 0; border: 0; font-size: 13pt; }
 .questions li { margin-top: 4pt; font-size: 11pt; }
 .highlights { display: flex; flex-wrap: wrap; gap: 6pt; break-inside: avoid; }
-.highlights > div { flex: 1 1 75pt; padding: 5pt 7pt; border: 0.5pt solid #777; border-radius: 4pt; }
+.highlights > div { flex: 1 1 auto; max-width: 50%; padding: 5pt 7pt; border: 0.5pt solid #777; border-radius: 4pt; }
+.highlights .detail { max-width: 75pt; }
 .highlights strong { display: block; font-size: 11.5pt; }
 .timeline { margin-top: 8pt; break-inside: avoid; }
 .timeline th, .timeline td { padding: 2pt 0; border: 0.5pt solid #aaa; font-size: 7pt; text-align: center; vertical-align: middle; }
@@ -42,6 +43,9 @@ li > bdi { min-width: 0; }
   .timeline table { min-width: 500pt; }
 }`;
 
+/** An engine without page margin boxes ignores this. */
+const PAGE_NUMBER = "@bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; }";
+
 export const renderStyles = ({ margin }: Paper): Markup => ({
-  markup: `<style>@page { margin: ${margin}pt; }${STYLES}</style>`,
+  markup: `<style>@page { margin: ${margin}pt; ${PAGE_NUMBER} }${STYLES}</style>`,
 });

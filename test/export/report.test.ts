@@ -99,9 +99,7 @@ describe('sections', () => {
   test('an empty period has none, and says so', async () => {
     const markup = await buildHtml(createTestServices());
 
-    expect(listTexts(markup, 'section')).toEqual([
-      'Nothing was recorded for this period and these sections.',
-    ]);
+    expect(listTexts(markup, 'section')).toEqual(['Nothing was recorded for these dates and sections.']);
   });
 
   test('leaving all out prints no record', async () => {

@@ -2,7 +2,7 @@ export const report = {
   title: 'Summary for a visit',
   range: '{{start}} to {{end}}',
   origin: 'Self-recorded in Rondel. Made on {{date}}.',
-  empty: 'Nothing was recorded for this period and these sections.',
+  empty: 'Nothing was recorded for these dates and sections.',
   disclaimer:
     'A day without a record does not mean that nothing happened. Rondel is not a medical device, and estimates are not contraception.',
   sections: {
@@ -19,19 +19,19 @@ export const report = {
   questions: { leftOpen: 'Left open on {{date}}' },
   highlights: {
     cycleLength: 'Average cycle',
-    lastBleeding: '{{term}}, last began',
+    lastBleeding: '{{term}} last began',
     mood: 'Average mood',
     pain: 'Highest pain',
     hotFlashes: 'Hot flashes recorded',
     bodySign: 'Most frequent body sign',
   },
-  earlierCount_one: '{{count}} earlier record is not listed. A PDF of an earlier period shows it.',
-  earlierCount_other: '{{count}} earlier records are not listed. A PDF of an earlier period shows them.',
+  earlierCount_one: '{{count}} earlier record is not listed.',
+  earlierCount_other: '{{count}} earlier records are not listed.',
   outOf: '{{value}} of {{max}}',
   routine: {
     name: 'Name',
     schedule: 'Dose and schedule',
-    recorded: 'Recorded in this period',
+    recorded: 'Recorded between these dates',
     statuses: { upcoming: 'Not started yet', paused: 'Paused', stopped: 'Stopped', finished: 'Finished' },
     since: 'From {{date}}',
     pauseKinds: { pause: 'Paused', break: 'Break', stop: 'Stopped' },
@@ -44,7 +44,7 @@ export const report = {
     lastChange: 'Last: {{date}}',
     nextChange: 'Next due: {{date}}',
     none: 'Nothing recorded',
-    hidden: 'Dates are not included',
+    hidden: 'Dose dates are not included',
   },
   cycle: {
     lengths_one: '{{count}} completed cycle of {{mean}} days.',
@@ -71,7 +71,7 @@ export const report = {
     moodSummary_other: 'Recorded on {{count}} days. Average {{mean}} of 5.',
     painSummary_one: 'Recorded on {{count}} day. Average {{mean}} of 10, highest {{max}} on {{date}}.',
     painSummary_other:
-      'Recorded on {{count}} days. Average {{mean}} of 10, highest {{max}}, last on {{date}}.',
+      'Recorded on {{count}} days. Average {{mean}} of 10, highest {{max}} (most recently on {{date}}).',
   },
   hotFlashes: {
     summary_one: '{{total}} recorded on {{count}} day.',
@@ -79,11 +79,11 @@ export const report = {
   },
   labs: {
     latest: 'Latest, as printed',
-    earlier: 'Earlier in this period',
+    earlier: 'Earlier',
     noRange: 'No range',
     draws: 'Times of the draws',
   },
-  checkups: { name: 'Checkup', results: 'Results in this period' },
+  checkups: { name: 'Checkup', results: 'Results' },
   sex: {
     title: 'Sex and libido',
     days_one: 'Recorded on {{count}} day, on {{date}}.',

@@ -73,4 +73,17 @@ export const CARE_SCENES: Scene[] = [
       await press('Share PDF');
     },
   },
+  {
+    name: 'care-long',
+    fixture: 'careLongText',
+    prepare: async ({ press }, capture) => {
+      await press('Care');
+      await capture('tab');
+      await press(/^University/);
+      await capture('appointment');
+      await press('Back', /^Checkups, /);
+      await capture('checkups');
+      await press('Back', /^Lab results, /);
+    },
+  },
 ];

@@ -5,6 +5,7 @@ import { describeDoseGap, describeLabValue } from '../../care/describe';
 import {
   joinContents,
   renderDetail,
+  renderFacts,
   renderLine,
   renderOmission,
   renderSection,
@@ -14,8 +15,8 @@ import {
 } from '../elements';
 import { html, type Content, type Markup } from '../html';
 
-const MAX_EARLIER_RESULT_COUNT = 11;
-const MAX_DRAW_COUNT = 12;
+const MAX_EARLIER_RESULT_COUNT = 10;
+const MAX_DRAW_COUNT = 6;
 
 const describeReferenceRange = (range: string, { t }: ReportContext): string =>
   range ? t('care.labs.rangeValue', { range }) : t('report.labs.noRange');
@@ -46,23 +47,22 @@ const renderEarlier = (results: LabResult[], latest: LabResult, context: ReportC
 
 const renderDraws = (reports: LabReportDetail[], context: ReportContext): Content => {
   const { t, formatter } = context;
-  const lines = reports.flatMap(({ date, drawTime, doseGaps }) => {
+  const rows = reports.flatMap(({ date, drawTime, doseGaps }): [Content, Content][] => {
     if (!drawTime) return [];
     const drawnAt = t('care.dayAtTime', {
       day: formatter.formatDate(date),
       time: formatter.formatTime(drawTime),
     });
-    return renderDetail(
-      joinContents([drawnAt, ...doseGaps.map((gap) => renderUserText(describeDoseGap(gap, t)))]),
-    );
+    return [
+      [renderDetail(drawnAt), doseGaps.map((gap) => renderDetail(renderUserText(describeDoseGap(gap, t))))],
+    ];
   });
-  return (
-    lines.length > 0 && [
-      html`<h3>${t('report.labs.draws')}</h3>`,
-      lines.slice(0, MAX_DRAW_COUNT),
-      renderOmission(lines.length, MAX_DRAW_COUNT, context),
-    ]
-  );
+  if (rows.length === 0) return null;
+  return [
+    html`<h3>${t('report.labs.draws')}</h3>`,
+    renderFacts(rows.slice(0, MAX_DRAW_COUNT)),
+    renderOmission(rows.length, MAX_DRAW_COUNT, context),
+  ];
 };
 
 export const renderLabs = ({ labReports }: ReportData, context: ReportContext): Markup | null => {

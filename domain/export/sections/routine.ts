@@ -19,7 +19,7 @@ import { getLastDate, isOverlapping } from '../periods';
 import { countByStatus } from '../statistics';
 
 const MAX_PERIOD_COUNT = 8;
-const MAX_DOSE_DATE_COUNT = 6;
+const MAX_DOSE_DATE_COUNT = 3;
 
 type DescribedPeriod = Period & { dose: string; description: string; isDated: boolean };
 
@@ -105,7 +105,7 @@ const renderCounts = (
   ];
 };
 
-const renderRecord = (reportSource: ReportSource, context: ReportContext): Content => {
+const renderRecord = (reportSource: ReportSource, { today }: ReportData, context: ReportContext): Content => {
   const { t, formatter } = context;
   const { occurrences, hasHiddenDoses, lastChangeDate, nextChangeDate } = reportSource;
   const doneDates = occurrences
@@ -120,7 +120,7 @@ const renderRecord = (reportSource: ReportSource, context: ReportContext): Conte
     latestDates.length > 0 &&
       renderDetail(
         t('report.routine.latest', {
-          dates: joinParts(latestDates.map((date) => formatter.formatDate(date))),
+          dates: joinParts(latestDates.map((date) => formatter.formatNearDate(date, today))),
         }),
       ),
     nextChangeDate &&
@@ -133,7 +133,7 @@ const renderName = ({ source, status }: ReportSource, { t, formatter }: ReportCo
   renderUserText(getSourceName(source, t)),
   renderDetail(
     joinParts([
-      t(`routine.purposes.${source.purpose}`),
+      source.purpose !== 'medication' && t(`routine.purposes.${source.purpose}`),
       source.form !== 'other' && t(`routine.forms.${source.form}`),
       source.surgeryDate && t('report.routine.surgery', { date: formatter.formatDate(source.surgeryDate) }),
     ]),
@@ -147,14 +147,14 @@ export const renderRoutine = (data: ReportData, context: ReportContext): Markup 
   const { t } = context;
   const table = renderTable(
     [
-      { title: t('report.routine.name'), widthPercent: 27 },
-      { title: t('report.routine.schedule'), widthPercent: 40 },
-      { title: t('report.routine.recorded'), widthPercent: 33 },
+      { title: t('report.routine.name'), widthPercent: 25 },
+      { title: t('report.routine.schedule'), widthPercent: 39 },
+      { title: t('report.routine.recorded'), widthPercent: 36 },
     ],
     sources.map((source) => [
       renderName(source, context),
       renderSchedule(source, data, context),
-      renderRecord(source, context),
+      renderRecord(source, data, context),
     ]),
   );
   return renderSection(t('report.sections.routine'), table);

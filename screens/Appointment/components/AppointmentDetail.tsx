@@ -47,6 +47,13 @@ export const AppointmentDetail = ({ appointmentId }: Props) => {
           hero={<AppointmentHero appointment={appointment} />}
         >
           <QuestionSection appointment={appointment} />
+          <ListCard
+            icon={FileText}
+            tone="change"
+            title={t('care.appointments.export')}
+            subtitle={t('care.export.hint')}
+            onPress={() => navigation.navigate('Export', { appointmentId })}
+          />
           <SectionHeader
             title={t('care.discussion.title')}
             action={appointment.discussed ? editNotes : undefined}
@@ -64,13 +71,6 @@ export const AppointmentDetail = ({ appointmentId }: Props) => {
               onPress={openNotes}
             />
           )}
-          <ListCard
-            icon={FileText}
-            tone="change"
-            title={t('care.appointments.export')}
-            subtitle={t('care.export.hint')}
-            onPress={() => navigation.navigate('Export', { appointmentId })}
-          />
           <DeleteButton
             area="appointments"
             deleteRecord={(services) => deleteAppointment(services, appointmentId)}

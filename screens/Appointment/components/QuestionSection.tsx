@@ -1,6 +1,5 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { AddQuestionSheet } from '../../../components/care/AddQuestionSheet';
@@ -11,6 +10,7 @@ import { countOpenQuestions, describeVisit } from '../../../domain/care/describe
 import { useNow, useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToast } from '../../../hooks/useOverlay';
+import { useRetainedState } from '../../../hooks/useRetainedState';
 import { useServiceAction } from '../../../hooks/useServiceAction';
 import { useServices } from '../../../hooks/useServices';
 import { moveOpenQuestions } from '../../../services/care/questions';
@@ -26,7 +26,7 @@ export const QuestionSection = ({ appointment }: Props) => {
   const showToast = useToast();
   const { runAction } = useServiceAction();
   const { clock } = useServices();
-  const [isAdding, setIsAdding] = useState(false);
+  const [isAdding, setIsAdding] = useRetainedState('isAddingQuestion', false);
   const hasStarted = toInstant(appointment.at, clock.getTimeZone()) <= useNow();
   const hasQuestions = appointment.questions.length > 0;
   const openCount = countOpenQuestions(appointment);

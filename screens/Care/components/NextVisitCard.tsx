@@ -3,7 +3,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -15,6 +14,7 @@ import { Touchable } from '../../../components/Touchable';
 import { countOpenQuestions, describeDateTime, getAppointmentLabel } from '../../../domain/care/describe';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useRetainedState } from '../../../hooks/useRetainedState';
 import type { CareOverview } from '../../../services/care/loadCareOverview';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { createStyleHook, useIsLargeText } from '../../../theme/useTheme';
@@ -31,7 +31,7 @@ export const NextVisitCard = ({ overview: { upcoming, waitingQuestionCount } }: 
   const formatter = useFormatter();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const [isAddingQuestion, setIsAddingQuestion] = useState(false);
+  const [isAddingQuestion, setIsAddingQuestion] = useRetainedState('isAddingQuestion', false);
 
   const [visit] = upcoming;
   const title = visit ? getAppointmentLabel(visit, t) : t('care.overview.noVisitTitle');

@@ -28,7 +28,7 @@ export const CheckupEditor = ({ checkupId, defaultValues }: Props) => {
 
   return (
     <FormScreen
-      title={t(checkupId ? 'care.checkups.edit' : 'care.checkups.addTitle')}
+      title={t(defaultValues.type ? `care.checkups.types.${defaultValues.type}` : 'care.checkups.addTitle')}
       form={form}
       saveValues={(services, values) => saveCheckup(services, values, checkupId)}
       deletion={
@@ -37,7 +37,7 @@ export const CheckupEditor = ({ checkupId, defaultValues }: Props) => {
           : undefined
       }
     >
-      <Card title={defaultValues.type && t(`care.checkups.types.${defaultValues.type}`)}>
+      <Card>
         {!defaultValues.type && (
           <ChoiceChips
             label={t('care.checkups.type')}

@@ -9,8 +9,12 @@ import { getCheckupName } from '../../../domain/care/describe';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Tone } from '../../../theme/colors';
+import { SPACING } from '../../../theme/tokens';
+import { useIsLargeText } from '../../../theme/useTheme';
 import type { CheckupSeries } from '../../../types/care';
 import { joinParts } from '../../../utils/describeSchedule';
+
+const ICON_TILE_SIZE = 48;
 
 const TONE_BY_STATUS: Record<CheckupDue['status'], Tone> = {
   none: 'accent',
@@ -28,6 +32,7 @@ export const CheckupCard = ({ series: { type, name, latest, lastDone } }: Props)
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const due = getCheckupDue(latest, today);
   const dueText = describeCheckupDue(due, today, t, formatter);
   const title = getCheckupName(latest, t);
@@ -45,7 +50,7 @@ export const CheckupCard = ({ series: { type, name, latest, lastDone } }: Props)
       onPress={() => navigation.navigate('CheckupDetail', { type, name })}
     >
       {due.status !== 'none' && (
-        <View aria-hidden style={styles.due}>
+        <View aria-hidden style={[styles.due, !isLargeText && styles.dueBelowText]}>
           <Badge label={dueText} tone={TONE_BY_STATUS[due.status]} />
         </View>
       )}
@@ -53,4 +58,7 @@ export const CheckupCard = ({ series: { type, name, latest, lastDone } }: Props)
   );
 };
 
-const styles = StyleSheet.create({ due: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  due: { alignItems: 'flex-start' },
+  dueBelowText: { marginLeft: ICON_TILE_SIZE + SPACING.md, marginTop: -SPACING.sm },
+});

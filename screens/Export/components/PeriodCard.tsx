@@ -27,7 +27,7 @@ export const PeriodCard = ({ range: { startDate, endDate }, firstRecordDate, onC
   }
 
   return (
-    <Card title={t('care.export.period')}>
+    <Card title={t('care.export.dates')}>
       <ChipGroup>
         {shortcuts.map(({ label, range }) => (
           <Chip
@@ -52,9 +52,7 @@ export const PeriodCard = ({ range: { startDate, endDate }, firstRecordDate, onC
           onChange={(date) => onChange({ startDate, endDate: date })}
         />
       </FieldRow>
-      <FieldError
-        message={isRangeOrdered({ startDate, endDate }) ? undefined : t('care.errors.periodOrder')}
-      />
+      <FieldError message={isRangeOrdered({ startDate, endDate }) ? undefined : t('care.errors.dateOrder')} />
     </Card>
   );
 };
