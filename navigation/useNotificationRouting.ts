@@ -1,5 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useLockState } from '../hooks/useLockState';
 import { useServices } from '../hooks/useServices';
 import type { ReminderPayload } from '../types/reminder';
 import type { RootRoutes } from './routes';
@@ -27,8 +28,11 @@ const openReminderTarget = (
 export const useNotificationRouting = (): void => {
   const { reminderScheduler } = useServices();
   const navigation = useNavigation();
-  useEffect(
-    () => reminderScheduler.subscribeToTaps((payload) => openReminderTarget(navigation, payload)),
-    [reminderScheduler, navigation],
-  );
+  // While the screen is covered, the lock may still unmount the navigator, which would lose the route.
+  const isCovered = useLockState((state) => state.isCovered);
+
+  useEffect(() => {
+    if (isCovered) return;
+    return reminderScheduler.subscribeToTaps((payload) => openReminderTarget(navigation, payload));
+  }, [reminderScheduler, navigation, isCovered]);
 };

@@ -3,7 +3,7 @@ import type { DayCount, DoseEvent, Occurrence } from '../types/dose';
 import type { Instant, LocalDate, TimeZone } from '../types/time';
 import type { Formatter } from './createFormatter';
 import { joinParts } from './describeSchedule';
-import { addLocalDays, countDaysBetween, getDatePart, getTimePart } from './localDate';
+import { addLocalDays, countDaysBetween, getTimePart } from './localDate';
 import { toLocalDate, toLocalDateTime } from './timeZone';
 
 /** Instants are shown in the device's zone, so that they match the clock that the user sees. */
@@ -52,27 +52,25 @@ export const describeStepPosition = (
   return t(occurrence.source.type === 'pill' ? 'doses.packPosition' : 'doses.dayPosition', position);
 };
 
-const describeDoneTime = (doneAt: Instant, listedDate: LocalDate, context: DoseTextContext): string => {
-  const { t, formatter, deviceTimeZone } = context;
-  const doneDate = getDatePart(toLocalDateTime(doneAt, deviceTimeZone));
-  const time = formatInstantTime(doneAt, context);
-  return doneDate === listedDate
-    ? t('doses.doneAt', { time })
-    : t('doses.doneOn', { date: formatter.formatNearDate(doneDate, listedDate), time });
-};
-
 const describeRecord = (occurrence: Occurrence, event: DoseEvent, context: DoseTextContext): string => {
-  const { t } = context;
+  const { t, formatter, deviceTimeZone } = context;
   const { site, durationMinutes, doneAt, status } = event;
   if (doneAt === null)
     return joinParts([formatInstantTime(occurrence.dueAt, context), t(`doses.statuses.${status}`)]);
-  return joinParts([
+
+  const details = joinParts([
     getActionLabel(occurrence, t),
     occurrence.dose,
     site && t(`sites.names.${site}`),
     durationMinutes !== null && t('doses.minutes', { minutes: durationMinutes }),
-    describeDoneTime(doneAt, occurrence.date, context),
   ]);
+  const doneDate = toLocalDate(doneAt, deviceTimeZone);
+  const key = doneDate === occurrence.date ? 'doneAt' : 'doneOn';
+  return t(`doses.${key}.${details === '' ? 'alone' : 'afterDetails'}`, {
+    details,
+    date: formatter.formatNearDate(doneDate, occurrence.date),
+    time: formatInstantTime(doneAt, context),
+  });
 };
 
 export const describeDueTime = (

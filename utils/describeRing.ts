@@ -55,14 +55,11 @@ const describePack = (ring: PackRing, context: RingTextContext): RingText => {
   };
 };
 
-const describeCycleDetail = (ring: CycleRing, { t, bleedingTerm }: RingTextContext): string | null => {
-  if (ring.isInFertileWindow) return t('today.ring.inFertileWindow');
-  if (!ring.estimatedStartDate) return null;
-  const count = countDaysBetween(ring.date, ring.estimatedStartDate);
-  if (count < 0) return null;
-  return count === 0
-    ? t('today.ring.estimatedToday', { term: bleedingTerm })
-    : t('today.ring.estimatedIn', { term: bleedingTerm, count });
+const describeCycleDetail = (ring: CycleRing, { t }: RingTextContext): string | null => {
+  const { isInFertileWindow, estimatedStartDate, date } = ring;
+  if (isInFertileWindow) return t('today.ring.inFertileWindow');
+  if (!estimatedStartDate || estimatedStartDate <= date) return null;
+  return t('today.ring.estimatedLength', { count: countDaysBetween(getDate(ring, 1), estimatedStartDate) });
 };
 
 const describeNextDue = ({ date, nextDueDate }: IntervalRing, { t, formatter }: RingTextContext): string => {

@@ -147,6 +147,6 @@ export const DoseSheet = (props: Props) => {
 
 const styles = StyleSheet.create({
   outcomes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  outcome: { flexGrow: 1, minWidth: '45%' },
+  outcome: { flexGrow: 1, flexBasis: '45%' },
   wideOutcome: { width: '100%' },
 });

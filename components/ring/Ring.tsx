@@ -13,6 +13,7 @@ import { useRingText } from './useRingText';
 const TEXT_WIDTH = 164;
 const CAPTION_WIDTH = 132;
 const MAX_LARGE_VALUE_LENGTH = 7;
+const MAX_MEDIUM_VALUE_LENGTH = 13;
 const MAX_INNER_TEXT_SCALE = 1.15;
 
 type Props = { ring: RingModel; action?: ReactNode };
@@ -23,6 +24,7 @@ export const Ring = ({ ring, action }: Props) => {
   const isLargeText = useIsLargeText();
   const { caption, value, detail, isPhrase } = describeRing(ring, textContext);
   const isLongValue = isPhrase || value.length > MAX_LARGE_VALUE_LENGTH;
+  const longValueVariant = value.length > MAX_MEDIUM_VALUE_LENGTH ? 'stackTitle' : 'screenTitle';
 
   const renderLine = (line: string | null, maxWidth: number) =>
     line !== null && (
@@ -53,7 +55,7 @@ export const Ring = ({ ring, action }: Props) => {
           {!isLargeText && renderLine(caption, CAPTION_WIDTH)}
           <Text
             aria-hidden
-            variant={isLongValue ? 'screenTitle' : 'ringValue'}
+            variant={isLongValue ? longValueVariant : 'ringValue'}
             align="center"
             maxScale={isLongValue ? MAX_INNER_TEXT_SCALE : 1}
             style={isLongValue && styles.longValue}

@@ -56,10 +56,9 @@ const createTrack = (color: RingColor): RingArc => ({ path: createArcPath(0, 1),
 const createDayArcPath = (firstDayNumber: number, lastDayNumber: number, dayCount: number): string =>
   createArcPath(getDayFraction(firstDayNumber, dayCount), getDayFraction(lastDayNumber, dayCount));
 
-const listBreakBands = (ring: DayRing, innerWidth: number): RingArc[] => {
+const listBreakArcs = (ring: DayRing, color: RingColor, width: number): RingArc[] => {
   if (ring.kind !== 'pack' || ring.breakStartDay === null) return [];
-  const path = createDayArcPath(ring.breakStartDay, ring.dayCount, ring.dayCount);
-  return [{ path, color: 'divider', width: innerWidth + 2 * BAND_PADDING }];
+  return [{ path: createDayArcPath(ring.breakStartDay, ring.dayCount, ring.dayCount), color, width }];
 };
 
 export const getRingMark = ({ spans }: DayRing, dayNumber: number): RingMark =>
@@ -67,7 +66,7 @@ export const getRingMark = ({ spans }: DayRing, dayNumber: number): RingMark =>
   'upcoming';
 
 const createDotShapes = (ring: DayRing): Pick<RingLayout, 'arcs' | 'dots'> => ({
-  arcs: listBreakBands(ring, 2 * getDotRadius(ring.dayCount)),
+  arcs: listBreakArcs(ring, 'divider', 2 * (getDotRadius(ring.dayCount) + BAND_PADDING)),
   dots: Array.from({ length: ring.dayCount }, (_, index) =>
     createDot(index + 1, ring.dayCount, getRingMark(ring, index + 1), ring.tone),
   ),
@@ -83,7 +82,8 @@ const createArcShapes = (ring: DayRing, todayFraction: number): Pick<RingLayout,
   return {
     arcs: [
       createTrack(getTrackColor(ring.tone)),
-      ...listBreakBands(ring, ARC_WIDTH),
+      ...listBreakArcs(ring, 'divider', ARC_WIDTH + 2 * BAND_PADDING),
+      ...listBreakArcs(ring, 'breakDay', 2 * OFF_DOT_RADIUS),
       ...(ring.kind === 'cycle' ? [] : [progress]),
       ...spanArcs,
     ],

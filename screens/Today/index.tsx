@@ -1,10 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { BackupNotice } from '../../components/backup/BackupNotice';
 import { OccurrenceSheet } from '../../components/doses/OccurrenceSheet';
-import { QuickLog } from '../../components/journal/QuickLog';
 import { QueryView } from '../../components/QueryView';
-import { ReminderStatusBanner } from '../../components/reminders/ReminderStatusBanner';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useNow, useToday } from '../../hooks/useClock';
@@ -12,13 +9,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { TabRoutes } from '../../navigation/routes/tabs';
 import type { Services } from '../../services/createServices';
-import { loadReminderStatus } from '../../services/reminders/reminderStatus';
 import { loadToday } from '../../services/today/loadToday';
 import type { Instant } from '../../types/time';
-import { DoseSections } from './components/DoseSections';
-import { StaleDoneBanner } from './components/StaleDoneBanner';
-import { TimeZoneQuestionCard } from './components/TimeZoneQuestionCard';
 import { TodayHero } from './components/TodayHero';
+import { TodayPanel } from './components/TodayPanel';
 
 /** `_now` only triggers a reload each minute, because a dose can expire at any time of day. */
 const loadTodayAt = (services: Services, _now: Instant) => loadToday(services);
@@ -28,7 +22,6 @@ export const TodayScreen = ({ navigation, route }: BottomTabScreenProps<TabRoute
   const { formatDate } = useFormatter();
   const today = useToday();
   const query = useServiceQuery(loadTodayAt, useNow());
-  const { data: reminderStatus } = useServiceQuery(loadReminderStatus);
   const notifiedOccurrenceId = route.params?.occurrenceId;
 
   return (
@@ -37,23 +30,13 @@ export const TodayScreen = ({ navigation, route }: BottomTabScreenProps<TabRoute
       hero={!query.hasFailed && <TodayHero data={query.data} />}
     >
       <QueryView query={query}>
-        {({ doses, context }) => (
+        {(data) => (
           <>
-            {reminderStatus &&
-              (reminderStatus.permission !== 'undetermined' || doses.summaries.length > 0) && (
-                <ReminderStatusBanner status={reminderStatus} />
-              )}
-            {doses.timeZoneQuestion && <TimeZoneQuestionCard question={doses.timeZoneQuestion} />}
-            {doses.staleDoneNotices.map((notice) => (
-              <StaleDoneBanner key={notice.id} notice={notice} />
-            ))}
-            <DoseSections doses={doses} context={context} />
-            <QuickLog />
-            <BackupNotice />
+            <TodayPanel data={data} />
             {notifiedOccurrenceId !== undefined && (
               <OccurrenceSheet
                 occurrenceId={notifiedOccurrenceId}
-                context={context}
+                context={data.context}
                 onClose={() => navigation.setParams({ occurrenceId: undefined })}
               />
             )}

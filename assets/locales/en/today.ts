@@ -9,6 +9,7 @@ export const today = {
   firstMethod: {
     title: 'What should we remind you of?',
     message: 'A pill, patch, ring, injection or anything else you take. It stays on this phone.',
+    shortMessage: 'Reminders for anything you take',
     action: 'Add a method',
   },
   ring: {
@@ -24,9 +25,8 @@ export const today = {
     newPack: 'New pack {{day}}',
     restarts: 'Starts again {{day}}',
     inFertileWindow: 'In your estimated fertile window',
-    estimatedToday: '{{term}} estimated today',
-    estimatedIn_one: '{{term}} estimated in {{count}} day',
-    estimatedIn_other: '{{term}} estimated in {{count}} days',
+    estimatedLength_one: 'of about {{count}} day',
+    estimatedLength_other: 'of about {{count}} days',
     dueToday: 'Next one due today',
     nextInDays_one: 'Next in {{count}} day',
     nextInDays_other: 'Next in {{count}} days',

@@ -9,12 +9,13 @@ export const TODAY_SCENES: Scene[] = [
       await capture('due');
       await press('Done, Pill');
       await capture('done');
-      await press(/^Pill, done at/);
+      await press(/^Pill, Done at/);
     },
   },
   { name: 'today-break', fixture: 'today-break' },
   { name: 'today-extended', fixture: 'today-extended' },
   { name: 'today-future', fixture: 'today-future' },
+  { name: 'today-cycle', fixture: 'today-cycle' },
   { name: 'today-conceive', fixture: 'today-conceive' },
   {
     name: 'today-therapy',

@@ -1,8 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { DoseOverview } from '../../../types/dose';
 import type { ScheduleContext } from '../../../types/schedule';
@@ -17,25 +13,10 @@ import { UpNextSection } from './UpNextSection';
 
 type Props = { doses: DoseOverview; context: ScheduleContext };
 
-const FirstMethodCard = () => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState title={t('today.firstMethod.title')} message={t('today.firstMethod.message')}>
-      <Button
-        icon={Plus}
-        label={t('today.firstMethod.action')}
-        onPress={() => navigation.navigate('SourceForm')}
-      />
-    </EmptyState>
-  );
-};
-
 /** Whatever Done can add or remove comes after Up next, so that no card moves under a double tap. */
 export const DoseSections = ({ doses, context }: Props) => {
   const { t } = useTranslation();
   const { summaries, upNext, today } = doses;
-  if (summaries.length === 0) return <FirstMethodCard />;
 
   const changeCards = summaries.flatMap((summary) =>
     summary.nextChange && summary.status !== 'upcoming' ? (

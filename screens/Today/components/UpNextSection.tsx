@@ -28,11 +28,8 @@ const describeProgress = (
       ? getCourseDay(getPlannedPeriod(source, phase), joinDateTime(dueDate, dueTime))
       : null;
   if (courseDay) return t('doses.coursePosition', courseDay);
-  const progress = joinParts([
-    surgeryWeek !== null && t('doses.surgeryWeek', { weekNumber: surgeryWeek }),
-    phaseCount > 1 && t('doses.phasePosition', { phaseNumber, phaseCount }),
-  ]);
-  return progress || null;
+  if (surgeryWeek !== null) return t('doses.surgeryWeek', { weekNumber: surgeryWeek });
+  return phaseCount > 1 ? t('doses.phasePosition', { phaseNumber, phaseCount }) : null;
 };
 
 const NothingDueCard = ({ summaries }: { summaries: SourceSummary[] }) => {
