@@ -5,16 +5,20 @@ import type { Formatter } from '../../utils/createFormatter';
 
 export type CycleTextContext = { t: TFunction; formatter: Formatter; today: LocalDate; term: string };
 
+/** No-break spaces keep the day with its month when a line wraps. */
+const formatUnbrokenDate = (date: LocalDate, { formatter, today }: CycleTextContext): string =>
+  formatter.formatNearDate(date, today).replace(/ /g, '\u00a0');
+
 export const describeDateRange = ({ startDate, endDate }: DateRange, context: CycleTextContext): string => {
-  const { t, formatter, today } = context;
-  const start = formatter.formatNearDate(startDate, today);
+  const { t } = context;
+  const start = formatUnbrokenDate(startDate, context);
   if (startDate === endDate) return start;
-  return t('cycle.dateRange', { start, end: formatter.formatNearDate(endDate, today) });
+  return t('cycle.dateRange', { start, end: formatUnbrokenDate(endDate, context) });
 };
 
 export const describeEstimate = (estimate: BleedingEstimate, context: CycleTextContext): string => {
-  const { t, formatter, today, term } = context;
-  const date = formatter.formatNearDate(estimate.date, today);
+  const { t, today, term } = context;
+  const date = formatUnbrokenDate(estimate.date, context);
   if (estimate.date < today) return t('cycle.estimate.passed', { date });
   if (!estimate.likelyRange) return t('cycle.estimate.around', { term, date });
   return t('cycle.estimate.withRange', {

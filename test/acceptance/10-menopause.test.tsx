@@ -11,7 +11,7 @@ test('choosing menopause removes the prediction from Today and the calendar', as
   await renderApp({ arrange: (services) => logCycles(services, [28, 28]) });
   expect(screen.getByText(/estimated 29 Jan/)).toBeOnTheScreen();
 
-  await press('Settings', /^Profile/, /^Menopause/, 'Back', 'Back');
+  await press('Settings', /^Profile/, /^Menopause/, 'Save', 'Back');
   expect(screen.queryByText(/estimate/i)).toBeNull();
 
   await press('Calendar');

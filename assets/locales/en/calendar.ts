@@ -12,7 +12,7 @@ export const calendar = {
     window: 'Fertile window',
     ovulation: 'Ovulation',
     break: 'Break',
-    outlined: 'Planned or not done',
+    outlined: 'Not done',
   },
   spoken: {
     today: 'today',
