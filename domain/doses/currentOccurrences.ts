@@ -42,9 +42,10 @@ const reschedulesDose = ({ schedule }: Phase, { intervalIndex, dueDate }: Occurr
   (schedule.firstIntervalIndex ?? 0) === intervalIndex &&
   schedule.firstDueDate > dueDate;
 
-/** A pause ends every dose before it, and so does a new date for that dose. */
+/** A pause ends every dose before it, and so does a new date for that dose. A replacement date outlasts a pause. */
 const getInterruptionExpiry = (occurrence: Occurrence, context: ScheduleContext): Instant => {
   const { source, dueDate, dueTime, stepId } = occurrence;
+  if (stepId === STEP_IDS.once) return Infinity;
   const dueDateTime = joinDateTime(dueDate, dueTime);
   const phases =
     stepId === STEP_IDS.interval ? source.phases.filter((phase) => reschedulesDose(phase, occurrence)) : [];

@@ -66,7 +66,7 @@ const listDrafts = (
   context: ScheduleContext,
 ): SourceDrafts => {
   const listParts = (dayCount: number) => {
-    const endDate = addLocalDays(context.today, dayCount);
+    const endDate = addLocalDays(context.today, dayCount - 1);
     return histories.map((history) => listSourceDrafts(history, { endDate, snoozes }, context));
   };
   const sampleCount = listParts(SAMPLE_DAY_COUNT)

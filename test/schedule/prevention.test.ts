@@ -42,6 +42,13 @@ describe('2-1-1', () => {
     expect(await startOnDemandDose(services, sourceId)).toBe(firstId);
   });
 
+  test('a course can start in the minute in which a later dose of the last one was completed', async () => {
+    const { services, sourceId, completeAt } = await setUpCourse();
+    const lastId = await completeAt('2027-03-28T23:00');
+
+    expect(await startOnDemandDose(services, sourceId)).not.toBe(lastId);
+  });
+
   test('Undo of the first dose removes the course', async () => {
     const { services, firstId, listBetween } = await setUpCourse();
 

@@ -5,7 +5,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 const LOOKBACK_DAYS = 70;
-const LOOKAHEAD_DAYS = 5;
+const LOOKAHEAD_DAYS = 7;
 
 /** A day is the number of days since 1970-01-01. */
 export const toDay = (date: string) => Date.parse(date) / DAY;
