@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { RING_SIZE } from '../../domain/ring/geometry';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { createStyleHook } from '../../theme/useTheme';
+import { createStyleHook, useIsLargeText } from '../../theme/useTheme';
 import type { RingModel } from '../../types/ring';
 import { describeRing } from '../../utils/describeRing';
 import { Touchable } from '../Touchable';
@@ -20,6 +20,7 @@ type Props = { rings: RingModel[]; renderAction: (ring: RingModel) => ReactNode 
 const Pages = ({ rings, renderAction }: Props) => {
   const styles = useStyles();
   const textContext = useRingText();
+  const isLargeText = useIsLargeText();
   const isMotionReduced = useReducedMotion();
   const { width, onLayout } = useMeasuredWidth(RING_SIZE);
   const scrollRef = useRef<ScrollView>(null);
@@ -52,7 +53,7 @@ const Pages = ({ rings, renderAction }: Props) => {
           </View>
         ))}
       </ScrollView>
-      <View style={styles.indicators}>
+      <View style={[styles.indicators, isLargeText && styles.indicatorsBelowText]}>
         {rings.map((ring, index) => (
           <Touchable
             key={getRingKey(ring)}
@@ -89,6 +90,7 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     marginVertical: -SPACING.lg,
   },
+  indicatorsBelowText: { marginTop: 0 },
   indicatorTarget: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

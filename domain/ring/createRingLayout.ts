@@ -13,6 +13,9 @@ import { getMinuteOfDay } from '../../utils/localDate';
 import { createArcPath, getDayFraction, getRingPoint, RING_RADIUS } from './geometry';
 
 const MAX_DOT_COUNT = 42;
+/** So few dots no longer read as a circle, so a line joins them. */
+const MAX_JOINED_DOT_COUNT = 14;
+const JOINING_LINE_WIDTH = 6;
 const EMPTY_DOT_COUNT = 28;
 const MAX_DOT_RADIUS = 11;
 /** The radius of a dot relative to the distance between two dots. */
@@ -51,7 +54,11 @@ const createDot = (dayNumber: number, dayCount: number, mark: RingMark, tone: Ri
   return { ...center, radius: getDotRadius(dayCount), ...styleByMark[mark] };
 };
 
-const createTrack = (color: RingColor): RingArc => ({ path: createArcPath(0, 1), color, width: ARC_WIDTH });
+const createTrack = (color: RingColor, width = ARC_WIDTH): RingArc => ({
+  path: createArcPath(0, 1),
+  color,
+  width,
+});
 
 const createDayArcPath = (firstDayNumber: number, lastDayNumber: number, dayCount: number): string =>
   createArcPath(getDayFraction(firstDayNumber, dayCount), getDayFraction(lastDayNumber, dayCount));
@@ -66,7 +73,12 @@ export const getRingMark = ({ spans }: DayRing, dayNumber: number): RingMark =>
   'upcoming';
 
 const createDotShapes = (ring: DayRing): Pick<RingLayout, 'arcs' | 'dots'> => ({
-  arcs: listBreakArcs(ring, 'divider', 2 * (getDotRadius(ring.dayCount) + BAND_PADDING)),
+  arcs: [
+    ...(ring.dayCount <= MAX_JOINED_DOT_COUNT
+      ? [createTrack(getTrackColor(ring.tone), JOINING_LINE_WIDTH)]
+      : []),
+    ...listBreakArcs(ring, 'divider', 2 * (getDotRadius(ring.dayCount) + BAND_PADDING)),
+  ],
   dots: Array.from({ length: ring.dayCount }, (_, index) =>
     createDot(index + 1, ring.dayCount, getRingMark(ring, index + 1), ring.tone),
   ),

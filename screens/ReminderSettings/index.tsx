@@ -19,7 +19,7 @@ import { NEUTRAL_TEXT_IDS, type NotificationStyle, type ReminderSettings } from 
 import { NotificationPreview } from './components/NotificationPreview';
 import { TimeZoneCard } from './components/TimeZoneCard';
 
-const SNOOZE_MINUTE_CHOICES = [10, 15, 30, 60];
+const SNOOZE_MINUTE_CHOICES = [15, 30, 60];
 
 const PermissionState = () => {
   const { t } = useTranslation();

@@ -281,7 +281,7 @@ describe('sites', () => {
   test('Use on the body map completes the due dose at the selected site', async () => {
     await renderDueInjection();
 
-    await press('Next: Left thigh', FRONT_VIEW, 'Left belly, Not used yet', 'Use Left belly');
+    await press('Next: Left thigh', FRONT_VIEW, 'Left belly, Never used', 'Use Left belly');
 
     expect(getControl('Left belly, Testosterone · Today, 09:41')).toBeOnTheScreen();
   });

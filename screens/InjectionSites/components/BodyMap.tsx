@@ -16,9 +16,7 @@ import { getSitePosition } from './sitePositions';
 const INITIAL_WIDTH = 358;
 const MARKER_SIZE = 26;
 const HALO_SIZE = 44;
-const PREFERRED_LABEL_INSET = 104;
-const MIN_LABEL_WIDTH = 74;
-const MAX_LABEL_SCALE = 1.1;
+const MAX_LABEL_WIDTH = 98;
 
 export type SiteChoiceProps = {
   siteIds: SiteId[];
@@ -39,10 +37,7 @@ const SiteMarker = ({ siteId, selectedSiteId, halfWidth, tone, getLastUseText, o
   const isSelected = siteId === selectedSiteId;
   const name = t(`sites.names.${siteId}`);
   const align = isLeft ? 'right' : 'left';
-  const labelWidth = Math.min(
-    halfWidth - edgeX,
-    Math.max(MIN_LABEL_WIDTH, halfWidth - PREFERRED_LABEL_INSET),
-  );
+  const labelWidth = Math.min(halfWidth - edgeX, MAX_LABEL_WIDTH);
   const leaderLength = halfWidth - labelWidth - x - MARKER_SIZE / 2;
 
   return (
@@ -54,10 +49,10 @@ const SiteMarker = ({ siteId, selectedSiteId, halfWidth, tone, getLastUseText, o
       style={[styles.site, isLeft ? styles.leftSite : styles.rightSite, { top: y - TOUCH_TARGET_SIZE / 2 }]}
     >
       <View style={[styles.label, { width: labelWidth }]}>
-        <Text variant="captionStrong" align={align} maxScale={MAX_LABEL_SCALE}>
+        <Text variant="captionStrong" align={align} maxScale={1}>
           {name}
         </Text>
-        <Text variant="caption" align={align} maxScale={MAX_LABEL_SCALE}>
+        <Text variant="caption" align={align} maxScale={1}>
           {getLastUseText(siteId)}
         </Text>
       </View>

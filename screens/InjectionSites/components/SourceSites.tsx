@@ -73,21 +73,15 @@ export const SourceSites = ({
 
   return (
     <Screen header={<StackHeader title={t(`sites.titles.${kind}`)} />} hero={hero}>
-      {view === 'list' &&
-        siteIds.map((siteId) => (
-          <OptionCard
-            key={siteId}
-            title={t(`sites.names.${siteId}`)}
-            subtitle={getLastUseText(siteId)}
-            isSelected={siteId === selectedSiteId}
-            onPress={() => setChosenSiteId(siteId)}
-          />
-        ))}
       {selectedSiteId ? (
         <>
           <SectionHeader
             title={t(isSuggestion ? 'sites.suggested' : 'sites.selected')}
-            action={{ label: t('sites.edit'), onPress: () => setIsEditing(true) }}
+            action={{
+              label: t('common.edit'),
+              accessibilityLabel: t('sites.edit'),
+              onPress: () => setIsEditing(true),
+            }}
           />
           <SelectedSiteCard
             summary={summary}
@@ -106,6 +100,17 @@ export const SourceSites = ({
           <Button label={t('sites.noEnabledSites.action')} onPress={() => setIsEditing(true)} />
         </EmptyState>
       )}
+      {view === 'list' && siteIds.length > 0 && <SectionHeader title={t('sites.allSites')} />}
+      {view === 'list' &&
+        siteIds.map((siteId) => (
+          <OptionCard
+            key={siteId}
+            title={t(`sites.names.${siteId}`)}
+            subtitle={getLastUseText(siteId)}
+            isSelected={siteId === selectedSiteId}
+            onPress={() => setChosenSiteId(siteId)}
+          />
+        ))}
       <SiteHistory sourceId={source.id} context={context} />
       {isEditing && <EnabledSitesSheet source={source} kind={kind} onClose={() => setIsEditing(false)} />}
     </Screen>
