@@ -4,6 +4,7 @@ import { EMPTY_JOURNAL_VALUES } from '../../constants/journal';
 import { hasJournalContent } from '../../domain/journal/hasJournalContent';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServices } from '../../hooks/useServices';
 import { useIsLargeText } from '../../theme/useTheme';
 import type { JournalEntryInput } from '../../types/journal';
@@ -38,7 +39,7 @@ export const FeelingSheet = ({ isBodyOnly = false, initialBodySigns = [], onClos
   const today = useToday();
   const nowTime = getTimePart(toLocalDateTime(useNow(), useServices().clock.getTimeZone()));
   const logEntry = useEntryLogger(onClose);
-  const [draft, setDraft] = useState<Draft>({ mood: null, pain: null, bodySigns: initialBodySigns });
+  const [draft, setDraft] = useRetainedState<Draft>('feelingDraft', { mood: null, pain: null, bodySigns: initialBodySigns });
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const changeDraft = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));

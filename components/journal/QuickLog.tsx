@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useBleedingTerm, useProfile } from '../../hooks/useProfile';
+import { useRetainedState } from '../../hooks/useRetainedState';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { createStyleHook, useTextScale } from '../../theme/useTheme';
 import { BleedingSheet } from '../cycle/BleedingSheet';
@@ -65,7 +66,7 @@ export const QuickLog = () => {
   const today = useToday();
   const textScale = useTextScale();
   const { width, onLayout } = useMeasuredWidth(358);
-  const [openItem, setOpenItem] = useState<QuickLogItem | null>(null);
+  const [openItem, setOpenItem] = useRetainedState<QuickLogItem | null>('quickLogItem', null);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const labels: Record<QuickLogItem, string> = {

@@ -24,8 +24,11 @@ import type { JournalFilter } from '../../types/journal';
 import { FilterBar } from './components/FilterBar';
 import { JournalDaySection, type DaySheet } from './components/JournalDaySection';
 import { ReminderSheet } from './components/ReminderSheet';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useJournalDays } from './useJournalDays';
 
+/** A search without a match reads every note, so it waits for a pause in typing. */
+const SEARCH_DELAY_MS = 200;
 const NO_FILTER: JournalFilter = { query: '', tag: null };
 
 export const JournalScreen = () => {
@@ -38,9 +41,10 @@ export const JournalScreen = () => {
   const { data: tags = [] } = useServiceQuery(loadTagOptions);
   // A tag that has been renamed or deleted no longer filters.
   const filter = { ...chosenFilter, tag: tags.find(({ name }) => name === chosenFilter.tag)?.name ?? null };
-  const { query, days, loadNextPage } = useJournalDays(filter);
+  const appliedFilter = { ...filter, query: useDebouncedValue(filter.query, SEARCH_DELAY_MS) };
+  const { query, days, loadNextPage } = useJournalDays(appliedFilter);
 
-  const isFiltered = isFilterActive(filter);
+  const isFiltered = isFilterActive(appliedFilter);
   const openEditor = () => navigation.navigate('JournalEditor');
   const openBleedingSheet = () => setDaySheet({ kind: 'bleeding', date: today });
   const closeDaySheet = () => setDaySheet(null);
@@ -101,7 +105,9 @@ export const JournalScreen = () => {
       floatingButton={<FloatingButton label={t('journal.list.newEntry')} onPress={openEditor} />}
     >
       <FlatList
-        data={query.hasFailed ? [] : days}
+ // Another filter starts at the top.
+ key={JSON.stringify(appliedFilter)}
+ data={query.hasFailed ? [] : days}
         keyExtractor={(day) => day.date}
         renderItem={({ item }) => <JournalDaySection day={item} onOpenSheet={setDaySheet} />}
         ListEmptyComponent={<QueryView query={query}>{() => !query.isStale && emptyState}</QueryView>}

@@ -15,7 +15,7 @@ export const CYCLE_SCENES: Scene[] = [
   },
   {
     name: 'cycle-calendar',
-    fixture: 'cycle,today-pill,today-sites,care',
+    fixture: 'cycle,today-pill,today-sites',
     prepare: async ({ press }, capture) => {
       await press('Calendar');
       await capture('pill');
@@ -29,14 +29,15 @@ export const CYCLE_SCENES: Scene[] = [
   {
     name: 'cycle-journal',
     fixture: 'cycle',
-    prepare: async ({ press, typeText }, capture) => {
+    prepare: async ({ press, typeText, waitForText }, capture) => {
       await press('Journal');
       await capture('list');
       await press('Daily reminder', 'Remind me to write');
       await capture('reminder');
       await press('Close');
       await typeText('Search the journal', 'nowhere');
-      await capture('no-match');
+      await waitForText('Nothing matches');
+ await capture('no-match');
       await press('Clear search', 'Edit tags');
       await capture('tags');
       await press('Back', /^Mood great/);
