@@ -39,7 +39,11 @@ export const FeelingSheet = ({ isBodyOnly = false, initialBodySigns = [], onClos
   const today = useToday();
   const nowTime = getTimePart(toLocalDateTime(useNow(), useServices().clock.getTimeZone()));
   const logEntry = useEntryLogger(onClose);
-  const [draft, setDraft] = useRetainedState<Draft>('feelingDraft', { mood: null, pain: null, bodySigns: initialBodySigns });
+  const [draft, setDraft] = useRetainedState<Draft>('feelingDraft', {
+    mood: null,
+    pain: null,
+    bodySigns: initialBodySigns,
+  });
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const changeDraft = (changes: Partial<Draft>) => setDraft((current) => ({ ...current, ...changes }));

@@ -35,10 +35,12 @@ export const PainSlider = ({ value, onChange }: Props) => {
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="cardTitle">{label}</Text>
-        <Text variant="secondary" color={value === null ? 'secondaryText' : 'text'} style={styles.value}>
-          {valueText}
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="cardTitle">{label}</Text>
+          <Text variant="secondary" color={value === null ? 'secondaryText' : 'text'}>
+            {valueText}
+          </Text>
+        </View>
         {value === null ? (
           <Button label={t('journal.noPain')} variant="plain" isCompact onPress={() => onChange(0)} />
         ) : (
@@ -72,6 +74,6 @@ export const PainSlider = ({ value, onChange }: Props) => {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: -SPACING.sm },
-  value: { flex: 1 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   slider: { height: TOUCH_TARGET_SIZE },
 });

@@ -13,7 +13,7 @@ import type { TabRoutes } from '../../navigation/routes/tabs';
 import { loadDay } from '../../services/calendar/loadDay';
 import { loadMonth } from '../../services/calendar/loadMonth';
 import { SPACING } from '../../theme/tokens';
-import { createStyleHook } from '../../theme/useTheme';
+import { createStyleHook, useIsLargeText } from '../../theme/useTheme';
 import type { LocalDate, LocalMonth } from '../../types/time';
 import { getMonthPart, getMonthRange } from '../../utils/localDate';
 import { CycleLinks } from './components/CycleLinks';
@@ -24,6 +24,7 @@ import { MonthView } from './components/MonthView';
 export const CalendarScreen = ({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Calendar'>) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const { cycleFeatures } = useProfile();
   const selectedDate = route.params?.date ?? today;
@@ -39,7 +40,11 @@ export const CalendarScreen = ({ route, navigation }: BottomTabScreenProps<TabRo
     <Screen
       header={
         <View style={styles.header}>
-          <MonthHeader month={month} onMonthChange={selectMonth} variant="screenTitle" />
+          <MonthHeader
+            month={month}
+            onMonthChange={selectMonth}
+            variant={isLargeText ? 'section' : 'screenTitle'}
+          />
         </View>
       }
       hero={

@@ -105,9 +105,9 @@ export const JournalScreen = () => {
       floatingButton={<FloatingButton label={t('journal.list.newEntry')} onPress={openEditor} />}
     >
       <FlatList
- // Another filter starts at the top.
- key={JSON.stringify(appliedFilter)}
- data={query.hasFailed ? [] : days}
+        // Another filter starts at the top.
+        key={JSON.stringify(appliedFilter)}
+        data={query.hasFailed ? [] : days}
         keyExtractor={(day) => day.date}
         renderItem={({ item }) => <JournalDaySection day={item} onOpenSheet={setDaySheet} />}
         ListEmptyComponent={<QueryView query={query}>{() => !query.isStale && emptyState}</QueryView>}

@@ -32,7 +32,7 @@ const collectLines = async ({ phone, press, page }, visits) => {
   const lines = new Set<string>();
   for (const [openingPresses, closingPresses] of visits) {
     await press(...openingPresses);
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
     for (const line of (await phone.ariaSnapshot()).split('\n')) lines.add(line.trim());
     await press(...closingPresses);
   }

@@ -3,7 +3,9 @@ import { loadDay } from '../../services/calendar/loadDay';
 import { addJournalEntry } from '../../services/journal/journalEntries';
 import { addPill, logCycles } from '../cycle/cycleFixtures';
 import {
-  advanceTimers, flushUpdates, getControl,
+  advanceTimers,
+  flushUpdates,
+  getControl,
   pickDateTime,
   press,
   queryControls,
@@ -172,7 +174,9 @@ describe('editor', () => {
 
     await press('Journal', /^Mood good/, 'Good', 'Save');
 
-    expect((await loadToday(services)).entries).toMatchObject([{ mood: null, pain: 0, sex: false, tags: ['Travel'] }]);
+    expect((await loadToday(services)).entries).toMatchObject([
+      { mood: null, pain: 0, sex: false, tags: ['Travel'] },
+    ]);
   });
 
   test('a deleted entry returns with Undo', async () => {
@@ -238,7 +242,7 @@ describe('Day detail', () => {
     await pickDateTime('Done at', '07:15');
     await press('Save');
 
-    expect(getControl(/^Pill, .*done at 07:15/)).toBeOnTheScreen();
+    expect(getControl(/^Pill, .*done at 07:15/i)).toBeOnTheScreen();
   });
 
   test('an entry added to a past day marks that day', async () => {

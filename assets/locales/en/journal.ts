@@ -95,7 +95,7 @@ export const journal = {
     title: 'Journal',
     newEntry: 'New entry',
     search: 'Search the journal',
-    searchPlaceholder: 'Search notes, tags and body signs',
+    searchPlaceholder: 'Search',
     clearSearch: 'Clear search',
     emptyTitle: 'Your journal starts here',
     emptyMessage: 'Note how you feel, as often as you like. It stays on this phone.',

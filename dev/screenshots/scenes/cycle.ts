@@ -37,7 +37,7 @@ export const CYCLE_SCENES: Scene[] = [
       await press('Close');
       await typeText('Search the journal', 'nowhere');
       await waitForText('Nothing matches');
- await capture('no-match');
+      await capture('no-match');
       await press('Clear search', 'Edit tags');
       await capture('tags');
       await press('Back', /^Mood great/);
