@@ -39,7 +39,7 @@ export const scan = {
   },
   review: {
     title: 'Check the results',
-    hint: 'Compare each value with the page, above all its decimal point. Tap a result to find or change it.',
+    hint: 'Compare values and decimal points with the page. Tap a result to find or change it.',
     dateMissing: 'No date was found on the report.',
     dateAmbiguous: 'Which date does the report mean?',
     page: 'Page {{pageNumber}} of {{pageCount}}',

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { FormDateTimeField } from '../../../components/care/FormFields';
 import { ChoiceChips } from '../../../components/ChoiceChips';
-import { FieldRow } from '../../../components/FieldRow';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { LabReportInput } from '../../../types/care';
@@ -27,23 +26,14 @@ export const ReviewDate = ({ dates }: { dates: LocalDate[] }) => {
           onChange={field.onChange}
         />
       )}
-      <FieldRow>
-        <FormDateTimeField
-          control={control}
-          name="date"
-          mode="date"
-          label={t('common.date')}
-          maximumDate={today}
-          hint={dates.length === 0 && !field.value ? t('scan.review.dateMissing') : undefined}
-        />
-        <FormDateTimeField
-          control={control}
-          name="drawTime"
-          mode="time"
-          label={t('care.labs.drawTime')}
-          isOptional
-        />
-      </FieldRow>
+      <FormDateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t('common.date')}
+        maximumDate={today}
+        hint={dates.length === 0 && !field.value ? t('scan.review.dateMissing') : undefined}
+      />
     </Card>
   );
 };

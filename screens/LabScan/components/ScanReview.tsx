@@ -6,7 +6,8 @@ import { FormProvider, useFieldArray, useForm, type FieldErrors } from 'react-ho
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { useErrorText } from '../../../components/care/FormFields';
+import { Card } from '../../../components/Card';
+import { FormDateTimeField, useErrorText } from '../../../components/care/FormFields';
 import { BLANK_LAB_ROW } from '../../../components/care/LabReportFields';
 import { LabRowEditor } from '../../../components/care/LabRowEditor';
 import { FieldError } from '../../../components/FieldError';
@@ -122,6 +123,16 @@ export const ScanReview = ({ scan }: { scan: RecognizedScan }) => {
           ),
         )}
         <Button label={t('care.labs.addRow')} icon={Plus} variant="tonal" onPress={addRow} />
+        <Card>
+          <FormDateTimeField
+            control={form.control}
+            name="drawTime"
+            mode="time"
+            label={t('care.labs.drawTime')}
+            hint={t('care.labs.drawTimeHint')}
+            isOptional
+          />
+        </Card>
       </Screen>
     </FormProvider>
   );
