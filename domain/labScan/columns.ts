@@ -1,7 +1,7 @@
 import { findDates } from './dates';
 import { matchValue } from './fields';
 import type { Cell, PrintedLine, Span } from './layout';
-import { COLUMN_TITLES, VALUE_TITLE } from './vocabulary';
+import { COLUMN_TITLES, METHOD_NOTE, VALUE_TITLE } from './vocabulary';
 
 export type ColumnRole = keyof typeof COLUMN_TITLES | 'unknown';
 
@@ -35,12 +35,17 @@ const assignDatedColumns = (columns: Column[]): Column[] => {
   );
 };
 
+const countMainRoles = (columns: Column[]): number =>
+  MAIN_ROLES.filter((role) => columns.some((column) => column.role === role)).length;
+
 /** The columns that `line` names, or null when it is no table header. */
 export const parseHeader = ({ cells }: PrintedLine): Column[] | null => {
-  const columns = cells.map((cell) => ({ ...cell, role: getTitleRole(cell.text) }));
-  const mainRoles = MAIN_ROLES.filter((role) => columns.some((column) => column.role === role));
-  const hasResult = columns.some((column) => matchValue(column.text) && !getTitleDate(column));
-  return mainRoles.length >= 2 && !hasResult ? assignDatedColumns(columns) : null;
+  const titles = cells.map((cell) => ({ ...cell, role: getTitleRole(cell.text) }));
+  const isData = (title: Column) =>
+    title.text.startsWith(':') || (matchValue(title.text) && !getTitleDate(title));
+  if (countMainRoles(titles) < 2 || titles.some(isData)) return null;
+  const columns = assignDatedColumns(titles);
+  return columns.some(({ role }) => role === 'value') || countMainRoles(columns) > 2 ? columns : null;
 };
 
 /** The overlap of two spans, or minus the gap between them. */
@@ -52,6 +57,9 @@ export const getCellRole = (cell: Span, columns: Column[]): ColumnRole => {
   const [nearest] = [...columns].sort((a, b) => getOverlap(cell, b) - getOverlap(cell, a));
   return (covered ?? nearest)?.role ?? 'unknown';
 };
+
+/** Three letters are too few to tell: PCR is a method in English and a test in Spanish. */
+const isBareMethod = (text: string): boolean => /^\S{4,}$/.test(text) && METHOD_NOTE.test(text);
 
 const isPlainNumber = (text = ''): boolean => /^[\d.,]+$/.test(text);
 
@@ -74,7 +82,7 @@ export const listTableCells = ({ cells }: PrintedLine, columns: Column[]): Table
   });
   return joined
     .map((cell) => ({ ...cell, role: getCellRole(cell, columns) }))
-    .filter(({ role, text }) => role !== 'ignored' && !EMPTY_MARK.test(text));
+    .filter(({ role, text }) => role !== 'ignored' && !EMPTY_MARK.test(text) && !isBareMethod(text));
 };
 
 /** Where the second of two tables printed side by side starts, or null for a single table. */

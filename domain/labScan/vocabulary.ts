@@ -26,7 +26,7 @@ export const COLUMN_TITLES = {
   value: createPattern('^', 'in_range out_of_range (?:test_)?results? test_value', WORD_END),
   range: createPattern(
     '\\b',
-    `ref ref[e.]\\w* range intervals? norm\\w* limits? expected richtwerte? sollwerte? \\w*bereich
+    `ref(?!\\.?_(?:by|no|dr|doc)) referen\\w* range intervals? norm\\w* limits? expected richtwerte? sollwerte? \\w*bereich
      rango intervalos?`,
     WORD_END,
   ),

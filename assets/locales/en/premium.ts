@@ -68,6 +68,7 @@ export const premium = {
   nothingToRestore: 'This store account has no current subscription.',
   manage: 'Manage subscription',
   terms: 'Terms of use',
+  privacy: 'Privacy',
   renewalTerms:
     'Your app store charges the price each month until you cancel there, at least 24 hours before the next renewal. The store learns that you subscribed, and nothing that you log.',
 } as const;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '../../../components/Hint';
 import { ListCard } from '../../../components/ListCard';
@@ -9,6 +10,7 @@ import { restorePremium } from '../../../services/premium/subscription';
 
 export const SubscriptionLinks = ({ canManage }: { canManage: boolean }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { runAction, isRunning } = useServiceAction();
 
@@ -43,6 +45,7 @@ export const SubscriptionLinks = ({ canManage }: { canManage: boolean }) => {
         title={t('premium.terms')}
         onPress={() => runAction(({ device, billing }) => device.openUrl(billing.termsUrl))}
       />
+      <ListCard title={t('premium.privacy')} onPress={() => navigation.navigate('About')} />
       <Hint text={t('premium.renewalTerms')} />
     </>
   );

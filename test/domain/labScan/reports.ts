@@ -91,6 +91,7 @@ export const REPORTS = {
   },
   'the range before the unit, without a header': {
     text: `
+      Name                  Kim Example                 Ref. by     Riverside Clinic
       Sample taken 4 January 2027
       Haemoglobin           138        (115 - 165)      g/L
       White cell count      6.2        (4.0 - 11.0)     x10^9/L
@@ -132,6 +133,8 @@ export const REPORTS = {
       (ECLIA)
       THYROID PEROXIDASE AB,
       SERUM                       9          IU/mL      <34
+      Cortisol
+      (ECLIA)                     310        nmol/L     133 - 537
       Lipids
       Triglycerides               88         mg/dL      <150`,
     date: null,
@@ -142,6 +145,7 @@ export const REPORTS = {
       'Thyroid Stimulating Hormone | 1.8 | mIU/L | 0.4 - 4.0',
       'Free T4 | 1.2 | ng/dL | 0.8 - 1.8',
       'THYROID PEROXIDASE AB, SERUM | 9 | IU/mL | <34',
+      'Cortisol | 310 | nmol/L | 133 - 537',
       'Triglycerides | 88 | mg/dL | <150',
     ],
   },
