@@ -3,7 +3,7 @@ import type { ScheduleContext } from '../../types/schedule';
 import type { SourceInput } from '../../types/source';
 import { listUpcomingOccurrences } from '../doses/currentOccurrences';
 import { createSource } from '../sources/createSource';
-import { listUnlessRefused } from '../sources/errors';
+import { getEmptyListIfRefused } from '../sources/errors';
 
 /** The next `count` occurrences of a source that is not saved yet. Empty when `input` is invalid. */
 export const previewOccurrences = (
@@ -13,7 +13,9 @@ export const previewOccurrences = (
 ): Occurrence[] => {
   let idCount = 0;
   const createId = () => `preview${(idCount += 1)}`;
-  return listUnlessRefused(() =>
-    listUpcomingOccurrences(createSource(input, context, createId), count, context),
-  );
+  try {
+    return listUpcomingOccurrences(createSource(input, context, createId), count, context);
+  } catch (error) {
+    return getEmptyListIfRefused(error);
+  }
 };

@@ -24,12 +24,8 @@ export class SourceError extends Error {
   }
 }
 
-/** For a preview of unfinished input: returns an empty list when `listItems` throws a SourceError. */
-export const listUnlessRefused = <Item>(listItems: () => Item[]): Item[] => {
-  try {
-    return listItems();
-  } catch (error) {
-    if (error instanceof SourceError) return [];
-    throw error;
-  }
+/** For a preview of unfinished input. Rethrows anything but a SourceError. */
+export const getEmptyListIfRefused = (error: unknown): never[] => {
+  if (error instanceof SourceError) return [];
+  throw error;
 };

@@ -16,7 +16,7 @@ import type { Source } from '../../types/source';
 import type { SqlExecutor } from '../../types/sql';
 
 /** The next dose derives from the latest event by date, so a sequence of such doses must stay in order. */
-const assertInSequence = async (
+export const assertInSequence = async (
   sql: SqlExecutor,
   { sourceId, stepId, intervalIndex, date }: DoseEvent,
 ): Promise<void> => {

@@ -1,22 +1,28 @@
-import { correctEventDoses, readLastDoneEvent } from '../../database/doseEvents';
+import {
+  correctEventDoses,
+  deleteDoseEvent,
+  insertDoseEvents,
+  listDoseEventPage,
+  readLastDoneEvent,
+} from '../../database/doseEvents';
 import { writeSource } from '../../database/sources';
-import { createDoseEvent } from '../../domain/doses/createDoseEvent';
+import { createPastEvent } from '../../domain/doses/createDoseEvent';
 import { listUpcomingOccurrences } from '../../domain/doses/currentOccurrences';
-import { toRecordedOccurrence } from '../../domain/schedule/createOccurrence';
+import { applySetup, assertValidLastDoneDate } from '../../domain/sources/applySetup';
 import { applySourceUpdate } from '../../domain/sources/applySourceUpdate';
-import { listUnlessRefused } from '../../domain/sources/errors';
-import { assertValidDates } from '../../domain/sources/validateSource';
-import type { DoseEvent, Occurrence } from '../../types/dose';
+import { getEmptyListIfRefused } from '../../domain/sources/errors';
+import { hasEffectOnSchedule } from '../../domain/sources/restartSchedule';
+import type { DoseEvent, Occurrence, SourceHistory } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source, SourceUpdate } from '../../types/source';
 import type { SqlExecutor } from '../../types/sql';
-import type { Instant, LocalDate } from '../../types/time';
+import type { LocalDate } from '../../types/time';
 import { joinDateTime } from '../../utils/localDate';
 import { toInstant } from '../../utils/timeZone';
 import type { Services } from '../createServices';
 import { readCurrentHistory } from '../doses/readHistory';
 import { readWithContext, writeWithContext } from '../doses/readOccurrences';
-import { updateOccurrence } from '../doses/recordDose';
+import { assertInSequence } from '../doses/writeOutcome';
 import { requireSource } from './requireSource';
 
 /** A mistyped dose was also copied into the events of its phase. */
@@ -28,35 +34,70 @@ const correctRecordedDoses = async (sql: SqlExecutor, old: Source, corrected: So
   }
 };
 
-/** The time to which a corrected `lastDoneDate` moves `event`, or null when it stays. */
-const getCorrectedDoneAt = (
-  event: DoseEvent,
+/** The last completed change before and after a correction of its date, and the source that follows from it. */
+type LastDoneCorrection = { source: Source; oldEvent: DoseEvent | null; event: DoseEvent | null };
+
+/** While it is the only record, the change belongs to the setup, and takes its place in the corrected schedule. */
+const readLastDoneCorrection = async (
+  sql: SqlExecutor,
+  source: Source,
   lastDoneDate: LocalDate | undefined,
   context: ScheduleContext,
-): Instant | null => {
-  if (lastDoneDate === undefined || event.cadence !== 'change' || event.date === lastDoneDate) return null;
-  assertValidDates({ lastDoneDate });
-  const doneAt = toInstant(joinDateTime(lastDoneDate, event.dueTime), context.timeZone);
-  return lastDoneDate === context.today ? Math.min(doneAt, context.now) : doneAt;
+): Promise<LastDoneCorrection> => {
+  const unchanged = { source, oldEvent: null, event: null };
+  if (lastDoneDate === undefined) return unchanged;
+  assertValidLastDoneDate(lastDoneDate, context);
+  const oldEvent = await readLastDoneEvent(sql, source.id);
+  if (oldEvent && oldEvent.cadence !== 'change') return unchanged;
+
+  const newest = await listDoseEventPage(sql, source.id, { limit: 2 });
+  const isSetup = newest.every((event) => event.id === oldEvent?.id && !hasEffectOnSchedule(source, event));
+  const setup = isSetup ? applySetup(source, lastDoneDate, context) : null;
+  const slot = setup?.events[0] ?? oldEvent;
+  if (!slot) return unchanged;
+  const keptDoneAt = oldEvent?.date === lastDoneDate ? oldEvent.doneAt : null;
+  const doneAt = keptDoneAt ?? toInstant(joinDateTime(lastDoneDate, slot.dueTime), context.timeZone);
+  const { site = null, durationMinutes = null, note = '', supplyUnits = 0 } = oldEvent ?? {};
+  const event = { ...createPastEvent(slot, doneAt, context), site, durationMinutes, note, supplyUnits };
+  return { source: setup?.source ?? source, oldEvent, event };
+};
+
+const readUpdate = async (
+  sql: SqlExecutor,
+  services: Services,
+  old: Source,
+  update: SourceUpdate,
+  context: ScheduleContext,
+) => {
+  const source = applySourceUpdate(
+    await readCurrentHistory(sql, old, context),
+    update,
+    context,
+    services.createId,
+  );
+  return readLastDoneCorrection(sql, source, update.correction?.lastDoneDate, context);
 };
 
 export const updateSource = (services: Services, sourceId: string, update: SourceUpdate): Promise<void> =>
   writeWithContext(services, async (sql, context) => {
     const old = await requireSource(sql, sourceId);
-    const source = applySourceUpdate(
-      await readCurrentHistory(sql, old, context),
-      update,
-      context,
-      services.createId,
-    );
+    const { source, oldEvent, event } = await readUpdate(sql, services, old, update, context);
     await writeSource(sql, source);
+    if (oldEvent) await deleteDoseEvent(sql, oldEvent.id);
+    if (event) {
+      await assertInSequence(sql, event);
+      await insertDoseEvents(sql, [event]);
+    }
     if (update.correction || update.phases) await correctRecordedDoses(sql, old, source);
-
-    const lastDone = await readLastDoneEvent(sql, sourceId);
-    const doneAt = lastDone && getCorrectedDoneAt(lastDone, update.correction?.lastDoneDate, context);
-    if (lastDone && doneAt !== null)
-      await updateOccurrence(sql, toRecordedOccurrence(source, lastDone), { doneAt }, context);
   });
+
+const replaceEvent = (history: SourceHistory, { oldEvent, event }: LastDoneCorrection): SourceHistory => {
+  if (!event) return history;
+  const events = [...history.events.filter(({ id }) => id !== oldEvent?.id), event];
+  const latest = history.latestIntervalEvent;
+  if (latest && latest.id !== oldEvent?.id) return { ...history, events };
+  return { ...history, events, latestIntervalEvent: event.intervalIndex === null ? null : event };
+};
 
 /** The next `count` occurrences as they would be after `update`. Empty when `update` is invalid. */
 export const previewSourceUpdate = (
@@ -66,17 +107,7 @@ export const previewSourceUpdate = (
   count: number,
 ): Promise<Occurrence[]> =>
   readWithContext(services, async (sql, context) => {
-    const history = await readCurrentHistory(sql, await requireSource(sql, sourceId), context);
-    const [source] = listUnlessRefused(() => [
-      applySourceUpdate(history, update, context, services.createId),
-    ]);
-    if (!source) return [];
-    const updated = await readCurrentHistory(sql, source, context);
-    return listUnlessRefused(() => {
-      const event = updated.latestIntervalEvent;
-      const doneAt = event && getCorrectedDoneAt(event, update.correction?.lastDoneDate, context);
-      const latestIntervalEvent =
-        event && doneAt !== null ? createDoseEvent(event, { status: 'done', doneAt }, context) : event;
-      return listUpcomingOccurrences({ ...updated, latestIntervalEvent }, count, context);
-    });
-  });
+    const result = await readUpdate(sql, services, await requireSource(sql, sourceId), update, context);
+    const history = await readCurrentHistory(sql, result.source, context);
+    return listUpcomingOccurrences(replaceEvent(history, result), count, context);
+  }).catch(getEmptyListIfRefused);

@@ -8,6 +8,7 @@ import {
   createInjection,
   createInterval,
   createMedication,
+  createRing,
   createTestosterone,
 } from '../support/sourceInputs';
 
@@ -202,5 +203,53 @@ describe('editing an interval', () => {
     await updateSource(services, sourceId, update);
 
     expect([previewed.dueDate, await getNextDate()]).toEqual(['2027-03-04', '2027-03-04']);
+  });
+});
+
+describe('correcting the setup', () => {
+  const TODAY = '2027-01-12T10:00';
+
+  test('a corrected last injection takes its place in the weekly series', async () => {
+    const input = { ...createTestosterone(createInterval('2027-01-09', [7])), lastDoneDate: '2027-01-09' };
+    const { services, sourceId, listBetween } = await setUpSource(TODAY, input);
+    const schedule = createInterval('2027-01-12', [7]);
+
+    await updateSource(services, sourceId, {
+      correction: { dose: '', schedule, lastDoneDate: '2027-01-12' },
+    });
+
+    expect(await listBetween(START, '2027-01-19')).toMatchObject([
+      { dueDate: '2027-01-12', status: 'done' },
+      { dueDate: '2027-01-19', status: 'due' },
+    ]);
+  });
+
+  test('an earlier insertion shows the removal that is now overdue, and asks no question', async () => {
+    const { services, sourceId, getOverview } = await setUpSource(TODAY, {
+      ...createRing(START),
+      lastDoneDate: START,
+    });
+    const [phase] = createRing('2026-12-20').phases;
+
+    await updateSource(services, sourceId, { correction: { ...phase, lastDoneDate: '2026-12-20' } });
+
+    expect(await getOverview()).toMatchObject({
+      upNext: [{ dueDate: '2027-01-10', action: 'remove' }],
+      anchorQuestions: [],
+    });
+  });
+
+  test('after a later injection, the corrected date moves only that one', async () => {
+    const { services, sourceId, completeAt, getSummary, listDatesBetween } = await setUpSource(
+      NOW,
+      createInjection(START),
+    );
+    await completeAt('2027-03-31T10:00');
+
+    await updateSource(services, sourceId, {
+      correction: { ...(await getSummary()).phase, lastDoneDate: '2027-03-30' },
+    });
+
+    expect(await listDatesBetween(START, '2027-06-30')).toEqual([START, '2027-03-30', '2027-06-22']);
   });
 });
