@@ -2,22 +2,26 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from './useServices';
 
-/**
- * Keeps the result of `getValue` in memory when the lock unmounts the caller, and returns it on the next mount
- * of the same route. `name` must be unique within the screen.
- */
-export const useLockDraft = <Value>(name: string, getValue: () => Value): Value | undefined => {
-  const { lockRuntime } = useServices();
-  const key = `${useContext(NavigationRouteContext)?.key}/${name}`;
-  const [draft] = useState(() => lockRuntime.drafts.get(key) as Value | undefined);
+const useDraftKey = (name: string): string => `${useContext(NavigationRouteContext)?.key}/${name}`;
+
+/** Returns what `useSaveDraftOnLock` kept under `name` for this route, as of the first render. */
+export const useLockDraft = <Value>(name: string): { value: Value } | undefined => {
+  const { drafts } = useServices().lockRuntime;
+  const key = useDraftKey(name);
+  const [draft] = useState(() => (drafts.has(key) ? { value: drafts.get(key) as Value } : undefined));
+  return draft;
+};
+
+/** Keeps the result of `getValue` in memory from locking until the caller is mounted again. */
+export const useSaveDraftOnLock = (name: string, getValue: () => unknown): void => {
+  const { drafts, store } = useServices().lockRuntime;
+  const key = useDraftKey(name);
   const readValue = useEffectEvent(getValue);
 
   useEffect(() => {
-    lockRuntime.drafts.delete(key);
-    return lockRuntime.store.subscribe((state, previousState) => {
-      if (state.isLocked && !previousState.isLocked) lockRuntime.drafts.set(key, readValue());
+    drafts.delete(key);
+    return store.subscribe((state, previousState) => {
+      if (state.isLocked && !previousState.isLocked) drafts.set(key, readValue());
     });
-  }, [lockRuntime, key]);
-
-  return draft;
+  }, [drafts, store, key]);
 };

@@ -6,11 +6,14 @@ import { BACKUP_TIMEOUT_MILLISECONDS } from '../../constants/backup';
 import { formatBackupFileName } from '../../domain/backup/fileName';
 import { nativeState, resetNativeState } from '../fakes/security/nativeStorageModules';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-file-system', () => require('../fakes/security/nativeStorageModules').fileSystemModule);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock(
+  'expo-file-system',
+  () => jest.requireActual('../fakes/security/nativeStorageModules').fileSystemModule,
+);
 jest.mock(
   'react-native-cloud-storage',
-  () => require('../fakes/security/nativeStorageModules').cloudStorageModule,
+  () => jest.requireActual('../fakes/security/nativeStorageModules').cloudStorageModule,
 );
 
 const BLOB = { installationId: 'abc123', createdAt: 1_799_743_260_000, bytes: Uint8Array.of(1, 2, 255) };
