@@ -2,7 +2,6 @@ import type { SourceHistory } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source, SourceInput, SourceReminderSettings, SourceType } from '../../types/source';
 import { setSupply } from '../doses/supply';
-import { SourceError } from './errors';
 import { applySetup } from './applySetup';
 import { buildPhases } from './phaseList';
 import { assertValidDetails, assertValidPhases } from './validateSource';
