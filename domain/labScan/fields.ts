@@ -7,7 +7,8 @@ const INTERVAL = `${NUMBER} ?%? ?(?:[-–—−‐~]{1,2}|to|bis|a|\\.{2,3}|…)
 const RANGE = `(?:${INTERVAL}|(?:${COMPARATOR}|${LIMIT_WORD}) ?${NUMBER}(?::\\d+)?)`;
 
 const POWER_OF_TEN = '(?:[x×*] ?)?10(?:[\\^*eE]\\d{1,2}|[⁰¹²³⁴-⁹]+|\\d{1,2}(?=/))';
-const NUMERATOR = `(?:${POWER_OF_TEN} ?)?(?:${LETTER}{1,10}\\.?(?: (?:FEU|eq|cells))?)?`;
+// Any symbols can stand before a known denominator, because fonts and recognizers often garble µ.
+const NUMERATOR = `(?:${POWER_OF_TEN} ?)?(?:[^\\s\\d/()[\\]:]{1,11}(?: (?:FEU|eq|cells))?)?`;
 const BODY_SURFACE = '(?: ?/ ?1[.,]73(?: ?m\\^?[2²]?)?)?';
 const UNIT = `(?:${NUMERATOR} ?/ ?${UNIT_DENOMINATOR}${BODY_SURFACE}|${POWER_OF_TEN}|${SIMPLE_UNIT})`;
 
