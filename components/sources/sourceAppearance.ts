@@ -40,6 +40,7 @@ const ICON_BY_TYPE: Partial<Record<SourceType, IconComponent>> = {
   prep: ShieldCheck,
   pep: Shield,
   doxypep: ShieldPlus,
+  postOp: Bandage,
 };
 
 const TONE_BY_PURPOSE: Record<SourcePurpose, Tone> = {

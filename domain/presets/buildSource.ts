@@ -3,12 +3,13 @@ import type { PhaseInput } from '../../types/schedule';
 import type { Regimen, SourceInput, SourceUpdate, Supply } from '../../types/source';
 import type { Rhythm, SourceFormValues } from '../../types/sourceForm';
 import type { LocalDate } from '../../types/time';
-import { getDatePart, getEarlierDate, getLaterDate, joinDateTime } from '../../utils/localDate';
+import { getDatePart, getEarlierDate, getLaterDate } from '../../utils/localDate';
 import { parseDecimal } from '../../utils/parseDecimal';
+import { getDayStart } from '../schedule/context';
 import type { SourceKind } from './buildSchedule';
 import { getLastDoneChangeDate } from './cycleDates';
 import { getEditedPhase, isDeviceType, type FormSetup, type SourceEdit } from './formSetup';
-import { buildPhase, buildPhases, isPackRhythm, MIDNIGHT } from './phaseValues';
+import { buildPhase, buildPhases, isPackRhythm } from './phaseValues';
 
 export const getSourceKind = (values: SourceFormValues, { preset }: FormSetup): SourceKind => ({
   type: preset.type,
@@ -53,7 +54,7 @@ const startNoLaterThan = (phase: PhaseInput, date: LocalDate): PhaseInput => {
   if (schedule.kind !== 'interval' && schedule.kind !== 'once') return phase;
   const dueDate = schedule.kind === 'once' ? schedule.dueDate : schedule.firstDueDate;
   const startDate = [date, dueDate].reduce(getEarlierDate, getDatePart(phase.startsAt));
-  return { ...phase, startsAt: joinDateTime(startDate, MIDNIGHT) };
+  return { ...phase, startsAt: getDayStart(startDate) };
 };
 
 /** Returns null until the schedule is complete. */
@@ -92,7 +93,7 @@ export const buildEditedPhase = (
   const phase = buildPhase(phaseValues, getSourceKind(values, setup), laterStarts);
   if (phase === null) return null;
   if (!values.isCorrection) {
-    return { ...phase, startsAt: getLaterDate(saved.startsAt, joinDateTime(setup.context.today, MIDNIGHT)) };
+    return { ...phase, startsAt: getLaterDate(saved.startsAt, getDayStart(setup.context.today)) };
   }
   const isFirstPhase = otherPhases.length === laterStarts.length;
   return isFirstPhase ? startNoLaterThan(phase, phaseValues.startDate) : phase;

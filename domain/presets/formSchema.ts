@@ -131,17 +131,17 @@ const createStartSchema = (input: SchemaInput) => {
 const createSupplySchema = ({ values, t }: SchemaInput) => {
   if (!values.hasSupply) return object();
   // "1,000" is a thousand in some locales and one in others.
-  const parseUnits = (text = '') => (/[.,]\d{3}/.test(text) ? null : parseDecimal(text));
+  const unitsSchema = string().test('unambiguous', t('routine.form.errors.separator'), (text = '') => !/[1-9]\d*[.,]\d{3}/.test(text));
   return object({
-    remainingUnits: string().test(
+    remainingUnits: unitsSchema.test(
       'number',
       t('routine.form.errors.units'),
-      (text) => parseUnits(text) !== null,
+      (text = '') => parseDecimal(text) !== null,
     ),
-    unitsPerDose: string().test(
+    unitsPerDose: unitsSchema.test(
       'positive',
       t('routine.form.errors.unitsPerDose'),
-      (text) => !!parseUnits(text),
+      (text = '') => !!parseDecimal(text),
     ),
     refillAtDoseCount: values.hasRefillReminder ? createRangeSchema(REFILL_LIMITS, t) : number(),
   });

@@ -18,6 +18,7 @@ import {
   listScheduleTimes,
   listScheduleWeekdays,
 } from '../../utils/scheduleShape';
+import { getDayStart } from '../schedule/context';
 import { buildSchedule, type SourceKind } from './buildSchedule';
 
 export const MIDNIGHT: LocalTime = '00:00';
@@ -93,6 +94,18 @@ export const createNextPhaseValues = (previous: PhaseValues, today: LocalDate): 
       : null,
 });
 
+/**
+ * Another interval counted from an inherited date would put the first dose of a new phase on an arbitrary day,
+ * so that phase then counts from its own start.
+ */
+export const applyPhaseChanges = (phase: PhaseValues, changes: Partial<PhaseValues>): PhaseValues => {
+  const changed = { ...phase, ...changes };
+  const isAnchorInherited = phase.phaseId === null && phase.anchorDate !== null && phase.anchorDate < phase.startDate;
+  const lengthFields = ['intervalCount', 'intervalUnit', 'cycleDays'] as const;
+  const isLengthChanged = lengthFields.some((field) => changed[field] !== phase[field]);
+  return isAnchorInherited && isLengthChanged ? { ...changed, anchorDate: null } : changed;
+};
+
 const readCyclicValues = (schedule: CyclicSchedule, rhythm: Rhythm): Partial<PhaseValues> => {
   const { lengthDays, breakStartDay = 1, steps } = schedule;
   switch (rhythm) {
@@ -164,7 +177,7 @@ const getPhaseEnd = (values: PhaseValues, allStarts: readonly LocalDateTime[]): 
   const { lastDate, endTime } = values;
   if (lastDate === null) return allStarts.filter((start) => start > getPhaseStart(values)).sort()[0] ?? null;
   return endTime === null
-    ? joinDateTime(addLocalDays(lastDate, 1), MIDNIGHT)
+    ? getDayStart(addLocalDays(lastDate, 1))
     : joinDateTime(lastDate, endTime);
 };
 

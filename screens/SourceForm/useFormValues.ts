@@ -3,6 +3,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { getSourceKind } from '../../domain/presets/buildSource';
 import type { FormSetup } from '../../domain/presets/formSetup';
 import { getAnchorDateForRhythm } from '../../domain/presets/formValues';
+import { applyPhaseChanges } from '../../domain/presets/phaseValues';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import type { PhaseValues, Rhythm, SourceFormValues } from '../../types/sourceForm';
 
@@ -32,7 +33,7 @@ export const usePhaseValues = (phaseIndex = 0) => {
 
   const updatePhase = (changes: Partial<PhaseValues>) => {
     const updatedPhases: SourceFormValues['phases'] = [...phases];
-    updatedPhases[phaseIndex] = { ...phase, ...changes };
+    updatedPhases[phaseIndex] = applyPhaseChanges(phase, changes);
     form.updateValues({ phases: updatedPhases });
   };
 

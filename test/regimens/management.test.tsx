@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
+import { loadDoseOverview } from '../../services/doses/loadDoseOverview';
 import { loadSourceSummaries } from '../../services/sources/loadSources';
 import {
   getControl,
@@ -26,6 +27,13 @@ const LAST_DAY = 'Last day \\(optional\\)';
 const addPill = async (regimen: string, dayNumber: number) => {
   await openPreset('Birth control', 'Pill');
   await press(regimen, 'Next');
+  await typeText('Or: today is day', String(dayNumber));
+  await press('Next', 'Save');
+};
+
+const addRing = async (dayNumber: number) => {
+  await openPreset('Birth control', 'Ring');
+  await press('With a break', 'Next');
   await typeText('Or: today is day', String(dayNumber));
   await press('Next', 'Save');
 };
@@ -221,6 +229,19 @@ describe('editing', () => {
     ]);
   });
 
+  test('correcting the start of a ring moves its record and its removal', async () => {
+    const services = await renderRoutineTab({ now });
+    await addRing(5);
+    await press(card('Ring'), card('Schedule'), 'Next', 'Correct a mistake');
+
+    await pickDateTime('Day the ring goes in', '2027-01-10');
+    await press('Save');
+
+    const { upNext, anchorQuestions, summaries } = await loadDoseOverview(services);
+    expect([summaries[0].lastChangeDate, summaries[0].nextChange.dueDate]).toEqual(['2027-01-10', '2027-01-31']);
+    expect([...upNext, ...anchorQuestions]).toEqual([]);
+  });
+
   test('a phase can be entered for the past', async () => {
     await renderRoutineTab({ now });
     await addDailyMedication('4 mg');
@@ -275,10 +296,8 @@ describe('interruptions', () => {
 
   test('stopping a ring asks for its removal and reminds only of that', async () => {
     const services = await renderRoutineTab({ now });
-    await openPreset('Birth control', 'Ring');
-    await press('With a break', 'Next');
-    await typeText('Or: today is day', '5');
-    await press('Next', 'Save', card('Ring'), 'Stop');
+    await addRing(5);
+    await press(card('Ring'), 'Stop');
 
     await pickDateTime('Ring out on', '2027-01-15');
     await press('Stop reminders');

@@ -100,6 +100,7 @@ export const routine = {
     supply: 'Supply',
     dosesLeft_one: '{{count}} dose left',
     dosesLeft_other: '{{count}} doses left',
+    updateSupply: 'Update supply',
     surgery: 'Surgery',
     injectionSites: 'Injection sites',
     patchSites: 'Patch sites',
@@ -107,7 +108,7 @@ export const routine = {
   },
   record: {
     injection: { title: 'Record an injection', hint: 'Early, or on another day' },
-    change: { title: 'Record a change', hint: 'Early, or an extra one' },
+    change: { title: 'Record a change', hint: 'Early, late or an extra one' },
     dose: { title: 'Record the next one', hint: 'Early, or on another day' },
     device: { title: 'Replaced or removed', hint: 'Record it and set the next date' },
   },
@@ -172,8 +173,9 @@ export const routine = {
     plan: 'Plan phases',
     edit: 'Edit phases',
     now: 'Now',
-    showEarlier_one: 'Show {{count}} earlier phase',
-    showEarlier_other: 'Show {{count}} earlier phases',
+    pauses: { pause: 'Paused', break: 'Break', stop: 'Stopped' },
+    showEarlier_one: 'Show {{count}} earlier entry',
+    showEarlier_other: 'Show {{count}} earlier entries',
   },
   settings: {
     title: 'Edit',
@@ -185,6 +187,7 @@ export const routine = {
     remindersOn: 'On, with neutral wording',
     remindersLabelled: 'On, as “{{label}}”',
     remindersOff: 'Reminders are off',
+    notificationsBlocked: 'Rondel isn’t allowed to send notifications',
     nameAndSurgery: 'Name and surgery date',
   },
   history: {

@@ -26,7 +26,7 @@ export const routineForm = {
   twoOneOneHint:
     'When you record the first dose, reminders follow 24 and 48 hours later. You can add a day while they run.',
   injectionHint: 'The next injection is counted from the day you really had the last one.',
-  prescriptionHint: 'Enter the interval that your prescription or care plan gives.',
+  prescriptionHint: 'Use the interval from your prescription or plan.',
   pill: {
     activeDays: 'Pill days',
     breakDays: 'Break days',
@@ -144,7 +144,8 @@ export const routineForm = {
     startOverlaps: 'Another phase is still running on this day.',
     endOverlaps: 'The next phase starts before this day.',
     insertionAfterDueDate: 'This has to be before the replacement date.',
-    units: 'Enter a number, such as 28 or 12.5, without a thousands separator.',
+    units: 'Enter a number, such as 28.',
+    separator: 'Leave out the thousands separator.',
     unitsPerDose: 'Enter a number above 0, such as 1 or 0.5.',
   },
 } as const;

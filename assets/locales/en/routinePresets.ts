@@ -1,6 +1,6 @@
 export const routinePresets = {
   groups: {
-    contraception: { title: 'Birth control', hint: 'Pill, ring, patch, injection, implant or IUD' },
+    contraception: { title: 'Birth control', hint: 'Pill, ring, patch, IUD and more' },
     hormoneTherapy: { title: 'Hormone therapy', hint: 'Estrogen, progesterone and blockers' },
     testosterone: { title: 'Testosterone', hint: 'Injections, gel, patches or capsules' },
     prevention: { title: 'Prevention', hint: 'PrEP, PEP and Doxy-PEP' },

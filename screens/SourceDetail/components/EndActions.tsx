@@ -21,9 +21,10 @@ export const EndActions = ({ summary, today }: SummaryProps) => {
   const requestConfirmation = useConfirmation();
   const { runAction } = useServiceAction();
   const [sheetKind, setSheetKind] = useState<'pause' | 'stop' | null>(null);
-  const { source, status } = summary;
+  const { source, status, phase } = summary;
   // An implant or an IUD ends with its recorded removal.
   const canStop = status !== 'stopped' && status !== 'finished' && !isDeviceType(source.type);
+  const canPause = status === 'active' && source.type !== 'pep' && phase.schedule.kind !== 'onDemand';
 
   const confirmDeletion = () =>
     runAction(async (services) => {
@@ -43,7 +44,7 @@ export const EndActions = ({ summary, today }: SummaryProps) => {
     <>
       {canStop && (
         <FieldRow>
-          {status === 'active' && (
+          {canPause && (
             <Button
               label={t('routine.pause.pause.title')}
               icon={Pause}

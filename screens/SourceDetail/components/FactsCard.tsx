@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { needsLateHint } from '../../../components/doses/doseState';
 import { useDoseText } from '../../../components/doses/useDoseText';
@@ -14,6 +16,7 @@ const MIN_COLUMN_WIDTH = 120;
 export const FactsCard = ({ summary, context }: SourceDetail) => {
   const textContext = useDoseText();
   const { t, formatter } = textContext;
+  const navigation = useNavigation();
   const flexBasis = MIN_COLUMN_WIDTH * useTextScale();
   const { source, phase, lastDone, lastChangeDate, nextOccurrence: next, remainingDoseCount } = summary;
   // The card of an on-demand source already shows its last and next dose.
@@ -52,6 +55,15 @@ export const FactsCard = ({ summary, context }: SourceDetail) => {
         ))}
       </View>
       {next && needsLateHint(next, context) && <Text variant="secondary">{t('doses.lateHint')}</Text>}
+      {summary.isSupplyLow && (
+        <Button
+          label={t('routine.detail.updateSupply')}
+          variant="tonal"
+          tone="change"
+          isCompact
+          onPress={() => navigation.navigate('SourceForm', { sourceId: source.id, section: 'reminders' })}
+        />
+      )}
     </Card>
   );
 };

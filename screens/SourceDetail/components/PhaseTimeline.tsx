@@ -18,7 +18,7 @@ import type { ScheduleContext } from '../../../types/schedule';
 import type { Source } from '../../../types/source';
 import { describePhase } from '../../../utils/describeSchedule';
 
-const SHOWN_PAST_PHASE_COUNT = 3;
+const SHOWN_PAST_ENTRY_COUNT = 3;
 const DOT_SIZE = 14;
 
 type Props = { source: Source; context: ScheduleContext };
@@ -31,13 +31,27 @@ export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) =
   const { colors } = useTheme();
   const [showsAll, setShowsAll] = useState(false);
   const isEditable = supportsPhases(source);
-  if (!isEditable && source.phases.length === 1) return null;
-
-  const { tone } = getSourceAppearance(source);
   const isActive = getSourceStatus(source, localNow) === 'active';
-  const pastCount = source.phases.filter((phase) => hasEnded(phase, localNow)).length;
-  const hiddenCount = showsAll ? 0 : Math.max(0, pastCount - SHOWN_PAST_PHASE_COUNT);
-  const phases = source.phases.slice(hiddenCount);
+  const { tone } = getSourceAppearance(source);
+  const entries = [
+    ...source.phases.map((phase) => ({
+      period: phase,
+      title: describePhase(phase, source.type, t, formatter),
+      tone,
+      isCurrent: isActive && isInPeriod(phase, localNow),
+    })),
+    ...source.pauses.map((pause) => ({
+      period: pause,
+      title: t(`routine.timeline.pauses.${pause.kind}`),
+      tone: 'change' as const,
+      isCurrent: isInPeriod(pause, localNow),
+    })),
+  ].sort((first, second) => first.period.startsAt.localeCompare(second.period.startsAt));
+  if (!isEditable && entries.length === 1) return null;
+
+  const pastEntries = entries.filter(({ period }) => hasEnded(period, localNow));
+  const hiddenEntries = showsAll ? [] : pastEntries.slice(0, -SHOWN_PAST_ENTRY_COUNT);
+  const shownEntries = entries.filter((entry) => !hiddenEntries.includes(entry));
   const editAction = {
     label: t(source.phases.length === 1 ? 'routine.timeline.plan' : 'routine.timeline.edit'),
     onPress: () => navigation.navigate('SourceForm', { sourceId: source.id, section: 'phases' }),
@@ -50,21 +64,21 @@ export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) =
         action={isEditable ? editAction : undefined}
       />
       <Card>
-        {hiddenCount > 0 && (
+        {hiddenEntries.length > 0 && (
           <Button
-            label={t('routine.timeline.showEarlier', { count: hiddenCount })}
+            label={t('routine.timeline.showEarlier', { count: hiddenEntries.length })}
             variant="plain"
             isCompact
             onPress={() => setShowsAll(true)}
           />
         )}
         <View>
-          {phases.map((phase, index) => {
-            const isLast = index === phases.length - 1;
-            const isPlanned = phase.startsAt > localNow;
-            const dotColor = hasEnded(phase, localNow) ? colors.controlOutline : colors[tone];
+          {shownEntries.map(({ period, title, tone: entryTone, isCurrent }, index) => {
+            const isLast = index === shownEntries.length - 1;
+            const isPlanned = period.startsAt > localNow;
+            const dotColor = hasEnded(period, localNow) ? colors.controlOutline : colors[entryTone];
             return (
-              <View key={phase.id} accessible style={styles.row}>
+              <View key={period.id} accessible style={styles.row}>
                 <View style={styles.rail}>
                   <View
                     style={[
@@ -76,12 +90,12 @@ export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) =
                   {!isLast && <View style={styles.line} />}
                 </View>
                 <View style={[styles.text, !isLast && styles.textAboveNext]}>
-                  <Text variant="cardTitle">{describePhase(phase, source.type, t, formatter)}</Text>
-                  <Text variant="secondary">{describePeriod(phase, today, t, formatter)}</Text>
+                  <Text variant="cardTitle">{title}</Text>
+                  <Text variant="secondary">{describePeriod(period, today, t, formatter)}</Text>
                 </View>
                 <View>
-                  {isActive && isInPeriod(phase, localNow) && (
-                    <Badge tone={tone} label={t('routine.timeline.now')} />
+                  {isCurrent && (
+                    <Badge tone={entryTone} label={t('routine.timeline.now')} />
                   )}
                 </View>
               </View>

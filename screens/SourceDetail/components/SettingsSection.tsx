@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { isDeviceType } from '../../../domain/presets/formSetup';
+import { useServiceQuery } from '../../../hooks/useServiceQuery';
+import { loadReminderStatus } from '../../../services/reminders/reminderStatus';
 import type { SourceSummary } from '../../../types/dose';
 import type { SourceSection } from '../../../types/sourceForm';
 import { getSourceName } from '../../../utils/sourceName';
@@ -15,12 +17,15 @@ export const SettingsSection = ({ summary: { source, status } }: { summary: Sour
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isEnabled, label } = source.reminders;
+  const permission = useServiceQuery(loadReminderStatus).data?.permission ?? 'granted';
+  const isDelivered = isEnabled && permission === 'granted';
   const hasSupply = !isDeviceType(source.type) && source.form !== 'session';
   const openSection = (section: SourceSection) =>
     navigation.navigate('SourceForm', { sourceId: source.id, section });
 
   const describeReminders = () => {
     if (!isEnabled) return t('routine.settings.remindersOff');
+    if (!isDelivered) return t('routine.settings.notificationsBlocked');
     return label ? t('routine.settings.remindersLabelled', { label }) : t('routine.settings.remindersOn');
   };
 
@@ -42,8 +47,8 @@ export const SettingsSection = ({ summary: { source, status } }: { summary: Sour
       <ListCard
         title={t(hasSupply ? 'routine.settings.remindersAndSupply' : 'routine.settings.reminders')}
         subtitle={describeReminders()}
-        icon={isEnabled ? Bell : BellOff}
-        tone={isEnabled ? 'accent' : 'change'}
+        icon={isDelivered ? Bell : BellOff}
+        tone={isDelivered ? 'accent' : 'change'}
         onPress={() => openSection('reminders')}
       />
       <ListCard

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/DateTimeField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
 import type { LocalDate } from '../../../types/time';
 import { getEarlierDate } from '../../../utils/localDate';
 import { usePhaseValues } from '../useFormValues';
@@ -49,6 +50,7 @@ export const IntervalStartFields = ({ nextDueDate }: { nextDueDate: LocalDate | 
 
   return (
     <>
+      <Text variant="label">{t('routine.form.intervalStart.question')}</Text>
       <SegmentedControl
         label={t('routine.form.intervalStart.question')}
         choices={[

@@ -21,7 +21,7 @@ export const PhasesStep = () => {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { setup, values, errors, kind, updateValues } = useFormValues();
-  const preview = usePreview();
+  const preview = usePreview() ?? [];
   const { phases } = values;
   const { today } = setup.context;
   const [openIndex, setOpenIndex] = useState(setup.edit === null ? phases.length - 1 : null);

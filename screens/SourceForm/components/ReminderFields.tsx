@@ -5,10 +5,11 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
-import { isDeviceType } from '../../../domain/presets/formSetup';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { loadReminderSettings } from '../../../services/reminders/reminderSettings';
+import type { Occurrence } from '../../../types/dose';
 import type { SourceReminderSettings } from '../../../types/source';
+import { countDaysBetween } from '../../../utils/localDate';
 import { usePhaseValues } from '../useFormValues';
 
 const MAX_LABEL_LENGTH = 60;
@@ -16,14 +17,15 @@ const NO_REPEAT = 0;
 const REPEAT_MINUTES = [15, 30, 60];
 const NOTICE_DAYS = [60, 14, 7, 1];
 
-/** `hasChanges` is true when a dose stays due for days, so that it gets follow-ups instead of a same-day repeat. */
-export const ReminderFields = ({ hasChanges }: { hasChanges: boolean }) => {
+export const ReminderFields = ({ preview: [first, second] }: { preview: readonly Occurrence[] }) => {
   const { t } = useTranslation();
-  const { values, kind, phase, updateValues } = usePhaseValues();
+  const { values, phase, updateValues } = usePhaseValues();
   const textId = useServiceQuery(loadReminderSettings).data?.textId;
   const { reminders } = values;
-  const offersNotice =
-    phase.rhythm === 'interval' || phase.rhythm === 'once' || reminders.noticeDays.length > 0;
+  // A change stays due for days, so it gets follow-ups and notices instead of a same-day repeat.
+  const hasChanges = first?.cadence === 'change';
+  const gapDays = first && second ? countDaysBetween(first.dueDate, second.dueDate) : Infinity;
+  const noticeChoices = NOTICE_DAYS.filter((days) => reminders.noticeDays.includes(days) || (hasChanges && days < gapDays));
 
   const updateReminders = (changes: Partial<SourceReminderSettings>) =>
     updateValues({ reminders: { ...reminders, ...changes } });
@@ -67,11 +69,11 @@ export const ReminderFields = ({ hasChanges }: { hasChanges: boolean }) => {
           }
         />
       )}
-      {reminders.isEnabled && offersNotice && (
+      {reminders.isEnabled && noticeChoices.length > 0 && (
         <>
           <Text variant="cardTitle">{t('routine.form.reminders.notice')}</Text>
           <ChipGroup>
-            {NOTICE_DAYS.slice(isDeviceType(kind.type) ? 0 : 1).map((days) => (
+            {noticeChoices.map((days) => (
               <Chip
                 key={days}
                 role="checkbox"

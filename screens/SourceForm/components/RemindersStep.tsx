@@ -4,6 +4,7 @@ import { SiteChips } from '../../../components/sites/SiteChips';
 import { HibernationNotice } from '../../../components/sources/HibernationNotice';
 import { Text } from '../../../components/Text';
 import { hasDetailsStep, isDeviceType } from '../../../domain/presets/formSetup';
+import { getSiteKind } from '../../../domain/sites/siteKind';
 import { useFormValues } from '../useFormValues';
 import { usePreview } from '../usePreview';
 import { DoseField } from './DoseField';
@@ -14,27 +15,31 @@ import { SupplyFields } from './SupplyFields';
 export const RemindersStep = () => {
   const { t } = useTranslation();
   const { setup, values, updateValues } = useFormValues();
-  const [nextOccurrence] = usePreview();
+  const preview = usePreview();
   const { preset, edit } = setup;
-  const { form } = values;
   const isDevice = isDeviceType(preset.type);
+  const siteKind = getSiteKind(values);
+  // Which options apply depends on the schedule's occurrences.
+  if (preview === undefined) return null;
+
+  const [nextOccurrence] = preview;
   return (
     <>
-      <ReminderFields hasChanges={nextOccurrence?.cadence === 'change'} />
+      <ReminderFields preview={preview} />
       {isDevice && edit === null && nextOccurrence && (
         <HibernationNotice dueDate={nextOccurrence.dueDate} noticeDays={values.reminders.noticeDays} />
       )}
-      {(form === 'injection' || form === 'patch') && (
+      {siteKind && (
         <Card title={t('routine.form.sites.title')}>
           <Text variant="secondary">{t('routine.form.sites.hint')}</Text>
           <SiteChips
-            kind={form}
+            kind={siteKind}
             selectedSiteIds={values.enabledSiteIds}
             onChange={(enabledSiteIds) => updateValues({ enabledSiteIds })}
           />
         </Card>
       )}
-      {!isDevice && form !== 'session' && <SupplyFields />}
+      {!isDevice && values.form !== 'session' && <SupplyFields hasChanges={nextOccurrence?.cadence === 'change'} />}
       {edit === null && !hasDetailsStep(preset) && (
         <Card>
           <NameField />

@@ -19,7 +19,7 @@ import { TimeFields } from './TimeFields';
 export const StartStep = () => {
   const { t } = useTranslation();
   const { setup, values, kind, phase, updateValues, updatePhase } = usePhaseValues();
-  const preview = usePreview();
+  const preview = usePreview() ?? [];
   const { preset, edit, context } = setup;
   const { rhythm } = phase;
   const schedule = buildSchedule(phase, kind);

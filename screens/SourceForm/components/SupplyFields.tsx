@@ -9,8 +9,10 @@ import { REFILL_LIMITS } from '../../../constants/presets';
 import { useFormValues } from '../useFormValues';
 
 const MAX_UNIT_TEXT_LENGTH = 7;
+const REFILL_CHANGE_COUNT = 1;
 
-export const SupplyFields = () => {
+/** `hasChanges` is true when doses are days or weeks apart, so that a single one left gives enough time to refill. */
+export const SupplyFields = ({ hasChanges }: { hasChanges: boolean }) => {
   const { t } = useTranslation();
   const { values, errors, updateValues } = useFormValues();
   return (
@@ -18,7 +20,7 @@ export const SupplyFields = () => {
       <SwitchRow
         label={t('routine.form.supply.toggle')}
         value={values.hasSupply}
-        onChange={(hasSupply) => updateValues({ hasSupply })}
+        onChange={(hasSupply) => updateValues({ hasSupply, ...(hasChanges && { refillAtDoseCount: REFILL_CHANGE_COUNT }) })}
       />
       {values.hasSupply && (
         <>

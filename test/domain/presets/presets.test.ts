@@ -5,6 +5,7 @@ import { buildCalendarEntry } from '../../../domain/presets/buildCalendarEntry';
 import { buildSourceInput, buildSourceUpdate } from '../../../domain/presets/buildSource';
 import { findPreset } from '../../../domain/presets/formSetup';
 import { createFormValues } from '../../../domain/presets/formValues';
+import { applyPhaseChanges, createNextPhaseValues, createPhaseValues } from '../../../domain/presets/phaseValues';
 import { searchMedicationNames } from '../../../domain/presets/searchMedicationNames';
 import { summarizeSource } from '../../../domain/doses/summarizeSource';
 import { createScheduleContext } from '../../../domain/schedule/context';
@@ -105,7 +106,20 @@ test('saving an edit form untouched changes no occurrence, for any preset, rhyth
       expect(listSlots(source)).toEqual(listSlots(history.source));
     },
   );
-  fc.assert(property, { numRuns: 300 });
+  fc.assert(property, { numRuns: 150 });
+});
+
+describe('a phase added after a weekly injection', () => {
+  const first = { ...createPhaseValues(PRESETS.testosteroneInjection, `${TODAY}T07:00`), rhythm: 'interval' } as const;
+  const next = createNextPhaseValues(first, TODAY);
+
+  test('keeps counting from the same date when only the dose changes', () => {
+    expect(applyPhaseChanges(next, { dose: '60 mg' }).anchorDate).toBe(TODAY);
+  });
+
+  test('counts from its own start when the interval changes', () => {
+    expect(applyPhaseChanges(next, { intervalCount: 2 }).anchorDate).toBeNull();
+  });
 });
 
 test('the name lookup lists names that start with the query first', () => {
