@@ -28,17 +28,11 @@ const requireComplete = <Result>(result: Result | null): Result => {
   return result;
 };
 
-export const saveSourceForm = async (
-  services: Services,
-  values: SourceFormValues,
-  setup: FormSetup,
-): Promise<void> => {
+/** Returns the id of the added or edited source. */
+export const saveSourceForm = async (services: Services, values: SourceFormValues, setup: FormSetup): Promise<string> => {
   const { edit } = setup;
-  if (edit === null) await addSource(services, requireComplete(buildSourceInput(values, setup)));
-  else
-    await updateSource(
-      services,
-      edit.summary.source.id,
-      requireComplete(buildSourceUpdate(values, setup, edit)),
-    );
+  if (edit === null) return addSource(services, requireComplete(buildSourceInput(values, setup)));
+  const { id } = edit.summary.source;
+  await updateSource(services, id, requireComplete(buildSourceUpdate(values, setup, edit)));
+  return id;
 };

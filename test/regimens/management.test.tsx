@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { loadDoseOverview } from '../../services/doses/loadDoseOverview';
 import { loadSourceSummaries } from '../../services/sources/loadSources';
+import type { Rhythm } from '../../types/sourceForm';
 import {
   getControl,
-  mountApp,
   pickDateTime,
   press,
   queryControls,
@@ -13,37 +13,29 @@ import {
 } from '../support/renderApp';
 import {
   card,
-  completeRemindersUntil,
   listDueDates,
   listHistory,
   listPendingTimes,
   openPreset,
   renderRoutineTab,
+  renderSourceDetail,
 } from './support';
 
 const now = '2027-01-12T07:00';
 const LAST_DAY = 'Last day \\(optional\\)';
 
-const addPill = async (regimen: string, dayNumber: number) => {
-  await openPreset('Birth control', 'Pill');
-  await press(regimen, 'Next');
-  await typeText('Or: today is day', String(dayNumber));
-  await press('Next', 'Save');
-};
+const renderPill = (rhythm: Rhythm, startDate: string) =>
+  renderSourceDetail('Pill', { presetId: 'pill', phases: [{ rhythm, startDate }] });
 
-const addRing = async (dayNumber: number) => {
-  await openPreset('Birth control', 'Ring');
-  await press('With a break', 'Next');
-  await typeText('Or: today is day', String(dayNumber));
-  await press('Next', 'Save');
-};
+const renderRing = (startDate: string) =>
+  renderSourceDetail('Ring', { presetId: 'ring', phases: [{ rhythm: 'break', startDate }] });
 
-const addDailyMedication = async (dose: string) => {
-  await openPreset('Medication or supplement', 'Medication');
-  await typeText('Name', 'Sertraline');
-  await typeText('Dose (optional)', dose);
-  await press('Next', 'Every day', 'Next', 'Next', 'Save');
-};
+const renderMedication = (dose: string, laterTime?: string) =>
+  renderSourceDetail(
+    'Sertraline',
+    { presetId: 'medication', values: { name: 'Sertraline' }, phases: [{ rhythm: 'daily', dose }] },
+    laterTime,
+  );
 
 describe('setup', () => {
   test('no pill regimen is preselected', async () => {
@@ -58,7 +50,10 @@ describe('setup', () => {
   test('"today is day 20" puts the break two days ahead', async () => {
     const services = await renderRoutineTab({ now });
 
-    await addPill('With a break', 20);
+    await openPreset('Birth control', 'Pill');
+    await press('With a break', 'Next');
+    await typeText('Or: today is day', '20');
+    await press('Next', 'Save');
 
     expect(await listDueDates(services, '2027-01-01', '2027-01-21')).toEqual([
       '2027-01-12 dose',
@@ -165,9 +160,8 @@ describe('invalid schedules', () => {
   });
 
   test('overlapping phases get a message at the later start and are not saved', async () => {
-    const services = await renderRoutineTab({ now });
-    await addDailyMedication('2 mg');
-    await press(card('Sertraline'), 'Plan phases', 'Edit phase 1');
+    const services = await renderMedication('2 mg');
+    await press('Plan phases', 'Edit phase 1');
     await pickDateTime(LAST_DAY, '2027-01-20');
     await press('Add a phase');
     await typeText('Dose (optional)', '4 mg');
@@ -182,17 +176,9 @@ describe('invalid schedules', () => {
 });
 
 describe('editing', () => {
-  const takeForThreeDays = async (dose: string) => {
-    const services = await renderRoutineTab({ now });
-    await addDailyMedication(dose);
-    await completeRemindersUntil(services, '2027-01-15T07:00');
-    await mountApp(services);
-    await press('Routine', card('Sertraline'), card('Dose and schedule'));
-    return services;
-  };
-
   test('a change from today keeps the earlier doses', async () => {
-    const services = await takeForThreeDays('2 mg');
+    const services = await renderMedication('2 mg', '2027-01-15T07:00');
+    await press(card('Dose and schedule'));
 
     await typeText('Dose (optional)', '4 mg');
     await press('Next');
@@ -205,7 +191,8 @@ describe('editing', () => {
   });
 
   test('a correction also fixes the recorded doses', async () => {
-    const services = await takeForThreeDays('20 mg');
+    const services = await renderMedication('20 mg', '2027-01-15T07:00');
+    await press(card('Dose and schedule'));
 
     await typeText('Dose (optional)', '2 mg');
     await press('Next', 'Correct a mistake', 'Save');
@@ -230,9 +217,8 @@ describe('editing', () => {
   });
 
   test('correcting the start of a ring moves its record and its removal', async () => {
-    const services = await renderRoutineTab({ now });
-    await addRing(5);
-    await press(card('Ring'), card('Schedule'), 'Next', 'Correct a mistake');
+    const services = await renderRing('2027-01-08');
+    await press(card('Schedule'), 'Next', 'Correct a mistake');
 
     await pickDateTime('Day the ring goes in', '2027-01-10');
     await press('Save');
@@ -243,9 +229,8 @@ describe('editing', () => {
   });
 
   test('a phase can be entered for the past', async () => {
-    await renderRoutineTab({ now });
-    await addDailyMedication('4 mg');
-    await press(card('Sertraline'), 'Plan phases', 'Add a phase');
+    await renderMedication('4 mg');
+    await press('Plan phases', 'Add a phase');
 
     await typeText('Dose (optional)', '2 mg');
     await pickDateTime('First day', '2026-11-01');
@@ -257,9 +242,8 @@ describe('editing', () => {
 
 describe('interruptions', () => {
   test('a flexible break has no reminder until its restart date', async () => {
-    const services = await renderRoutineTab({ now });
-    await addPill('Continuous', 25);
-    await press(card('Pill'), card('Take a break'));
+    const services = await renderPill('continuous', '2026-12-19');
+    await press(card('Take a break'));
 
     await pickDateTime('Start again on', '2027-01-16');
     await press('Save the break');
@@ -269,9 +253,8 @@ describe('interruptions', () => {
   });
 
   test('resuming a paused pill starts a new pack', async () => {
-    const services = await renderRoutineTab({ now });
-    await addPill('With a break', 10);
-    await press(card('Pill'), 'Pause', 'Pause reminders');
+    const services = await renderPill('break', '2027-01-03');
+    await press('Pause', 'Pause reminders');
     expect(listPendingTimes(services)).toEqual([]);
     await setAppTime(services, '2027-01-20T07:00');
 
@@ -282,9 +265,8 @@ describe('interruptions', () => {
   });
 
   test('a time change keeps a new pack that is planned for later', async () => {
-    const services = await renderRoutineTab({ now });
-    await addPill('With a break', 21);
-    await press(card('Pill'), card('Start a new pack'));
+    const services = await renderPill('break', '2026-12-23');
+    await press(card('Start a new pack'));
     await pickDateTime('New day 1', '2027-01-17');
     await press('Save', card('Schedule'), 'Next');
 
@@ -295,9 +277,8 @@ describe('interruptions', () => {
   });
 
   test('stopping a ring asks for its removal and reminds only of that', async () => {
-    const services = await renderRoutineTab({ now });
-    await addRing(5);
-    await press(card('Ring'), 'Stop');
+    const services = await renderRing('2027-01-08');
+    await press('Stop');
 
     await pickDateTime('Ring out on', '2027-01-15');
     await press('Stop reminders');
@@ -309,10 +290,9 @@ describe('interruptions', () => {
   });
 
   test('deleting asks first and then removes the source with its reminders', async () => {
-    const services = await renderRoutineTab({ now });
-    await addPill('Extended', 1);
+    const services = await renderPill('extended', '2027-01-12');
 
-    await press(card('Pill'), 'Delete', 'Delete with history');
+    await press('Delete', 'Delete with history');
 
     expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
     expect(listPendingTimes(services)).toEqual([]);
@@ -320,12 +300,9 @@ describe('interruptions', () => {
 });
 
 test('the history is paged from the newest record', async () => {
-  const services = await renderRoutineTab({ now });
-  await addDailyMedication('');
-  await completeRemindersUntil(services, '2027-02-13T07:00');
-  await mountApp(services);
+  await renderMedication('', '2027-02-13T07:00');
 
-  await press('Routine', card('Sertraline'), 'See all', 'Older');
+  await press('See all', 'Older');
 
   expect(
     queryControls(/done at/).map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
