@@ -305,6 +305,6 @@ test('the history is paged from the newest record', async () => {
   await press('See all', 'Older');
 
   expect(
-    queryControls(/done at/).map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
-  ).toEqual(['Wed 13 Jan, done at 08:00', 'Tue 12 Jan, done at 08:00']);
+    queryControls(/Done at/).map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
+  ).toEqual(['Wed 13 Jan, Done at 08:00', 'Tue 12 Jan, done at 08:00']);
 });

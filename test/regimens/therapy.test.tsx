@@ -158,7 +158,7 @@ test('2-1-1 with an added day keeps 24 elapsed hours across a clock change', asy
 test('Doxy-PEP shows its last dose and has only the one reminder that the user sets', async () => {
   const services = await renderRoutineTab({ now: MORNING });
   await openPreset('Prevention', 'Doxy-PEP');
-  await press('Next', 'Save', 'Take now, Doxy-PEP', card('Doxy-PEP'));
+  await press('Next', 'Save', 'Log dose, Doxy-PEP', card('Doxy-PEP'));
   expect(screen.getByText('Last: Today, 07:00')).toBeOnTheScreen();
   expect(listPendingTimes(services)).toEqual([]);
   await press(/^Doxy-PEP, Last/, 'Remind me once');
