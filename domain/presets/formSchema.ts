@@ -131,7 +131,11 @@ const createStartSchema = (input: SchemaInput) => {
 const createSupplySchema = ({ values, t }: SchemaInput) => {
   if (!values.hasSupply) return object();
   // "1,000" is a thousand in some locales and one in others.
-  const unitsSchema = string().test('unambiguous', t('routine.form.errors.separator'), (text = '') => !/[1-9]\d*[.,]\d{3}/.test(text));
+  const unitsSchema = string().test(
+    'unambiguous',
+    t('routine.form.errors.separator'),
+    (text = '') => !/[1-9]\d*[.,]\d{3}/.test(text),
+  );
   return object({
     remainingUnits: unitsSchema.test(
       'number',

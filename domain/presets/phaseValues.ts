@@ -100,7 +100,8 @@ export const createNextPhaseValues = (previous: PhaseValues, today: LocalDate): 
  */
 export const applyPhaseChanges = (phase: PhaseValues, changes: Partial<PhaseValues>): PhaseValues => {
   const changed = { ...phase, ...changes };
-  const isAnchorInherited = phase.phaseId === null && phase.anchorDate !== null && phase.anchorDate < phase.startDate;
+  const isAnchorInherited =
+    phase.phaseId === null && phase.anchorDate !== null && phase.anchorDate < phase.startDate;
   const lengthFields = ['intervalCount', 'intervalUnit', 'cycleDays'] as const;
   const isLengthChanged = lengthFields.some((field) => changed[field] !== phase[field]);
   return isAnchorInherited && isLengthChanged ? { ...changed, anchorDate: null } : changed;
@@ -176,9 +177,7 @@ export const getPhaseStart = ({ startDate, startTime }: PhaseValues): LocalDateT
 const getPhaseEnd = (values: PhaseValues, allStarts: readonly LocalDateTime[]): LocalDateTime | null => {
   const { lastDate, endTime } = values;
   if (lastDate === null) return allStarts.filter((start) => start > getPhaseStart(values)).sort()[0] ?? null;
-  return endTime === null
-    ? getDayStart(addLocalDays(lastDate, 1))
-    : joinDateTime(lastDate, endTime);
+  return endTime === null ? getDayStart(addLocalDays(lastDate, 1)) : joinDateTime(lastDate, endTime);
 };
 
 /** Returns null until the schedule is complete. `allStarts` are the starts of all phases of the source. */

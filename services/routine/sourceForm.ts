@@ -29,7 +29,11 @@ const requireComplete = <Result>(result: Result | null): Result => {
 };
 
 /** Returns the id of the added or edited source. */
-export const saveSourceForm = async (services: Services, values: SourceFormValues, setup: FormSetup): Promise<string> => {
+export const saveSourceForm = async (
+  services: Services,
+  values: SourceFormValues,
+  setup: FormSetup,
+): Promise<string> => {
   const { edit } = setup;
   if (edit === null) return addSource(services, requireComplete(buildSourceInput(values, setup)));
   const { id } = edit.summary.source;

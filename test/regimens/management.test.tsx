@@ -3,14 +3,7 @@ import { strFromU8 } from 'fflate';
 import { loadDoseOverview } from '../../services/doses/loadDoseOverview';
 import { loadSourceSummaries } from '../../services/sources/loadSources';
 import type { Rhythm } from '../../types/sourceForm';
-import {
-  getControl,
-  pickDateTime,
-  press,
-  queryControls,
-  setAppTime,
-  typeText,
-} from '../support/renderApp';
+import { getControl, pickDateTime, press, queryControls, setAppTime, typeText } from '../support/renderApp';
 import {
   card,
   listDueDates,
@@ -224,7 +217,10 @@ describe('editing', () => {
     await press('Save');
 
     const { upNext, anchorQuestions, summaries } = await loadDoseOverview(services);
-    expect([summaries[0].lastChangeDate, summaries[0].nextChange.dueDate]).toEqual(['2027-01-10', '2027-01-31']);
+    expect([summaries[0].lastChangeDate, summaries[0].nextChange.dueDate]).toEqual([
+      '2027-01-10',
+      '2027-01-31',
+    ]);
     expect([...upNext, ...anchorQuestions]).toEqual([]);
   });
 
@@ -306,5 +302,5 @@ test('the history is paged from the newest record', async () => {
 
   expect(
     queryControls(/Done at/).map(({ props }) => props.accessibilityLabel ?? props['aria-label']),
-  ).toEqual(['Wed 13 Jan, Done at 08:00', 'Tue 12 Jan, done at 08:00']);
+  ).toEqual(['Wed 13 Jan, Done at 08:00', 'Tue 12 Jan, Done at 08:00']);
 });

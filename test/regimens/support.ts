@@ -72,7 +72,8 @@ export const completeRemindersUntil = async (services: TestServices, endTime: Lo
       await reminderScheduler.pressAction(id, 'done');
       times.push(toLocalTime(services, fireAt));
     }
-    if (reminder.kind === 'keepAlive' || reminderScheduler.getPending().length === 0) await synchronize(services);
+    if (reminder.kind === 'keepAlive' || reminderScheduler.getPending().length === 0)
+      await synchronize(services);
   }
   clock.setNow(endAt);
   await synchronize(services);
@@ -80,7 +81,12 @@ export const completeRemindersUntil = async (services: TestServices, endTime: Lo
 };
 
 export const listNotificationTexts = (services: TestServices) => [
-  ...new Set(services.reminderScheduler.getFired().filter(({ hasActions }) => hasActions).map(({ title, body }) => `${title}: ${body}`)),
+  ...new Set(
+    services.reminderScheduler
+      .getFired()
+      .filter(({ hasActions }) => hasActions)
+      .map(({ title, body }) => `${title}: ${body}`),
+  ),
 ];
 
 export const listDailyTimes = (dates: LocalDate[], times: string[]) =>

@@ -93,11 +93,7 @@ export const PhaseTimeline = ({ source, context: { localNow, today } }: Props) =
                   <Text variant="cardTitle">{title}</Text>
                   <Text variant="secondary">{describePeriod(period, today, t, formatter)}</Text>
                 </View>
-                <View>
-                  {isCurrent && (
-                    <Badge tone={entryTone} label={t('routine.timeline.now')} />
-                  )}
-                </View>
+                <View>{isCurrent && <Badge tone={entryTone} label={t('routine.timeline.now')} />}</View>
               </View>
             );
           })}

@@ -25,7 +25,9 @@ export const ReminderFields = ({ preview: [first, second] }: { preview: readonly
   // A change stays due for days, so it gets follow-ups and notices instead of a same-day repeat.
   const hasChanges = first?.cadence === 'change';
   const gapDays = first && second ? countDaysBetween(first.dueDate, second.dueDate) : Infinity;
-  const noticeChoices = NOTICE_DAYS.filter((days) => reminders.noticeDays.includes(days) || (hasChanges && days < gapDays));
+  const noticeChoices = NOTICE_DAYS.filter(
+    (days) => reminders.noticeDays.includes(days) || (hasChanges && days < gapDays),
+  );
 
   const updateReminders = (changes: Partial<SourceReminderSettings>) =>
     updateValues({ reminders: { ...reminders, ...changes } });

@@ -39,7 +39,9 @@ export const RemindersStep = () => {
           />
         </Card>
       )}
-      {!isDevice && values.form !== 'session' && <SupplyFields hasChanges={nextOccurrence?.cadence === 'change'} />}
+      {!isDevice && values.form !== 'session' && (
+        <SupplyFields hasChanges={nextOccurrence?.cadence === 'change'} />
+      )}
       {edit === null && !hasDetailsStep(preset) && (
         <Card>
           <NameField />

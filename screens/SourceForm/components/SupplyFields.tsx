@@ -20,7 +20,9 @@ export const SupplyFields = ({ hasChanges }: { hasChanges: boolean }) => {
       <SwitchRow
         label={t('routine.form.supply.toggle')}
         value={values.hasSupply}
-        onChange={(hasSupply) => updateValues({ hasSupply, ...(hasChanges && { refillAtDoseCount: REFILL_CHANGE_COUNT }) })}
+        onChange={(hasSupply) =>
+          updateValues({ hasSupply, ...(hasChanges && { refillAtDoseCount: REFILL_CHANGE_COUNT }) })
+        }
       />
       {values.hasSupply && (
         <>

@@ -5,7 +5,11 @@ import { buildCalendarEntry } from '../../../domain/presets/buildCalendarEntry';
 import { buildSourceInput, buildSourceUpdate } from '../../../domain/presets/buildSource';
 import { findPreset } from '../../../domain/presets/formSetup';
 import { createFormValues } from '../../../domain/presets/formValues';
-import { applyPhaseChanges, createNextPhaseValues, createPhaseValues } from '../../../domain/presets/phaseValues';
+import {
+  applyPhaseChanges,
+  createNextPhaseValues,
+  createPhaseValues,
+} from '../../../domain/presets/phaseValues';
 import { searchMedicationNames } from '../../../domain/presets/searchMedicationNames';
 import { summarizeSource } from '../../../domain/doses/summarizeSource';
 import { createScheduleContext } from '../../../domain/schedule/context';
@@ -110,7 +114,10 @@ test('saving an edit form untouched changes no occurrence, for any preset, rhyth
 });
 
 describe('a phase added after a weekly injection', () => {
-  const first = { ...createPhaseValues(PRESETS.testosteroneInjection, `${TODAY}T07:00`), rhythm: 'interval' } as const;
+  const first = {
+    ...createPhaseValues(PRESETS.testosteroneInjection, `${TODAY}T07:00`),
+    rhythm: 'interval',
+  } as const;
   const next = createNextPhaseValues(first, TODAY);
 
   test('keeps counting from the same date when only the dose changes', () => {
