@@ -18,11 +18,13 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.md,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.sm,
   },
   // The touch target overlaps the gaps, so a header is as high with an action as without.
-  action: { marginVertical: -SPACING.md, maxWidth: '50%' },
+  action: { marginVertical: -SPACING.md },
 });
