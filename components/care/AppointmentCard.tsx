@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countOpenQuestions, describeDateTime, getAppointmentLabel } from '../../domain/care/describe';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../theme/useTheme';
 import type { Appointment } from '../../types/care';
 import { getDatePart } from '../../utils/localDate';
 import { ListCard } from '../ListCard';
@@ -16,6 +17,7 @@ export const AppointmentCard = ({ appointment }: Props) => {
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const date = getDatePart(appointment.at);
   const count = countOpenQuestions(appointment);
   const lines = [describeDateTime(appointment.at, today, t, formatter)];
@@ -25,7 +27,7 @@ export const AppointmentCard = ({ appointment }: Props) => {
 
   return (
     <ListCard
-      leading={<DateTile date={date} />}
+      leading={isLargeText ? undefined : <DateTile date={date} />}
       title={title}
       subtitle={lines.join('\n')}
       accessibilityLabel={[title, ...lines].join(', ')}

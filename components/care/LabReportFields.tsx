@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/useClock';
@@ -14,10 +13,9 @@ import { LabRowEditor } from './LabRowEditor';
 
 export const BLANK_LAB_ROW: LabRow = { test: '', value: '', unit: '', range: '' };
 
-type Props = { renderRowHeader?: (index: number, row: LabRow) => ReactNode };
 
 /** The date, draw time and rows of one report. It must be inside the FormProvider of a LabReportInput. */
-export const LabReportFields = ({ renderRowHeader }: Props) => {
+export const LabReportFields = () => {
   const { t } = useTranslation();
   const today = useToday();
   const { control, formState } = useFormContext<LabReportInput>();
@@ -49,8 +47,7 @@ export const LabReportFields = ({ renderRowHeader }: Props) => {
           key={row.id}
           index={index}
           knownTests={knownTests}
-          header={renderRowHeader?.(index, row)}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+                    onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
       <FieldError message={rowsError} />

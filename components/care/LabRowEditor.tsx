@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +17,11 @@ type Props = {
   index: number;
   /** Earlier tests, whose names are suggested. */
   knownTests?: LabTest[];
-  /** Shown above the fields. */
-  header?: ReactNode;
-  onRemove?: () => void;
+    onRemove?: () => void;
 };
 
 /** One result. It must be inside the FormProvider of a LabReportInput. */
-export const LabRowEditor = ({ index, knownTests = [], header, onRemove }: Props) => {
+export const LabRowEditor = ({ index, knownTests = [], onRemove }: Props) => {
   const { t } = useTranslation();
   const { control, getValues, setValue, formState } = useFormContext<LabReportInput>();
   const testName = useWatch({ control, name: `rows.${index}.test` }) ?? '';
@@ -68,8 +65,7 @@ export const LabRowEditor = ({ index, knownTests = [], header, onRemove }: Props
           </View>
         )}
       </View>
-      {header}
-      {renderField('test')}
+            {renderField('test')}
       {suggestions.length > 0 && (
         <ChipGroup>
           {suggestions.map((row) => (

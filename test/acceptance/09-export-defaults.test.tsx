@@ -53,3 +53,26 @@ test('a failure to print shows a message and shares nothing', async () => {
   expect(screen.getByText(/The PDF couldn’t be made or shared/)).toBeTruthy();
   expect(services.fileStore.sharedFiles).toEqual([]);
 });
+
+test('a long export shows its progress', async () => {
+  const { database } = await openExport();
+  await press('12 months');
+  const { read } = database;
+  jest
+    .spyOn(database, 'read')
+    .mockImplementationOnce(read)
+    .mockImplementationOnce(() => new Promise(() => {}));
+
+  await press('Preview');
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 33 });
+});
+
+test('a failure to build the summary offers another try', async () => {
+  const { database } = await openExport();
+  jest.spyOn(database, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await press('Preview', 'Try again');
+
+  expect(getControl('Share PDF')).toBeTruthy();
+});

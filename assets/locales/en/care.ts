@@ -200,10 +200,10 @@ export const care = {
     shareHint: 'The PDF is not encrypted. Anyone who has it can read it.',
     buildFailedTitle: 'The summary couldn’t be made',
     buildFailedMessage: 'Your entries are unchanged. Try again, or choose fewer dates.',
-    shareFailed: 'The PDF couldn’t be made or shared. Check that this phone has free space, and try again.',
+    shareFailed: 'The PDF couldn’t be made or shared. Check your free space and try again.',
   },
   errors: {
-    checkFields: 'Not saved yet. Check the marked fields.',
+    checkFields: 'Check the marked fields.',
     tooLong: 'This is too long. Please shorten it.',
     dateRequired: 'Choose a date.',
     timeRequired: 'Choose a time.',

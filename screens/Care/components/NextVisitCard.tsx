@@ -58,7 +58,7 @@ export const NextVisitCard = ({ overview: { upcoming, waitingQuestionCount } }: 
       >
         {!isLargeText && tile}
         <View style={styles.text}>
-          <Text variant="section">{title}</Text>
+          <Text variant={isLargeText ? 'cardTitle' : 'section'}>{title}</Text>
           <Text variant="secondary">{subtitle}</Text>
         </View>
         <Icon icon={ChevronRight} color="secondaryText" size="medium" />
