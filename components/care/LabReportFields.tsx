@@ -13,7 +13,6 @@ import { LabRowEditor } from './LabRowEditor';
 
 export const BLANK_LAB_ROW: LabRow = { test: '', value: '', unit: '', range: '' };
 
-
 /** The date, draw time and rows of one report. It must be inside the FormProvider of a LabReportInput. */
 export const LabReportFields = () => {
   const { t } = useTranslation();
@@ -47,7 +46,7 @@ export const LabReportFields = () => {
           key={row.id}
           index={index}
           knownTests={knownTests}
-                    onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
       <FieldError message={rowsError} />

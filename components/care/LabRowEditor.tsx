@@ -17,7 +17,7 @@ type Props = {
   index: number;
   /** Earlier tests, whose names are suggested. */
   knownTests?: LabTest[];
-    onRemove?: () => void;
+  onRemove?: () => void;
 };
 
 /** One result. It must be inside the FormProvider of a LabReportInput. */
@@ -65,7 +65,7 @@ export const LabRowEditor = ({ index, knownTests = [], onRemove }: Props) => {
           </View>
         )}
       </View>
-            {renderField('test')}
+      {renderField('test')}
       {suggestions.length > 0 && (
         <ChipGroup>
           {suggestions.map((row) => (

@@ -70,7 +70,7 @@ export const transferOpenQuestions = async (
 };
 
 /** The first visit that lies after both `appointment` and `localNow`. */
-export const readFollowingAppointment = async (
+const readFollowingAppointment = async (
   sql: SqlExecutor,
   appointment: Appointment,
   localNow: LocalDateTime,
