@@ -1,5 +1,8 @@
 import { openApp } from './support/openApp';
 
+// Each test walks through the whole app.
+jest.setTimeout(300_000);
+
 const FIXTURES = 'cycle-conceive,today-pill,premium';
 
 /** The presses that open a screen or a sheet from the tabs, and those that return. */
@@ -9,7 +12,8 @@ const VISITS = [
   [['Routine', /^Pill, /], ['Back']],
   [['Add to your routine'], [/^(Back|Close)$/]],
   [['Calendar'], []],
-  [['Previous month', /^27 December/, 'Add to this day'], ['Close']],
+  [['Previous month', /^27 December/], []],
+  [['Add to this day'], ['Close']],
   [['Journal', /^Log /, 'Log other days'], ['Back']],
   [['Daily reminder'], ['Close']],
   [['New entry'], ['Back']],
