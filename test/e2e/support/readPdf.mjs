@@ -7,9 +7,11 @@ const pages = [];
 for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
   const page = await pdf.getPage(pageNumber);
   const { items } = await page.getTextContent();
+  // pdf.js inserts blank items between table cells, with widths that nothing on the page has.
+  const printedItems = items.filter(({ str }) => str.trim() !== '');
   pages.push({
     text: items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join(''),
-    rightEdge: Math.max(...items.map(({ transform, width }) => transform[4] + width)),
+    rightEdge: Math.max(...printedItems.map(({ transform, width }) => transform[4] + width)),
   });
 }
 process.stdout.write(JSON.stringify(pages));
