@@ -4,8 +4,10 @@ import { App } from '../App';
 import type { PreviewServices } from './createPreviewServices';
 import { Panel } from './panel/Panel';
 import { preparePreview } from './preparePreview';
+import { completeTextInputState } from './standIns/completeTextInputState';
 import './preview.css';
 
+completeTextInputState();
 const preparation = preparePreview();
 
 const Preview = () => {
