@@ -11,7 +11,6 @@ import { getCourseDay, getPlannedPeriod } from '../../../domain/schedule/phases'
 import type { DoseOverview, Occurrence, SourceSummary } from '../../../types/dose';
 import type { ScheduleContext } from '../../../types/schedule';
 import { formatInstant } from '../../../utils/describeOccurrence';
-import { joinParts } from '../../../utils/describeSchedule';
 import { countDaysBetween, joinDateTime } from '../../../utils/localDate';
 import { getSourceName } from '../../../utils/sourceName';
 
