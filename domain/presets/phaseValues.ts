@@ -167,6 +167,8 @@ export const readPhaseValues = (phase: Phase, allPhases: readonly Period[], pres
     ...readScheduleValues(schedule, rhythm),
   };
   if (rhythm === 'dailyCourse') values.times = values.times.flatMap(listCourseTimes);
+  // The time of the first dose comes first, because a course of one dose a day uses only that one.
+  if (rhythm === 'twiceDailyCourse' && values.times[1] === values.startTime) values.times.reverse();
   if (rhythm !== 'once' && values.anchorDate === values.startDate) values.anchorDate = null;
   return values;
 };

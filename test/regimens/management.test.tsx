@@ -1,34 +1,34 @@
 import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { loadDoseOverview } from '../../services/doses/loadDoseOverview';
-import { loadSourceSummaries } from '../../services/sources/loadSources';
 import type { Rhythm } from '../../types/sourceForm';
-import { getControl, pickDateTime, press, queryControls, setAppTime, typeText } from '../support/renderApp';
+import {
+  getControl,
+  pickDateTime,
+  press,
+  queryControls,
+  runInApp,
+  setAppTime,
+  typeText,
+} from '../support/renderApp';
 import {
   card,
   listDueDates,
   listHistory,
   listPendingTimes,
   openPreset,
+  renderMedication,
   renderRoutineTab,
   renderSourceDetail,
 } from './support';
 
 const now = '2027-01-12T07:00';
-const LAST_DAY = 'Last day \\(optional\\)';
 
 const renderPill = (rhythm: Rhythm, startDate: string) =>
   renderSourceDetail('Pill', { presetId: 'pill', phases: [{ rhythm, startDate }] });
 
 const renderRing = (startDate: string) =>
   renderSourceDetail('Ring', { presetId: 'ring', phases: [{ rhythm: 'break', startDate }] });
-
-const renderMedication = (dose: string, laterTime?: string) =>
-  renderSourceDetail(
-    'Sertraline',
-    { presetId: 'medication', values: { name: 'Sertraline' }, phases: [{ rhythm: 'daily', dose }] },
-    laterTime,
-  );
 
 describe('setup', () => {
   test('no pill regimen is preselected', async () => {
@@ -124,50 +124,6 @@ describe('setup', () => {
   });
 });
 
-describe('invalid schedules', () => {
-  test('a zero interval gets a message at the field and keeps what was typed', async () => {
-    await renderRoutineTab({ now });
-    await openPreset('Something else');
-    await typeText('Name', 'Eye drops');
-    await press('Next', 'At an interval');
-
-    await typeText('Days apart', '0');
-    await press('Next');
-
-    expect(screen.getByText(/from 1 to 999/)).toBeOnTheScreen();
-    await press('Back');
-    expect(screen.getByDisplayValue('Eye drops')).toBeOnTheScreen();
-  });
-
-  test('an end before the start gets a message until the start is corrected', async () => {
-    await renderRoutineTab({ now });
-    await openPreset('Testosterone', 'Gel');
-    await press('Next', 'Every day', 'Next');
-
-    await pickDateTime(LAST_DAY, '2027-01-10');
-    await press('Next');
-
-    expect(screen.getByText('The last day can’t be before the first.')).toBeOnTheScreen();
-    await pickDateTime('First day', '2027-01-01');
-    expect(screen.queryByText('The last day can’t be before the first.')).toBeNull();
-  });
-
-  test('overlapping phases get a message at the later start and are not saved', async () => {
-    const services = await renderMedication('2 mg');
-    await press('Plan phases', 'Edit phase 1');
-    await pickDateTime(LAST_DAY, '2027-01-20');
-    await press('Add a phase');
-    await typeText('Dose (optional)', '4 mg');
-
-    await pickDateTime('First day', '2027-01-18');
-    await press('Save');
-
-    expect(screen.getByText('Another phase is still running on this day.')).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('4 mg')).toBeOnTheScreen();
-    expect((await loadSourceSummaries(services))[0].source.phases).toHaveLength(1);
-  });
-});
-
 describe('editing', () => {
   test('a change from today keeps the earlier doses', async () => {
     const services = await renderMedication('2 mg', '2027-01-15T07:00');
@@ -222,6 +178,15 @@ describe('editing', () => {
       '2027-01-31',
     ]);
     expect([...upNext, ...anchorQuestions]).toEqual([]);
+  });
+
+  test('after travel, the form says which time zone its times are in', async () => {
+    const services = await renderMedication('');
+    await runInApp(() => services.clock.setTimeZone('America/New_York'));
+
+    await press(card('Dose and schedule'), 'Next');
+
+    expect(screen.getByText(/^Times are in Berlin time/)).toBeOnTheScreen();
   });
 
   test('a phase can be entered for the past', async () => {

@@ -37,6 +37,13 @@ export const renderSourceDetail = async (name: string, sample: PresetSample, now
   return services;
 };
 
+export const renderMedication = (dose: string, laterTime?: string) =>
+  renderSourceDetail(
+    'Sertraline',
+    { presetId: 'medication', values: { name: 'Sertraline' }, phases: [{ rhythm: 'daily', dose }] },
+    laterTime,
+  );
+
 const toLocalTime = (services: TestServices, instant: number) =>
   toLocalDateTime(instant, services.clock.getTimeZone());
 

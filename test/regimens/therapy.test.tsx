@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { loadSourceSummaries } from '../../services/sources/loadSources';
 import { listDates } from '../../utils/localDate';
 import { mountApp, pickDateTime, press, setAppTime, typeText } from '../support/renderApp';
 import {
@@ -9,11 +10,13 @@ import {
   listNotificationTexts,
   listPendingTimes,
   openPreset,
+  renderMedication,
   renderRoutineTab,
 } from './support';
 
 // 2027-01-12 is a Tuesday.
 const MORNING = '2027-01-12T07:00';
+const LAST_DAY = 'Last day \\(optional\\)';
 const NEUTRAL_TEXT = 'Rondel: Time for your reminder';
 
 const listDateRange = (startDate: string, endDate: string) => listDates({ startDate, endDate });
@@ -106,11 +109,11 @@ test('a three-phase taper goes from three sessions a day to one and then ends', 
   await press('Dilation');
   await pickDateTime('Surgery date \\(optional\\)', '2026-12-08');
   await press('Next', 'Every day', 'Add a time', 'Add a time');
-  await pickDateTime('Last day \\(optional\\)', '2027-01-14');
+  await pickDateTime(LAST_DAY, '2027-01-14');
   await press('Add a phase', 'Clear Time 2');
-  await pickDateTime('Last day \\(optional\\)', '2027-01-17');
+  await pickDateTime(LAST_DAY, '2027-01-17');
   await press('Add a phase', 'Clear Time 2');
-  await pickDateTime('Last day \\(optional\\)', '2027-01-20');
+  await pickDateTime(LAST_DAY, '2027-01-20');
   await press('Next', 'Save', 'Dilation, 3 times a day · phase 1 of 3');
   expect(screen.getByText('Week 6')).toBeOnTheScreen();
 
@@ -170,4 +173,48 @@ test('Doxy-PEP shows its last dose and has only the one reminder that the user s
 
   expect(times).toEqual(['2027-01-15T10:00']);
   expect((await listHistory(services)).map(({ date }) => date)).toEqual(['2027-01-12', '2027-01-15']);
+});
+
+describe('invalid schedules', () => {
+  test('a zero interval gets a message at the field and keeps what was typed', async () => {
+    await renderRoutineTab({ now: MORNING });
+    await openPreset('Something else');
+    await typeText('Name', 'Eye drops');
+    await press('Next', 'At an interval');
+
+    await typeText('Days apart', '0');
+    await press('Next');
+
+    expect(screen.getByText(/from 1 to 999/)).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByDisplayValue('Eye drops')).toBeOnTheScreen();
+  });
+
+  test('an end before the start gets a message until the start is corrected', async () => {
+    await renderRoutineTab({ now: MORNING });
+    await openPreset('Testosterone', 'Gel');
+    await press('Next', 'Every day', 'Next');
+
+    await pickDateTime(LAST_DAY, '2027-01-10');
+    await press('Next');
+
+    expect(screen.getByText('The last day can’t be before the first.')).toBeOnTheScreen();
+    await pickDateTime('First day', '2027-01-01');
+    expect(screen.queryByText('The last day can’t be before the first.')).toBeNull();
+  });
+
+  test('overlapping phases get a message at the later start and are not saved', async () => {
+    const services = await renderMedication('2 mg');
+    await press('Plan phases', 'Edit phase 1');
+    await pickDateTime(LAST_DAY, '2027-01-20');
+    await press('Add a phase');
+    await typeText('Dose (optional)', '4 mg');
+
+    await pickDateTime('First day', '2027-01-18');
+    await press('Save');
+
+    expect(screen.getByText('Another phase is still running on this day.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('4 mg')).toBeOnTheScreen();
+    expect((await loadSourceSummaries(services))[0].source.phases).toHaveLength(1);
+  });
 });

@@ -88,6 +88,7 @@ export const routineForm = {
   firstDay: 'First day',
   lastDay: 'Last day (optional)',
   timeNumber: 'Time {{timeNumber}}',
+  timeZoneHint: 'Times are in {{city}} time, which your reminders follow. You can change that in Settings.',
   addTime: 'Add a time',
   preview: 'Next dates',
   wasDue: 'Was due {{date}}',

@@ -16,6 +16,7 @@ import { useFormValues } from '../useFormValues';
 import { usePreview } from '../usePreview';
 import { DatePreview } from './DatePreview';
 import { PhaseEditor } from './PhaseEditor';
+import { TimeZoneHint } from './TimeZoneHint';
 
 export const PhasesStep = () => {
   const { t } = useTranslation();
@@ -87,6 +88,7 @@ export const PhasesStep = () => {
       <Hint
         text={t(kind.type === 'postOp' ? 'routine.form.phases.postOpHint' : 'routine.form.phases.hint')}
       />
+      <TimeZoneHint />
       <DatePreview occurrences={preview} today={today} />
     </>
   );

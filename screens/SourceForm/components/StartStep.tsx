@@ -15,6 +15,7 @@ import { DueDateFields } from './DueDateFields';
 import { IntervalStartFields } from './IntervalStartFields';
 import { FirstDayField, LastDayField } from './PeriodFields';
 import { TimeFields } from './TimeFields';
+import { TimeZoneHint } from './TimeZoneHint';
 
 export const StartStep = () => {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export const StartStep = () => {
         {!showsCourseStart && <TimeFields />}
         {supportsPhases(preset) && rhythm !== 'once' && <LastDayField />}
       </Card>
+      <TimeZoneHint />
       <DatePreview occurrences={preview} today={context.today} />
       <BreakHint />
     </>
