@@ -31,13 +31,14 @@ export type ScanSource = 'camera' | 'photo' | 'pdf';
 export type ScanFailureReason =
   'cameraDenied' | 'tooLarge' | 'tooManyPages' | 'passwordProtected' | 'unreadable' | 'noRows';
 
-export type RecognizedScan = {
-  status: 'recognized';
+export type ReportDraft = {
   /** None when the report shows no usable date, and two when its day and month could be swapped. */
   dates: LocalDate[];
   rows: ScannedRow[];
-  pages: RecognizedPage[];
 };
+
+/** `drafts` has one item for each visit in the file, and is never empty. */
+export type RecognizedScan = { status: 'recognized'; drafts: ReportDraft[]; pages: RecognizedPage[] };
 
 export type ScanResult =
   RecognizedScan | { status: 'cancelled' } | { status: 'failed'; reason: ScanFailureReason };

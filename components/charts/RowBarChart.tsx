@@ -32,7 +32,7 @@ export const RowBarChart = ({ rows, ...chart }: ChartProps & { rows: Row[] }) =>
       return (
         <G key={index}>
           <ChartLabel text={label} x={0} centerY={centerY} isStrong={isSelected} />
-          <Rect {...bar} width={getBarWidth(value)} fill={isSelected ? colors.accent : colors.track} />
+          <Rect {...bar} width={getBarWidth(value)} fill={colors.accent} opacity={isSelected ? 1 : 0.25} />
           <Rect {...bar} width={getBarWidth(part)} fill={colors.bleeding} />
           <ChartLabel
             text={String(value)}

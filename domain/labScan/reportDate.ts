@@ -47,9 +47,12 @@ const listLineDates = (line: PrintedLine, lineAbove?: PrintedLine): RankedDate[]
   );
 };
 
+const listDates = (lines: PrintedLine[]): RankedDate[] =>
+  lines.flatMap((line, index) => listLineDates(line, lines[index - 1]));
+
 /** The collection date, else the date of receipt, else that of the report, else the latest one. */
 export const findReportDate = (lines: PrintedLine[]): ReportDate => {
-  const dates = lines.flatMap((line, index) => listLineDates(line, lines[index - 1]));
+  const dates = listDates(lines);
   const [best] = dates
     .filter(({ rank }) => rank !== EXCLUDED_RANK)
     .sort(
@@ -69,3 +72,7 @@ export const findReportDate = (lines: PrintedLine[]): ReportDate => {
     ? { date: monthFirst, alternativeDate: dayFirst }
     : { date: dayFirst, alternativeDate: monthFirst };
 };
+
+/** The first reading of the date that is labelled as the day of collection. */
+export const findCollectionDate = (lines: PrintedLine[]): string | undefined =>
+  listDates(lines).find(({ rank }) => rank === 0)?.readings[0];

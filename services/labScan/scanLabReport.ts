@@ -1,5 +1,5 @@
 import { MAX_SCAN_BYTE_LENGTH } from '../../constants/scan';
-import { parseLabReport } from '../../domain/labScan/parseLabReport';
+import { parseLabReports } from '../../domain/labScan/parseLabReport';
 import type {
   RecognitionOptions,
   RecognizedScan,
@@ -32,12 +32,15 @@ const recognizeReport = async (
   if (byteLength > MAX_SCAN_BYTE_LENGTH) throw new ScanError('tooLarge', `byteLength=${byteLength}`);
   options.onProgress({ pageNumber: 1, pageCount: 1 });
   const pages = await services.textRecognizer.recognize(document, options);
-  const { date, alternativeDate, rows } = parseLabReport(pages);
-  if (rows.length === 0) throw new ScanError('noRows', `pageCount=${pages.length}`);
+  const reports = parseLabReports(pages);
+  if (reports.length === 0) throw new ScanError('noRows', `pageCount=${pages.length}`);
 
   const today = getLocalToday(services.clock);
-  const dates = [date, alternativeDate].flatMap((reading) => (reading && reading <= today ? [reading] : []));
-  return { status: 'recognized', dates, rows, pages };
+  const drafts = reports.map(({ date, alternativeDate, rows }) => ({
+    dates: [date, alternativeDate].flatMap((reading) => (reading && reading <= today ? [reading] : [])),
+    rows,
+  }));
+  return { status: 'recognized', drafts, pages };
 };
 
 const clearCopies = (services: Services): Promise<void> =>

@@ -211,6 +211,21 @@ describe('scanning', () => {
     expect(await loadLabReports(services, 10)).toMatchObject([{ date: '2027-01-02' }]);
   });
 
+  test('two visits in one file are reviewed and saved one after the other', async () => {
+    const pageTexts = [
+      'Collected: 2026-09-01\nTSH    1.8    mIU/L',
+      'Collected: 2027-01-04\nTSH    2.6    mIU/L',
+    ];
+    const services = await scanPhoto(async ({ textRecognizer }) => textRecognizer.setText(...pageTexts));
+
+    await press('Save 1 result', 'Save 1 result');
+
+    expect(await loadLabReports(services, 10)).toMatchObject([
+      { date: '2027-01-04', results: [{ value: '2.6' }] },
+      { date: '2026-09-01', results: [{ value: '1.8' }] },
+    ]);
+  });
+
   test('a denied camera offers the PDF pick', async () => {
     const { fileStore } = await scanPhoto(async ({ photoPicker }) => photoPicker.setCameraAllowed(false));
     expectText('The camera is off for Rondel');

@@ -39,6 +39,7 @@ export const scan = {
   },
   review: {
     title: 'Check the results',
+    titleOfSeveral: 'Report {{reportNumber}} of {{reportCount}}',
     hint: 'Compare values and decimal points with the page. Tap a result to find or change it.',
     dateMissing: 'No date was found on the report.',
     dateAmbiguous: 'Which date does the report mean?',

@@ -1,139 +1,35 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
-import { FormProvider, useFieldArray, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { FormDateTimeField, useErrorText } from '../../../components/care/FormFields';
-import { BLANK_LAB_ROW } from '../../../components/care/LabReportFields';
-import { LabRowEditor } from '../../../components/care/LabRowEditor';
-import { FieldError } from '../../../components/FieldError';
-import { Hint } from '../../../components/Hint';
-import { Screen, type ScreenScrollRef } from '../../../components/Screen';
-import { StackHeader } from '../../../components/StackHeader';
-import { labReportSchema } from '../../../domain/care/schemas';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useToast } from '../../../hooks/useOverlay';
-import { useRetainedForm } from '../../../hooks/useRetainedForm';
-import { useServiceAction } from '../../../hooks/useServiceAction';
-import { saveLabResults } from '../../../services/care/labs';
-import { SPACING } from '../../../theme/tokens';
-import type { LabReportInput, LabRow } from '../../../types/care';
-import type { RecognizedScan, RowLocation } from '../../../types/scan';
-import { ReviewDate } from './ReviewDate';
-import { ReviewRow } from './ReviewRow';
-import { SourceViewer } from './SourceViewer';
+import { useRetainedState } from '../../../hooks/useRetainedState';
+import type { RecognizedScan } from '../../../types/scan';
+import { DraftReview } from './DraftReview';
 
-/** A row that the user added has no location. */
-type ReviewValues = Omit<LabReportInput, 'rows'> & { rows: (LabRow & Partial<RowLocation>)[] };
-
-export const ScanReview = ({ scan }: { scan: RecognizedScan }) => {
+/** Goes through the reports of one file, and leaves the screen after the last. */
+export const ScanReview = ({ scan: { drafts, pages } }: { scan: RecognizedScan }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const { runAction, isRunning } = useServiceAction();
   const releaseGuard = useDiscardGuard(true);
-  const scrollRef = useRef<ScreenScrollRef>(null);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const [pageIndex, setPageIndex] = useState(scan.rows[0]?.pageIndex ?? 0);
+  const [draftIndex, setDraftIndex] = useRetainedState('draftIndex', 0);
+  const draft = drafts[draftIndex];
+  if (!draft) return null;
 
-  const [date = '', alternativeDate] = scan.dates;
-  const form = useForm<ReviewValues>({
-    defaultValues: { date: alternativeDate ? '' : date, drawTime: null, rows: scan.rows },
-    resolver: yupResolver(labReportSchema),
-  });
-  useRetainedForm('scanReview', form);
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'rows' });
-  const rowsError = useErrorText(form.formState.errors.rows?.root ?? form.formState.errors.rows);
-  const selectedRow = selectedIndex === null ? undefined : fields[selectedIndex];
-
-  const selectRow = (index: number) => {
-    setSelectedIndex(index);
-    setPageIndex(fields[index]?.pageIndex ?? pageIndex);
+  const showNextDraft = () => {
+    if (draftIndex < drafts.length - 1) return setDraftIndex(draftIndex + 1);
+    releaseGuard();
+    navigation.goBack();
   };
 
-  const removeRow = (index: number) => {
-    setSelectedIndex(null);
-    remove(index);
-  };
-
-  const addRow = () => {
-    append(BLANK_LAB_ROW);
-    setSelectedIndex(fields.length);
-  };
-
-  const save = (values: ReviewValues) =>
-    runAction(async (services) => {
-      await saveLabResults(services, values, { source: 'scan' });
-      showToast({ message: t('scan.review.saved') });
-      releaseGuard();
-      navigation.goBack();
-    });
-
-  const showFirstError = (errors: FieldErrors<ReviewValues>) => {
-    const invalidIndex = fields.findIndex((_row, index) => errors.rows?.[index]);
-    if (errors.date) scrollRef.current?.scrollTo({ y: 0 });
-    else if (invalidIndex !== -1) selectRow(invalidIndex);
-    showToast({ message: t('scan.review.fixFirst'), isError: true });
-  };
-
-  const header = (
-    <>
-      <StackHeader title={t('scan.review.title')} />
-      <SourceViewer
-        scan={scan}
-        pageIndex={pageIndex}
-        highlight={selectedRow?.pageIndex === pageIndex ? selectedRow.box : undefined}
-        onNextPage={() => setPageIndex((pageIndex + 1) % scan.pages.length)}
-      />
-    </>
-  );
-
-  const footer = (
-    <>
-      <FieldError message={rowsError} />
-      <Button
-        label={t('scan.review.save', { count: fields.length })}
-        isBusy={isRunning}
-        onPress={() => void form.handleSubmit(save, showFirstError)()}
-      />
-    </>
-  );
-
+  const hasSeveral = drafts.length > 1;
+  const position = { reportNumber: draftIndex + 1, reportCount: drafts.length };
   return (
-    <FormProvider {...form}>
-      <Screen header={header} footer={footer} scrollRef={scrollRef}>
-        <Hint text={t('scan.review.hint')} />
-        <ReviewDate dates={scan.dates} />
-        {fields.map(({ id }, index) =>
-          index === selectedIndex ? (
-            <View
-              key={id}
-              onLayout={({ nativeEvent }) =>
-                scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.lg })
-              }
-            >
-              <LabRowEditor index={index} onRemove={() => removeRow(index)} />
-            </View>
-          ) : (
-            <ReviewRow key={id} index={index} onPress={() => selectRow(index)} />
-          ),
-        )}
-        <Button label={t('care.labs.addRow')} icon={Plus} variant="tonal" onPress={addRow} />
-        <Card>
-          <FormDateTimeField
-            control={form.control}
-            name="drawTime"
-            mode="time"
-            label={t('care.labs.drawTime')}
-            hint={t('care.labs.drawTimeHint')}
-            isOptional
-          />
-        </Card>
-      </Screen>
-    </FormProvider>
+    <DraftReview
+      key={draftIndex}
+      title={hasSeveral ? t('scan.review.titleOfSeveral', position) : t('scan.review.title')}
+      draft={draft}
+      pages={pages}
+      onSaved={showNextDraft}
+      onSkip={hasSeveral ? showNextDraft : undefined}
+    />
   );
 };

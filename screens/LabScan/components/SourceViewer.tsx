@@ -12,10 +12,11 @@ import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { createStyleHook } from '../../../theme/useTheme';
-import type { Box, RecognizedScan } from '../../../types/scan';
+import type { Box, RecognizedPage, ScannedRow } from '../../../types/scan';
 
 type Props = {
-  scan: RecognizedScan;
+  pages: RecognizedPage[];
+  rows: ScannedRow[];
   pageIndex: number;
   /** The selected result's box on the page. */
   highlight: Box | undefined;
@@ -24,10 +25,11 @@ type Props = {
 
 const HEIGHT = { normal: 168, besideKeyboard: 64 };
 const MARGIN = SPACING.md;
-const ZOOM_FACTOR = 2;
+const MIN_ZOOM_FACTOR = 2;
+const MIN_ZOOMED_ROW_HEIGHT = 14;
 
 /** The scanned page, fitted to its table and scrolled to the selected result. */
-export const SourceViewer = ({ scan: { pages, rows }, pageIndex, highlight, onNextPage }: Props) => {
+export const SourceViewer = ({ pages, rows, pageIndex, highlight, onNextPage }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, onLayout } = useMeasuredWidth(320);
@@ -39,7 +41,9 @@ export const SourceViewer = ({ scan: { pages, rows }, pageIndex, highlight, onNe
   const { imageUri, width: pageWidth = 1, height: pageHeight = 1 } = pages[pageIndex] ?? {};
   const rowBoxes = rows.filter((row) => row.pageIndex === pageIndex).map(({ box }) => box);
   const table = rowBoxes.length > 0 ? mergeBoxes(rowBoxes) : { x: 0, y: 0, width: pageWidth, height: 0 };
-  const scale = ((width - 2 * MARGIN) / Math.max(table.width, pageWidth / 2)) * (isZoomed ? ZOOM_FACTOR : 1);
+  const fittedScale = (width - 2 * MARGIN) / Math.max(table.width, pageWidth / 2);
+  const legibleScale = MIN_ZOOMED_ROW_HEIGHT / Math.min(pageHeight, ...rowBoxes.map((box) => box.height));
+  const scale = isZoomed ? Math.max(MIN_ZOOM_FACTOR * fittedScale, legibleScale) : fittedScale;
   const height = isKeyboardVisible ? HEIGHT.besideKeyboard : HEIGHT.normal;
   const scrollX = Math.max(0, table.x * scale - MARGIN);
   const scrollY = Math.max(

@@ -22,7 +22,7 @@ test('a scan needs Premium', async () => {
 });
 
 test('a scan saves nothing', async () => {
-  expect((await scan('camera')).rows).toHaveLength(2);
+  expect((await scan('camera')).drafts[0].rows).toHaveLength(2);
   expect(await loadLabReports(services, 10)).toEqual([]);
 });
 
@@ -53,5 +53,18 @@ test('a scan that is cancelled while reading leaves no copy', async () => {
 test('a reading of the date that lies in the future is dropped', async () => {
   services.textRecognizer.setText('Collected: 1/5/2027\nTSH    1.8    mIU/L');
 
-  expect((await scan('photo')).dates).toEqual(['2027-01-05']);
+  expect((await scan('photo')).drafts[0].dates).toEqual(['2027-01-05']);
+});
+
+test('a page with another collection date starts a new report', async () => {
+  services.textRecognizer.setText(
+    'Collected: 2026-09-01\nTSH    1.8    mIU/L',
+    'Reported: 2026-09-03\nLH    4.1    IU/L',
+    'Collected: 2027-01-04\nTSH    2.6    mIU/L',
+  );
+
+  expect((await scan('photo')).drafts).toMatchObject([
+    { dates: ['2026-09-01'], rows: [{ value: '1.8' }, { value: '4.1' }] },
+    { dates: ['2027-01-04'], rows: [{ value: '2.6', pageIndex: 2 }] },
+  ]);
 });
