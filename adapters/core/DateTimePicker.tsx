@@ -7,20 +7,21 @@ import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../theme/useTheme';
 import type { DateTimePickerProps } from '../../types/dependencies/core';
-import { createLocalTime, fromSystemDate, toSystemDate } from '../../utils/localDate';
+import { clock } from './device';
+import { fromPickerDate, toPickerDate } from './pickerDates';
 
-/** A date without a daylight saving transition, on which every time exists. */
-const TIME_REFERENCE_DATE = '2020-01-15';
-
-const getNativeProps = ({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) => ({
-  mode,
-  value: mode === 'date' ? toSystemDate(value) : new Date(`${TIME_REFERENCE_DATE}T${value}:00`),
-  minimumDate: minimumDate ? toSystemDate(minimumDate) : undefined,
-  maximumDate: maximumDate ? toSystemDate(maximumDate) : undefined,
-});
+const getNativeProps = ({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) => {
+  const zone = clock.getTimeZone();
+  return {
+    mode,
+    value: toPickerDate(mode, value, zone),
+    minimumDate: minimumDate ? toPickerDate('date', minimumDate, zone) : undefined,
+    maximumDate: maximumDate ? toPickerDate('date', maximumDate, zone) : undefined,
+  };
+};
 
 const toLocalValue = (mode: DateTimePickerProps['mode'], date: Date): string =>
-  mode === 'date' ? fromSystemDate(date) : createLocalTime(date.getHours(), date.getMinutes());
+  fromPickerDate(mode, date, clock.getTimeZone());
 
 /** The declarative Android component reopens its dialog on each render, so this uses the imperative API. */
 const AndroidPicker = (props: DateTimePickerProps) => {
