@@ -2,23 +2,36 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { FileStore } from '../../types/files';
 
 const OUTPUT_DIRECTORY_NAME = 'Output';
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 /** This app's output, and the cache directories of the Expo modules that copy or create files. */
 const TEMPORARY_DIRECTORY_NAMES = [
   OUTPUT_DIRECTORY_NAME,
   'Print',
   'ImagePicker',
   'ImageManipulator',
-  'DocumentPicker',
+  PICKER_DIRECTORY_NAME,
 ];
+
+const moveToPickerDirectory = (file: File): void => {
+  const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME, randomUUID());
+  directory.create({ intermediates: true });
+  file.moveSync(directory);
+};
 
 export const fileStore: FileStore = {
   pickFile: async (mimeTypes) => {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    // iOS hands over a copy in tmp/. The library would copy it again and leave it there.
+    const isSystemCopy = Platform.OS === 'ios';
+    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: !isSystemCopy });
     const asset = assets?.[0];
-    return asset ? { uri: asset.uri, name: asset.name, byteLength: new File(asset.uri).size } : null;
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    if (isSystemCopy) moveToPickerDirectory(file);
+    return { uri: file.uri, name: asset.name, byteLength: file.size };
   },
 
   readBytes: ({ uri }) => new File(uri).bytes(),
