@@ -70,7 +70,8 @@ export const createWebDavDirectory = (
       const response = await fetch(url + name, {
         method,
         body,
-        headers: { ...HEADERS_BY_METHOD[method], Authorization: authorization },
+        // A copy in the phone's HTTP cache would outlive Delete all data.
+        headers: { ...HEADERS_BY_METHOD[method], Authorization: authorization, 'Cache-Control': 'no-store' },
         credentials: 'omit',
         // A redirect could send the password to another host, or over plain HTTP.
         redirect: 'manual',

@@ -54,6 +54,18 @@ beforeAll(async () => {
 
 afterAll(() => servers.forEach((server) => server.close().closeAllConnections()));
 
+test('a request forbids caching', async () => {
+  const cacheControlHeaders = [];
+  const url = await startServer((request, response) => {
+    cacheControlHeaders.push(request.headers['cache-control']);
+    response.end();
+  });
+
+  await openStore(url).get(BLOB);
+
+  expect(cacheControlHeaders).toEqual(['no-store']);
+});
+
 describe('a real WebDAV server', () => {
   test('get returns the bytes that put wrote', async () => {
     const store = openStore(await createDirectory());
