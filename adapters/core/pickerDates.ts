@@ -13,7 +13,8 @@ const REFERENCE_DATE = '2020-01-15';
 const REFERENCE_TIME = '12:00';
 
 export const toPickerDate = (mode: Mode, value: string, zone: TimeZone): Date => {
-  const dateTime = mode === 'date' ? joinDateTime(value, REFERENCE_TIME) : joinDateTime(REFERENCE_DATE, value);
+  const dateTime =
+    mode === 'date' ? joinDateTime(value, REFERENCE_TIME) : joinDateTime(REFERENCE_DATE, value);
   return new Date(toInstant(dateTime, zone));
 };
 
