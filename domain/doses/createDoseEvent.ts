@@ -1,9 +1,10 @@
-import { GRACE_HOURS, STEP_IDS } from '../../constants/schedule';
+import { STEP_IDS } from '../../constants/schedule';
 import type { DoseDetails, DoseEvent, DoseOutcome, DoseSlot } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Instant } from '../../types/time';
-import { MILLISECONDS_PER_HOUR, toLocalDate } from '../../utils/timeZone';
+import { toLocalDate } from '../../utils/timeZone';
 import { getDueFields, toSlot } from '../schedule/createOccurrence';
+import { isWithinGracePeriod } from '../schedule/isWithinGracePeriod';
 
 export type Outcome = Partial<DoseDetails> &
   ({ status: 'done'; doneAt: Instant } | { status: Exclude<DoseOutcome, 'done'> });
@@ -28,8 +29,7 @@ export const createDoseEvent = (slot: DoseSlot, outcome: Outcome, context: Sched
 
   const { doneAt, site = null, durationMinutes = null } = outcome;
   const date = slot.cadence === 'daily' ? slot.dueDate : toLocalDate(doneAt, context.timeZone);
-  const isOnTime =
-    date === slot.dueDate || Math.abs(doneAt - slot.dueAt) <= GRACE_HOURS * MILLISECONDS_PER_HOUR;
+  const isOnTime = date === slot.dueDate || isWithinGracePeriod(slot.dueAt, doneAt);
   // The first dose of a course has no schedule: it is due when it is taken.
   const dueFields = isFirstOfCourse(slot) ? getDueFields(doneAt, context) : {};
   return { ...event, ...dueFields, date, doneAt, site, durationMinutes, isAnchorConfirmed: isOnTime };
