@@ -4,5 +4,4 @@ export const MAX_BACKUP_JSON_BYTE_LENGTH = 100 * BYTES_PER_MEGABYTE;
 export const BACKUP_MIME_TYPE = 'application/octet-stream';
 export const BACKUP_DEBOUNCE_MILLISECONDS = 10_000;
 export const BACKUP_TIMEOUT_MILLISECONDS = 45_000;
-export const MILLISECONDS_PER_DAY = 86_400_000;
-export const MILLISECONDS_PER_WEEK = 7 * MILLISECONDS_PER_DAY;
+export { MILLISECONDS_PER_DAY } from './time';

@@ -1,5 +1,6 @@
 import type { Dataset } from '../types/backup';
 import type { SqlExecutor } from '../types/sql';
+import { getSum } from '../utils/statistics';
 import { listColumnNames, listSchemaObjects, quoteIdentifier } from './dataset';
 import { NewerSchemaError } from './errors';
 import { insertRows } from './insertRows';
@@ -35,7 +36,7 @@ const insertTables = async (sql: SqlExecutor, { tables }: Dataset, { onProgress 
   // The dataset already contains the rows that triggers derived.
   const triggers = await dropSchemaObjects(sql, 'trigger');
 
-  const totalRowCount = Object.values(tables).reduce((sum, { rows }) => sum + rows.length, 0);
+  const totalRowCount = getSum(Object.values(tables).map(({ rows }) => rows.length));
   let insertedRowCount = 0;
   for (const [tableName, { columns, rows }] of Object.entries(tables)) {
     assertSameNames(`columns of table=${tableName}`, columns, await listColumnNames(sql, tableName));

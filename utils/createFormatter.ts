@@ -34,10 +34,13 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+/** The style that replaces each one for a date in another year. */
+const OTHER_YEAR_STYLES = { short: 'medium', shortWithWeekday: 'medium', longWithWeekday: 'full' } as const;
+
 export type Formatter = DisplayLocale & {
   formatDate(date: LocalDate, style?: DateStyle): string;
   /** Adds the year only when it differs from the year of `today`. */
-  formatNearDate(date: LocalDate, today: LocalDate): string;
+  formatNearDate(date: LocalDate, today: LocalDate, style?: keyof typeof OTHER_YEAR_STYLES): string;
   formatMonth(month: LocalMonth): string;
   formatWeekday(weekday: Weekday, style: 'weekday' | 'shortWeekday'): string;
   formatTime(time: LocalTime): string;
@@ -62,8 +65,8 @@ export const createFormatter = (locale: DisplayLocale): Formatter => {
   return {
     ...locale,
     formatDate,
-    formatNearDate: (date, today) =>
-      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
+    formatNearDate: (date, today, style = 'short') =>
+      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? style : OTHER_YEAR_STYLES[style]),
     formatMonth: (month) => formatDate(`${month}-01`, 'monthAndYear'),
     // 2023-01-01 is a Sunday.
     formatWeekday: (weekday, style) => formatDate(`2023-01-0${weekday + 1}`, style),

@@ -3,7 +3,8 @@ import type { DayCount, DoseEvent, Occurrence } from '../types/dose';
 import type { Instant, LocalDate, TimeZone } from '../types/time';
 import type { Formatter } from './createFormatter';
 import { joinParts } from './describeSchedule';
-import { addLocalDays, countDaysBetween, getTimePart } from './localDate';
+import { getRelativeDayName } from './getRelativeDayName';
+import { countDaysBetween, getTimePart } from './localDate';
 import { toLocalDate, toLocalDateTime } from './timeZone';
 
 /** Instants are shown in the device's zone, so that they match the clock that the user sees. */
@@ -17,12 +18,7 @@ export const formatRelativeDate = (
   date: LocalDate,
   today: LocalDate,
   { t, formatter }: DoseTextContext,
-): string => {
-  if (date === today) return t('common.today');
-  if (date === addLocalDays(today, -1)) return t('common.yesterday');
-  if (date === addLocalDays(today, 1)) return t('common.tomorrow');
-  return formatter.formatNearDate(date, today);
-};
+): string => getRelativeDayName(date, today, t) ?? formatter.formatNearDate(date, today);
 
 export const formatInstant = (instant: Instant, context: DoseTextContext): string => {
   const { deviceTimeZone, now } = context;

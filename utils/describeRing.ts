@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { DAYS_PER_WEEK } from '../constants/time';
 import type {
   CycleRing,
   DayRing,
@@ -19,7 +20,6 @@ export type RingText = { caption: string | null; value: string; detail: string |
 
 export type RingTextContext = { t: TFunction; formatter: Formatter; bleedingTerm: string };
 
-const DAYS_PER_WEEK = 7;
 const MIN_DAYS_AS_WEEKS = 14;
 const MAX_DAYS_AS_WEEKS = 120;
 

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { CyclicSchedule, IntervalSchedule, Phase, Schedule } from '../types/schedule';
 import type { SourceType } from '../types/source';
 import type { Weekday } from '../types/time';
 import type { Formatter } from './createFormatter';
 import {
-  DAYS_PER_WEEK,
   getIntervalCounts,
   getRhythm,
   getStepDayRange,
@@ -15,7 +15,7 @@ import {
 export const joinParts = (parts: readonly (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export const sortWeekdays = (weekdays: readonly Weekday[], firstWeekday: Weekday): Weekday[] => {
+const sortWeekdays = (weekdays: readonly Weekday[], firstWeekday: Weekday): Weekday[] => {
   const getPosition = (weekday: Weekday) => (weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return [...weekdays].sort((first, second) => getPosition(first) - getPosition(second));
 };

@@ -1,11 +1,10 @@
 import { MAX_CONTINUOUS_PACK_DAYS } from '../constants/presets';
+import { DAYS_PER_WEEK } from '../constants/time';
 import type { CyclicSchedule, IntervalSchedule, Schedule } from '../types/schedule';
 import type { SourceType } from '../types/source';
 import type { IntervalUnit, Rhythm } from '../types/sourceForm';
 import type { LocalTime, Weekday } from '../types/time';
 import { addLocalDays, getWeekday } from './localDate';
-
-export const DAYS_PER_WEEK = 7;
 
 export const isPackType = (type: SourceType): type is 'pill' | 'ring' | 'patch' =>
   type === 'pill' || type === 'ring' || type === 'patch';

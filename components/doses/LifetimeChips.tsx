@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { MONTHS_PER_YEAR } from '../../constants/time';
 import type { LocalDate } from '../../types/time';
 import { addLocalMonths } from '../../utils/localDate';
 import { Chip, ChipGroup } from '../Chip';
 
 const YEAR_COUNTS = [1, 3, 5, 8, 10];
-const MONTHS_PER_YEAR = 12;
 
 type Props = { fromDate: LocalDate; value: LocalDate | null; onChange: (date: LocalDate) => void };
 

@@ -15,11 +15,10 @@ export const HistoryCard = ({ occurrence, context }: Props) => {
   const textContext = useDoseText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { date, event } = occurrence;
-  const isThisYear = date.slice(0, 4) === context.today.slice(0, 4);
   return (
     <>
       <ListCard
-        title={textContext.formatter.formatDate(date, isThisYear ? 'shortWithWeekday' : 'medium')}
+        title={textContext.formatter.formatNearDate(date, context.today, 'shortWithWeekday')}
         subtitle={describeOccurrence(occurrence, context.today, null, textContext)}
         trailing={event && <DoseStatusIcon outcome={event.status} replacesButton={false} />}
         onPress={() => setIsSheetOpen(true)}

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_WEEK } from '../../constants/backup';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_WEEK } from '../../constants/time';
 import type { Instant } from '../../types/time';
 
 /**

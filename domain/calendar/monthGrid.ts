@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR, WEEKDAYS } from '../../constants/time';
 import type { LocalDate, LocalMonth, Weekday } from '../../types/time';
 import {
   addLocalMonths,
@@ -8,13 +9,11 @@ import {
   listDates,
 } from '../../utils/localDate';
 
-const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
-
 export const shiftMonth = (month: LocalMonth, monthCount: number): LocalMonth =>
   getMonthPart(addLocalMonths(`${month}-01`, monthCount));
 
 export const listMonthsOfYear = (year: number): LocalMonth[] =>
-  Array.from({ length: 12 }, (_, index) => getMonthPart(createLocalDate(year, index + 1, 1)));
+  Array.from({ length: MONTHS_PER_YEAR }, (_, index) => getMonthPart(createLocalDate(year, index + 1, 1)));
 
 export const listWeekdays = (firstWeekday: Weekday): Weekday[] => [
   ...WEEKDAYS.slice(firstWeekday),
@@ -26,10 +25,8 @@ export const listMonthWeeks = (month: LocalMonth, firstWeekday: Weekday): (Local
   const range = getMonthRange(month);
   const dates = listDates(range);
   const leadingCellCount = listWeekdays(firstWeekday).indexOf(getWeekday(range.startDate));
-  const weekCount = Math.ceil((leadingCellCount + dates.length) / WEEKDAYS.length);
+  const weekCount = Math.ceil((leadingCellCount + dates.length) / DAYS_PER_WEEK);
   return Array.from({ length: weekCount }, (_, weekIndex) =>
-    WEEKDAYS.map(
-      (columnIndex) => dates[weekIndex * WEEKDAYS.length + columnIndex - leadingCellCount] ?? null,
-    ),
+    WEEKDAYS.map((columnIndex) => dates[weekIndex * DAYS_PER_WEEK + columnIndex - leadingCellCount] ?? null),
   );
 };

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../../constants/time';
 import type { Appointment, CheckupSeriesKey, DoseGap, LabRow } from '../../types/care';
 import type { LocalDate, LocalDateTime } from '../../types/time';
 import type { Formatter } from '../../utils/createFormatter';
 import { joinParts } from '../../utils/describeSchedule';
-import { countDaysBetween, getDatePart, getTimePart } from '../../utils/localDate';
+import { getRelativeDayName } from '../../utils/getRelativeDayName';
+import { getDatePart, getTimePart } from '../../utils/localDate';
 import { getSourceName } from '../../utils/sourceName';
-
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 
 export const getAppointmentLabel = ({ label }: Pick<Appointment, 'label'>, t: TFunction): string =>
   label || t('care.appointments.single');
@@ -15,13 +14,8 @@ export const getAppointmentLabel = ({ label }: Pick<Appointment, 'label'>, t: TF
 export const countOpenQuestions = ({ questions }: Appointment): number =>
   questions.filter(({ isAsked }) => !isAsked).length;
 
-const describeDay = (date: LocalDate, today: LocalDate, t: TFunction, formatter: Formatter): string => {
-  const dayOffset = countDaysBetween(today, date);
-  if (dayOffset === 0) return t('common.today');
-  if (dayOffset === 1) return t('common.tomorrow');
-  if (dayOffset === -1) return t('common.yesterday');
-  return formatter.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'shortWithWeekday' : 'medium');
-};
+const describeDay = (date: LocalDate, today: LocalDate, t: TFunction, formatter: Formatter): string =>
+  getRelativeDayName(date, today, t) ?? formatter.formatNearDate(date, today, 'shortWithWeekday');
 
 /** "Tomorrow at 10:00". */
 export const describeDateTime = (

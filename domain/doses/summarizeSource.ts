@@ -1,4 +1,5 @@
 import { MAX_ADDITIONAL_DOSE_COUNT } from '../../constants/schedule';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { DayCount, DoseEvent, Occurrence, SourceHistory, SourceSummary } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source } from '../../types/source';
@@ -19,8 +20,6 @@ import {
 import { isFirstOfCourse } from './createDoseEvent';
 import { listUpcomingOccurrences } from './currentOccurrences';
 import { countRemainingDoses, isSupplyLow } from './supply';
-
-const DAYS_PER_WEEK = 7;
 
 /** The last change that the schedule placed before `source` was added. Rolling and one-time schedules imply none. */
 const findAssumedChangeDate = (source: Source, context: ScheduleContext): LocalDate | null => {

@@ -1,8 +1,6 @@
+import { MILLISECONDS_PER_DAY } from '../../constants/time';
 import type { PremiumStatus, StorePurchase } from '../../types/billing';
 import type { Instant } from '../../types/time';
-import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
-
-const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
 
 /** Covers a renewal that happens while the phone is offline. */
 const RENEWAL_ALLOWANCE_DAYS = 3;

@@ -1,8 +1,8 @@
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { CyclicSchedule, DoseAction, Schedule, ScheduleStep } from '../../types/schedule';
 import type { SourceDetails } from '../../types/source';
 import type { PhaseValues, Rhythm } from '../../types/sourceForm';
 import { getWeekday } from '../../utils/localDate';
-import { DAYS_PER_WEEK } from '../../utils/scheduleShape';
 
 export type SourceKind = Pick<SourceDetails, 'type' | 'form'>;
 

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '../../constants/time';
 import type {
   DayRing,
   HotFlashRing,
@@ -23,7 +24,6 @@ const DOT_RADIUS_RATIO = 0.36;
 const OFF_DOT_RADIUS = 4;
 const BAND_PADDING = 4.5;
 const ARC_WIDTH = 17;
-const MINUTES_PER_DAY = 24 * 60;
 
 const ARC_COLOR_BY_MARK: Partial<Record<RingMark, RingColor>> = {
   bleeding: 'bleeding',

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '../../constants/time';
 import type { CycleOverview } from '../../types/cycle';
 import type { DoseOverview, Occurrence, SourceSummary } from '../../types/dose';
 import type { CourseRing, EmptyRing, InactiveRing, IntervalRing, RingModel } from '../../types/ring';
@@ -15,8 +16,6 @@ export type RingInput = {
   /** Null unless the life stage is menopause. */
   hotFlashTimes: LocalTime[] | null;
 };
-
-const DAYS_PER_WEEK = 7;
 
 const isContraceptive = ({ source }: SourceSummary): boolean => source.purpose === 'contraception';
 

@@ -1,3 +1,4 @@
+import { HOURS_PER_DAY } from '../../constants/time';
 import type { DayRing, HotFlashRing, RingMark, RingModel } from '../../types/ring';
 import type { SnapshotDot, SnapshotRing } from '../../types/snapshot';
 import type { LocalDate } from '../../types/time';
@@ -8,7 +9,6 @@ import type { SnapshotContext } from './snapshotContext';
 /** A widget has no room for more dots, so a longer ring is scaled to DEFAULT_DOT_COUNT. */
 const MAX_DOT_COUNT = 35;
 const DEFAULT_DOT_COUNT = 28;
-const HOURS_PER_DAY = 24;
 
 /** Dose records are left out: a snapshot cannot know the taps that happen after it is built. */
 const DOT_BY_MARK: Partial<Record<RingMark, SnapshotDot>> = {

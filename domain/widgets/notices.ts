@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { MOOD_LEVELS } from '../../constants/journal';
 import type { Snapshot, SnapshotLabels, SnapshotTimeline } from '../../types/snapshot';
 import type { Instant } from '../../types/time';
 import type { SnapshotStyle } from '../../types/widget';
@@ -6,7 +7,6 @@ import { createBlankRing } from './createSnapshotRing';
 
 export type NoticeReason = 'off' | 'outOfDate' | 'lapsed';
 
-const MOOD_LEVELS = [1, 2, 3, 4, 5] as const;
 const PAIN_LEVEL_COUNT = 11;
 
 export const createLabels = (t: TFunction, style: SnapshotStyle): SnapshotLabels => ({

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MILLISECONDS_PER_WEEK } from '../../constants/backup';
+import { MILLISECONDS_PER_WEEK } from '../../constants/time';
 import { loadSyncCode } from '../../services/backup/backupSettings';
 import { runBackup } from '../../services/backup/runBackup';
 import { setPin } from '../../services/lock/lockSettings';

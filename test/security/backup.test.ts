@@ -1,8 +1,5 @@
-import {
-  BACKUP_DEBOUNCE_MILLISECONDS,
-  MILLISECONDS_PER_DAY,
-  MILLISECONDS_PER_WEEK,
-} from '../../constants/backup';
+import { BACKUP_DEBOUNCE_MILLISECONDS } from '../../constants/backup';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_WEEK } from '../../constants/time';
 import { formatBackupFileName } from '../../domain/backup/fileName';
 import { changeBackupTarget, disableBackup } from '../../services/backup/backupSettings';
 import { loadBackupOverview } from '../../services/backup/loadBackupOverview';

@@ -2,6 +2,7 @@ import type { getDocument, PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { MAX_SCAN_PAGE_COUNT } from '../../../constants/scan';
 import type { ScanProgress, TextPage } from '../../../types/scan';
 import { ScanError } from '../../../utils/ScanError';
+import { getSum } from '../../../utils/statistics';
 import { readTextLayer } from './readTextLayer';
 
 /** `lines` is empty when the page is a scan that needs recognition. */
@@ -28,7 +29,7 @@ const readPage = async (pdf: PDFDocumentProxy, pageNumber: number): Promise<PdfP
   const { width, height } = page.getViewport({ scale: 1 });
   const scale = LONG_SIDE_PIXELS / Math.max(width, height);
   const textPage = await readTextLayer(page, scale);
-  const textLength = textPage.lines.flat().reduce((sum, { text }) => sum + text.length, 0);
+  const textLength = getSum(textPage.lines.flat().map(({ text }) => text.length));
   return {
     ...textPage,
     lines: textLength < MIN_TEXT_LAYER_LENGTH ? [] : textPage.lines,

@@ -4,12 +4,11 @@ import { Card } from '../../../components/Card';
 import { FormDateTimeField } from '../../../components/care/FormFields';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { CHECKUP_INTERVAL_MONTHS, CHECKUP_REMINDER_TIME } from '../../../constants/care';
+import { MONTHS_PER_YEAR } from '../../../constants/time';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { CheckupInput } from '../../../types/care';
 import type { LocalDate } from '../../../types/time';
 import { addLocalMonths } from '../../../utils/localDate';
-
-const MONTHS_PER_YEAR = 12;
 
 /** The shortcuts count from `baseDate`. */
 type Props = { baseDate: LocalDate };

@@ -21,7 +21,7 @@ export const JournalDaySection = memo(function JournalDaySection({ day, onOpenSh
   const getTitle = () => {
     if (date === today) return t('common.today');
     if (date === addLocalDays(today, -1)) return t('common.yesterday');
-    return formatter.formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'longWithWeekday' : 'full');
+    return formatter.formatNearDate(date, today, 'longWithWeekday');
   };
 
   return (

@@ -5,12 +5,12 @@ import { IconTile } from '../../../components/IconTile';
 import { describeStatus } from '../../../components/sources/describeStatus';
 import { getSourceAppearance } from '../../../components/sources/sourceAppearance';
 import { Text } from '../../../components/Text';
+import { DAYS_PER_WEEK } from '../../../constants/time';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useTheme';
 import { describeSchedule, joinParts } from '../../../utils/describeSchedule';
 import { countDaysBetween } from '../../../utils/localDate';
-import { DAYS_PER_WEEK } from '../../../utils/scheduleShape';
 import type { SummaryProps } from '../types';
 
 /** Where an active source stands today, or null when its schedule says it all. */

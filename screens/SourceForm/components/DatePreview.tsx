@@ -13,12 +13,12 @@ type Props = { occurrences: readonly Occurrence[]; today: LocalDate };
 
 export const DatePreview = ({ occurrences, today }: Props) => {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatNearDate, formatTime } = useFormatter();
   if (occurrences.length === 0) return null;
 
   const describeDate = (date: LocalDate) => {
     if (date === today) return t('common.today');
-    const text = formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'shortWithWeekday' : 'medium');
+    const text = formatNearDate(date, today, 'shortWithWeekday');
     return date < today ? t('routine.form.wasDue', { date: text }) : text;
   };
 

@@ -32,10 +32,12 @@ export const ReminderFields = ({ preview: [first, second] }: { preview: readonly
   const updateReminders = (changes: Partial<SourceReminderSettings>) =>
     updateValues({ reminders: { ...reminders, ...changes } });
 
-  const toggleNotice = (toggled: number) =>
+  const toggleNotice = (toggledDays: number) => {
+    const isSelected = (days: number) => reminders.noticeDays.includes(days);
     updateReminders({
-      noticeDays: NOTICE_DAYS.filter((days) => reminders.noticeDays.includes(days) !== (days === toggled)),
+      noticeDays: NOTICE_DAYS.filter((days) => (days === toggledDays ? !isSelected(days) : isSelected(days))),
     });
+  };
 
   return (
     <Card>
