@@ -1,9 +1,9 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import type { DateRange, LocalDate, LocalDateTime, LocalMonth, LocalTime, Weekday } from '../types/time';
+
+const MILLISECONDS_PER_UTC_DAY = 86_400_000;
 
 const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -26,8 +26,19 @@ export const isLocalDate = (text: string): boolean =>
 
 export const isLocalTime = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
+// Days are counted in UTC, where all have the same length. That is several times faster than date-fns, which
+// looks up the system zone, and every schedule does it hundreds of times.
+const toEpochDay = (date: LocalDate): number =>
+  Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10))) /
+  MILLISECONDS_PER_UTC_DAY;
+
+const fromEpochDay = (epochDay: number): LocalDate => {
+  const date = new Date(epochDay * MILLISECONDS_PER_UTC_DAY);
+  return createLocalDate(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+};
+
 export const addLocalDays = (date: LocalDate, dayCount: number): LocalDate =>
-  fromSystemDate(addDays(toSystemDate(date), dayCount));
+  fromEpochDay(toEpochDay(date) + dayCount);
 
 /** Clamps to the end of a shorter month: 31 March plus one month is 30 April. */
 export const addLocalMonths = (date: LocalDate, monthCount: number): LocalDate =>
@@ -35,13 +46,14 @@ export const addLocalMonths = (date: LocalDate, monthCount: number): LocalDate =
 
 /** Negative when `endDate` is before `startDate`. */
 export const countDaysBetween = (startDate: LocalDate, endDate: LocalDate): number =>
-  differenceInCalendarDays(toSystemDate(endDate), toSystemDate(startDate));
+  toEpochDay(endDate) - toEpochDay(startDate);
 
 export const getWeekday = (date: LocalDate): Weekday => toSystemDate(date).getDay() as Weekday;
 
 export const listDates = ({ startDate, endDate }: DateRange): LocalDate[] => {
   const dates: LocalDate[] = [];
-  for (let date = startDate; date <= endDate; date = addLocalDays(date, 1)) dates.push(date);
+  const endDay = toEpochDay(endDate);
+  for (let day = toEpochDay(startDate); day <= endDay; day++) dates.push(fromEpochDay(day));
   return dates;
 };
 
