@@ -1,6 +1,7 @@
 import type { JournalEntry, JournalSearchTerm } from '../types/journal';
 import type { SqlExecutor, SqlValue } from '../types/sql';
 import type { DateRange, LocalDate } from '../types/time';
+import { groupByKey } from '../utils/groupByKey';
 import { normalizeSearchText } from '../utils/normalizeSearchText';
 import { selectJournalEntries } from './journalEntries';
 
@@ -9,8 +10,9 @@ export type JournalSearch = { terms: JournalSearchTerm[]; tag: string | null };
 export type PageBounds = { beforeDate: LocalDate; limit: number };
 
 /** Latin-1 Supplement and Latin Extended-A. */
-const ACCENTED_LETTERS = Array.from({ length: 0x180 - 0xc0 }, (_, index) =>
-  String.fromCharCode(0xc0 + index),
+const ACCENTED_LETTERS_BY_BASE = groupByKey(
+  Array.from({ length: 0x180 - 0xc0 }, (_, index) => String.fromCharCode(0xc0 + index)),
+  normalizeSearchText,
 );
 
 const buildCharacterClass = (character: string): string => {
@@ -20,7 +22,7 @@ const buildCharacterClass = (character: string): string => {
     character.toUpperCase(),
     baseCharacter,
     baseCharacter.toUpperCase(),
-    ...ACCENTED_LETTERS.filter((letter) => normalizeSearchText(letter) === baseCharacter),
+    ...(ACCENTED_LETTERS_BY_BASE.get(baseCharacter) ?? []),
   ].filter((variant) => variant.length === 1);
   const characters = [...new Set(variants)].join('');
   return characters.length > 1 || '*?['.includes(character) ? `[${characters}]` : character;
@@ -31,8 +33,9 @@ const buildGlobPattern = (text: string): string => `*${[...text].map(buildCharac
 
 const HAS_TAG = `EXISTS (SELECT 1 FROM journal_labels
   WHERE entry_id = journal_entries.id AND kind = 'tag' AND name = ?)`;
-const MATCHES_TERM = `(note GLOB ? OR EXISTS (SELECT 1 FROM journal_labels
-  WHERE entry_id = journal_entries.id AND name IN (SELECT value FROM json_each(?))))`;
+// The count of label names saves a label lookup per entry when the term matches no label.
+const MATCHES_TERM = `(note GLOB ? OR (? > 0 AND EXISTS (SELECT 1 FROM journal_labels
+  WHERE entry_id = journal_entries.id AND name IN (SELECT value FROM json_each(?)))))`;
 
 const buildCondition = ({ terms, tag }: JournalSearch): { condition: string; parameters: SqlValue[] } => {
   const tags = tag === null ? [] : [tag];
@@ -40,7 +43,7 @@ const buildCondition = ({ terms, tag }: JournalSearch): { condition: string; par
     condition: ['TRUE', ...tags.map(() => HAS_TAG), ...terms.map(() => MATCHES_TERM)].join(' AND '),
     parameters: [
       ...tags,
-      ...terms.flatMap((term) => [buildGlobPattern(term.text), JSON.stringify(term.labelNames)]),
+      ...terms.flatMap(({ text, labelNames }) => [buildGlobPattern(text), labelNames.length, JSON.stringify(labelNames)]),
     ],
   };
 };

@@ -6,7 +6,8 @@ import { BackupError } from './BackupError';
 /** Awaited between chunks with the finished fraction, so that the caller can let the UI draw. */
 export type ChunkListener = (fraction: number) => Promise<void>;
 
-const CHUNK_BYTE_LENGTH = 64 * 1024;
+/** Compressing one chunk takes about one frame. */
+const CHUNK_BYTE_LENGTH = 16 * 1024;
 
 const pushChunks = async (stream: Gzip | Gunzip, bytes: Uint8Array, onChunk?: ChunkListener) => {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_LENGTH) {

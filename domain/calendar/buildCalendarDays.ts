@@ -23,21 +23,27 @@ const listMarkerKinds = ({ source, cadence, action }: Occurrence): MarkerKind[] 
   return isDeviceChange ? [purposeKind, 'change'] : [purposeKind];
 };
 
-const getDoseMarkerStatus = (occurrences: Occurrence[], today: LocalDate): CalendarMarker['status'] => {
-  const openOccurrences = occurrences.filter(({ status }) => status !== 'done');
-  if (openOccurrences.length === 0) return 'done';
-  return openOccurrences.every(({ status, date }) => status === 'due' && date >= today)
-    ? 'planned'
-    : 'notDone';
+type MarkerStatus = CalendarMarker['status'];
+
+/** A marker that stands for several doses shows the status with the highest priority. */
+const STATUS_PRIORITIES: Record<MarkerStatus, number> = { done: 0, planned: 1, notDone: 2 };
+
+const getMarkerStatus = ({ status, date }: Occurrence, today: LocalDate): MarkerStatus => {
+  if (status === 'done') return 'done';
+  return status === 'due' && date >= today ? 'planned' : 'notDone';
 };
 
-const listDoseMarkers = (occurrences: Occurrence[], today: LocalDate): CalendarMarker[] =>
-  MARKER_KINDS.flatMap((kind) => {
-    const markedOccurrences = occurrences.filter((occurrence) => listMarkerKinds(occurrence).includes(kind));
-    return markedOccurrences.length > 0
-      ? [{ kind, status: getDoseMarkerStatus(markedOccurrences, today) }]
-      : [];
-  });
+const listDoseMarkers = (occurrences: Occurrence[], today: LocalDate): CalendarMarker[] => {
+  const markers: Partial<Record<MarkerKind, CalendarMarker>> = {};
+  for (const occurrence of occurrences) {
+    const status = getMarkerStatus(occurrence, today);
+    for (const kind of listMarkerKinds(occurrence)) {
+      const marker = (markers[kind] ??= { kind, status });
+      if (STATUS_PRIORITIES[status] > STATUS_PRIORITIES[marker.status]) marker.status = status;
+    }
+  }
+  return MARKER_KINDS.map((kind) => markers[kind]).filter((marker) => marker !== undefined);
+};
 
 const getFertility = (date: LocalDate, windows: FertileWindow[]): CalendarDay['fertility'] => {
   const window = windows.find((candidate) => isDateInRange(date, candidate));

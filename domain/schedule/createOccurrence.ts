@@ -67,10 +67,6 @@ export const toSlot = (slot: DoseSlot): DoseSlot => ({
   courseId: slot.courseId,
 });
 
-export const toRecordedOccurrence = (source: Source, event: DoseEvent): Occurrence => ({
-  ...toSlot(event),
-  source,
-  status: event.status,
-  event,
-  isProjected: false,
-});
+export const toRecordedOccurrence = (source: Source, event: DoseEvent): Occurrence =>
+  // A spread would copy the slot again, for every dose of a month or a report.
+  Object.assign(toSlot(event), { source, status: event.status, event, isProjected: false });

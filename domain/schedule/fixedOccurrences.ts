@@ -9,11 +9,12 @@ import type {
 } from '../../types/schedule';
 import type { Source } from '../../types/source';
 import type { DateRange, LocalDate, LocalTime } from '../../types/time';
-import { getDatePart, getEarlierDate, getLaterDate, joinDateTime, listDates } from '../../utils/localDate';
+import { getLaterDate, joinDateTime, listDates } from '../../utils/localDate';
+import { formatOccurrenceId } from '../../utils/occurrenceId';
 import { createOccurrence } from './createOccurrence';
 import { listSeriesDates } from './intervals';
 import { getDayNumber } from './pack';
-import { clampToLastActiveDate, isInPeriod, isPaused } from './phases';
+import { clampToLastActiveDate, clampToPeriod, isInPeriod, isPaused } from './phases';
 
 const getStepCadence = (source: Source, schedule: CyclicSchedule, step: ScheduleStep): DoseCadence => {
   const isWeekdayInjection =
@@ -26,15 +27,16 @@ const isScheduled = (source: Source, phase: Phase, date: LocalDate, time: LocalT
   return isInPeriod(phase, dateTime) && !isPaused(source, dateTime);
 };
 
-type PhaseQuery = { source: Source; phase: Phase; range: DateRange; context: ScheduleContext };
+type PhaseQuery = { source: Source; phase: Phase; range: DateRange; context: ScheduleContext; recordedIds: ReadonlySet<string> };
 
-const listCyclicOccurrences = (schedule: CyclicSchedule, { source, phase, range, context }: PhaseQuery) => {
+const listCyclicOccurrences = (schedule: CyclicSchedule, { source, phase, range, context, recordedIds }: PhaseQuery) => {
   const firstDayIndex = getDayNumber(schedule, range.startDate) - 1;
   return listDates(range).flatMap((dueDate, offset) => {
     const dayNumber = ((firstDayIndex + offset) % schedule.lengthDays) + 1;
     return schedule.steps
-      .filter((step) => step.firstDayNumber <= dayNumber && dayNumber <= step.lastDayNumber)
-      .filter((step) => isScheduled(source, phase, dueDate, step.time))
+      .filter((step) => step.firstDayNumber <= dayNumber && dayNumber <= step.lastDayNumber &&
+        !recordedIds.has(formatOccurrenceId({ sourceId: source.id, key: dueDate, stepId: step.id })) &&
+        isScheduled(source, phase, dueDate, step.time))
       .map((step) =>
         createOccurrence(
           source,
@@ -63,20 +65,25 @@ const listSeriesOccurrences = (schedule: IntervalSchedule, { source, phase, rang
       ),
     );
 
-/** Lists the occurrences whose dates no record affects: cyclic ones, and intervals that count from the due date. */
+/**
+ * Lists the occurrences whose dates no record affects: cyclic ones, and intervals that count from the due date.
+ * Cyclic ones in `recordedIds` are left out, which saves their time zone conversion.
+ */
 export const listFixedOccurrences = (
   source: Source,
   range: DateRange,
   context: ScheduleContext,
+  recordedIds: ReadonlySet<string>,
 ): Occurrence[] => {
-  const firstDate = getLaterDate(range.startDate, source.trackedFromDate);
-  const lastDate = clampToLastActiveDate(source, range.endDate);
+  const activeRange = {
+    startDate: getLaterDate(range.startDate, source.trackedFromDate),
+    endDate: clampToLastActiveDate(source, range.endDate),
+  };
   return source.phases.flatMap((phase) => {
-    const startDate = getLaterDate(firstDate, getDatePart(phase.startsAt));
-    const endDate = phase.endsAt === null ? lastDate : getEarlierDate(lastDate, getDatePart(phase.endsAt));
-    if (startDate > endDate) return [];
+    const phaseRange = clampToPeriod(activeRange, phase);
+    if (phaseRange.startDate > phaseRange.endDate) return [];
     const { schedule } = phase;
-    const query = { source, phase, range: { startDate, endDate }, context };
+    const query = { source, phase, range: phaseRange, context, recordedIds };
     if (schedule.kind === 'cyclic') return listCyclicOccurrences(schedule, query);
     return schedule.kind === 'interval' && schedule.anchor === 'dueDate'
       ? listSeriesOccurrences(schedule, query)

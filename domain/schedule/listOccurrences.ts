@@ -58,14 +58,14 @@ export const listTimeline = (
   context: ScheduleContext,
 ): Occurrence[] => {
   const { source, events } = history;
+  const recordedIds = new Set(events.map(({ id }) => id));
   const scheduled = [
     ...listRemovals(source, range, context),
-    ...listFixedOccurrences(source, range, context),
+    ...listFixedOccurrences(source, range, context, recordedIds),
     ...listRollingOccurrences(history, range, context),
     ...listOnceOccurrences(source, range, context),
     ...listOnDemandOccurrences(history, range, context),
   ];
-  const recordedIds = new Set(events.map(({ id }) => id));
   const coveredKeys = new Set(
     events.filter(({ cadence, status }) => cadence === 'change' && status === 'done').map(getCoverageKey),
   );

@@ -1,14 +1,20 @@
 import type { DayCount } from '../../types/dose';
 import type { Pause, Period, Phase } from '../../types/schedule';
 import type { Source, SourceStatus } from '../../types/source';
-import type { LocalDate, LocalDateTime } from '../../types/time';
-import { countDaysBetween, getDatePart, getEarlierDate, getTimePart } from '../../utils/localDate';
+import type { DateRange, LocalDate, LocalDateTime } from '../../types/time';
+import { countDaysBetween, getDatePart, getEarlierDate, getLaterDate, getTimePart } from '../../utils/localDate';
 
 export const hasEnded = ({ endsAt }: Period, dateTime: LocalDateTime): boolean =>
   endsAt !== null && endsAt <= dateTime;
 
 export const isInPeriod = (period: Period, dateTime: LocalDateTime): boolean =>
   period.startsAt <= dateTime && !hasEnded(period, dateTime);
+
+/** The dates of `range` that `period` touches. `startDate` is after `endDate` when there are none. */
+export const clampToPeriod = (range: DateRange, { startsAt, endsAt }: Period): DateRange => ({
+  startDate: getLaterDate(range.startDate, getDatePart(startsAt)),
+  endDate: endsAt === null ? range.endDate : getEarlierDate(range.endDate, getDatePart(endsAt)),
+});
 
 export const isPaused = (source: Source, dateTime: LocalDateTime): boolean =>
   source.pauses.some((pause) => isInPeriod(pause, dateTime));

@@ -12,7 +12,7 @@ import type { DateRange, LocalMonth } from '../../types/time';
 import { getDatePart, getMonthRange } from '../../utils/localDate';
 import type { Services } from '../createServices';
 import { readCycleOverview } from '../cycle/readCycleOverview';
-import { readOccurrences, readScheduleContext } from '../doses/readOccurrences';
+import { readOccurrencesOfSources, readScheduleContext } from '../doses/readOccurrences';
 import { getLocalToday } from '../getLocalNow';
 
 export const readCalendarDays = async (
@@ -21,14 +21,15 @@ export const readCalendarDays = async (
   clock: Clock,
 ): Promise<CalendarDay[]> => {
   const today = getLocalToday(clock);
+  const sources = await listSources(sql);
   const appointments = await listAppointmentsInRange(sql, range);
   const hotFlashes = await listHotFlashes(sql, range);
   return buildCalendarDays(range, {
     today,
-    overview: await readCycleOverview(sql, today),
+    overview: await readCycleOverview(sql, today, sources),
     cycleDays: await listCycleDays(sql, range),
-    breaks: listBreaks(await listSources(sql), range),
-    occurrences: await readOccurrences(sql, range, await readScheduleContext(sql, clock)),
+    breaks: listBreaks(sources, range),
+    occurrences: await readOccurrencesOfSources(sql, sources, range, await readScheduleContext(sql, clock)),
     appointmentDates: appointments.map(({ at }) => getDatePart(at)),
     entryDates: [...(await listJournalEntryDates(sql, range)), ...hotFlashes.map(({ date }) => date)],
   });

@@ -9,14 +9,15 @@ import {
 } from '../../domain/cycle/buildCycleOverview';
 import { listUpcomingBreaks } from '../../domain/cycle/listBreaks';
 import type { CycleOverview } from '../../types/cycle';
+import type { Source } from '../../types/source';
 import type { SqlExecutor } from '../../types/sql';
 import type { LocalDate } from '../../types/time';
 import type { Services } from '../createServices';
 import { getLocalToday } from '../getLocalNow';
 import { listRecentCycles } from './listCycles';
 
-/** `today` is the date in the device's zone. */
-export const readCycleOverview = async (sql: SqlExecutor, today: LocalDate): Promise<CycleOverview> => {
+/** `today` is the date in the device's zone. A caller that has read all `sources` passes them. */
+export const readCycleOverview = async (sql: SqlExecutor, today: LocalDate, sources?: Source[]): Promise<CycleOverview> => {
   const profile = await readProfile(sql);
   if (!isCycleShown(profile)) return HIDDEN_CYCLE_OVERVIEW;
   const cycles = await listRecentCycles(sql, today);
@@ -27,7 +28,7 @@ export const readCycleOverview = async (sql: SqlExecutor, today: LocalDate): Pro
     cycles,
     days: await listCycleDays(sql, currentRange),
     tests: await listOvulationTests(sql, currentRange),
-    breaks: listUpcomingBreaks(await listSources(sql), today),
+    breaks: listUpcomingBreaks(sources ?? (await listSources(sql)), today),
   });
 };
 

@@ -9,6 +9,7 @@ import { compareByDueTime, listOccurrences } from '../../domain/schedule/listOcc
 import type { Clock } from '../../types/dependencies/core';
 import type { Occurrence } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
+import type { Source } from '../../types/source';
 import type { SqlExecutor } from '../../types/sql';
 import type { DateRange } from '../../types/time';
 import { addLocalDays, isLocalDate } from '../../utils/localDate';
@@ -32,7 +33,18 @@ export const writeWithContext = <Result>(
   operation: ScheduleOperation<Result>,
 ): Promise<Result> => database.write(async (sql) => operation(sql, await readScheduleContext(sql, clock)));
 
-/** Reads the occurrences that are listed in `range`, in order of due time. */
+/** Reads the occurrences of `sources` that are listed in `range`, in order of due time. */
+export const readOccurrencesOfSources = async (
+  sql: SqlExecutor,
+  sources: Source[],
+  range: DateRange,
+  context: ScheduleContext,
+): Promise<Occurrence[]> => {
+  const histories = await Promise.all(sources.map((source) => readHistory(sql, source, range, context)));
+  return histories.flatMap((history) => listOccurrences(history, range, context)).sort(compareByDueTime);
+};
+
+/** Without `sourceId`, it reads the occurrences of all sources. */
 export const readOccurrences = async (
   sql: SqlExecutor,
   range: DateRange,
@@ -40,10 +52,7 @@ export const readOccurrences = async (
   sourceId?: string,
 ): Promise<Occurrence[]> => {
   const sources = sourceId === undefined ? await listSources(sql) : [await readSource(sql, sourceId)];
-  const histories = await Promise.all(
-    sources.filter((source) => source !== null).map((source) => readHistory(sql, source, range, context)),
-  );
-  return histories.flatMap((history) => listOccurrences(history, range, context)).sort(compareByDueTime);
+  return readOccurrencesOfSources(sql, sources.filter((source) => source !== null), range, context);
 };
 
 /** The dates on which an unrecorded occurrence with `key` can be due. */

@@ -10,7 +10,7 @@ import type { LocalDate, LocalTime } from '../../types/time';
 import type { Services } from '../createServices';
 import { readCycleOverview } from '../cycle/readCycleOverview';
 import { readDoseOverview } from '../doses/loadDoseOverview';
-import { readOccurrences } from '../doses/readOccurrences';
+import { readOccurrencesOfSources } from '../doses/readOccurrences';
 import { getLocalToday } from '../getLocalNow';
 
 /** Pass it to `listRings` for the rings. */
@@ -25,7 +25,7 @@ const readPackOccurrences = async (
   for (const { pack, source } of doses.summaries.filter(hasPackRing)) {
     if (!pack) continue;
     const range = { startDate: pack.packStartDate, endDate: context.today };
-    occurrences.push(...(await readOccurrences(sql, range, context, source.id)));
+    occurrences.push(...(await readOccurrencesOfSources(sql, [source], range, context)));
   }
   return occurrences;
 };
@@ -38,12 +38,13 @@ const readHotFlashTimes = async (sql: SqlExecutor, date: LocalDate): Promise<Loc
 export const readToday = async (sql: SqlExecutor, clock: Clock): Promise<TodayData> => {
   const doses = await readDoseOverview(sql, clock);
   const context = createScheduleContext(clock.getNow(), doses.timeZone);
+  const sources = doses.summaries.map(({ source }) => source);
   const deviceToday = getLocalToday(clock);
   return {
     doses,
     context,
     packOccurrences: await readPackOccurrences(sql, doses, context),
-    cycle: await readCycleOverview(sql, deviceToday),
+    cycle: await readCycleOverview(sql, deviceToday, sources),
     hotFlashTimes: await readHotFlashTimes(sql, deviceToday),
   };
 };
