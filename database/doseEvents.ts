@@ -94,7 +94,8 @@ export const listDoseEventsInRange = (
         endDate,
       ]);
 
-const SELECT_COURSE_ROWIDS = 'UNION ALL SELECT rowid FROM dose_events WHERE course_id IN (SELECT value FROM json_each(?))';
+const SELECT_COURSE_ROWIDS =
+  'UNION ALL SELECT rowid FROM dose_events WHERE course_id IN (SELECT value FROM json_each(?))';
 
 /** The events that are due or listed in the range, and those of `courseIds`. */
 export const listHistoryEvents = (
@@ -109,7 +110,15 @@ export const listHistoryEvents = (
        SELECT rowid FROM dose_events WHERE source_id = ? AND due_date BETWEEN ? AND ?
        UNION ALL SELECT rowid FROM dose_events WHERE source_id = ? AND date BETWEEN ? AND ?
        ${courseIds.length > 0 ? SELECT_COURSE_ROWIDS : ''})`,
-    [sourceId, startDate, endDate, sourceId, startDate, endDate, ...(courseIds.length > 0 ? [JSON.stringify(courseIds)] : [])],
+    [
+      sourceId,
+      startDate,
+      endDate,
+      sourceId,
+      startDate,
+      endDate,
+      ...(courseIds.length > 0 ? [JSON.stringify(courseIds)] : []),
+    ],
   );
 
 /** Newest first. `before` is the last event of the previous page. */

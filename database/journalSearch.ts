@@ -43,7 +43,11 @@ const buildCondition = ({ terms, tag }: JournalSearch): { condition: string; par
     condition: ['TRUE', ...tags.map(() => HAS_TAG), ...terms.map(() => MATCHES_TERM)].join(' AND '),
     parameters: [
       ...tags,
-      ...terms.flatMap(({ text, labelNames }) => [buildGlobPattern(text), labelNames.length, JSON.stringify(labelNames)]),
+      ...terms.flatMap(({ text, labelNames }) => [
+        buildGlobPattern(text),
+        labelNames.length,
+        JSON.stringify(labelNames),
+      ]),
     ],
   };
 };

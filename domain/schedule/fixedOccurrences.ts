@@ -27,16 +27,29 @@ const isScheduled = (source: Source, phase: Phase, date: LocalDate, time: LocalT
   return isInPeriod(phase, dateTime) && !isPaused(source, dateTime);
 };
 
-type PhaseQuery = { source: Source; phase: Phase; range: DateRange; context: ScheduleContext; recordedIds: ReadonlySet<string> };
+type PhaseQuery = {
+  source: Source;
+  phase: Phase;
+  range: DateRange;
+  context: ScheduleContext;
+  recordedIds: ReadonlySet<string>;
+};
 
-const listCyclicOccurrences = (schedule: CyclicSchedule, { source, phase, range, context, recordedIds }: PhaseQuery) => {
+const listCyclicOccurrences = (
+  schedule: CyclicSchedule,
+  { source, phase, range, context, recordedIds }: PhaseQuery,
+) => {
   const firstDayIndex = getDayNumber(schedule, range.startDate) - 1;
   return listDates(range).flatMap((dueDate, offset) => {
     const dayNumber = ((firstDayIndex + offset) % schedule.lengthDays) + 1;
     return schedule.steps
-      .filter((step) => step.firstDayNumber <= dayNumber && dayNumber <= step.lastDayNumber &&
-        !recordedIds.has(formatOccurrenceId({ sourceId: source.id, key: dueDate, stepId: step.id })) &&
-        isScheduled(source, phase, dueDate, step.time))
+      .filter(
+        (step) =>
+          step.firstDayNumber <= dayNumber &&
+          dayNumber <= step.lastDayNumber &&
+          !recordedIds.has(formatOccurrenceId({ sourceId: source.id, key: dueDate, stepId: step.id })) &&
+          isScheduled(source, phase, dueDate, step.time),
+      )
       .map((step) =>
         createOccurrence(
           source,

@@ -14,7 +14,9 @@ const getDayEnd = (date: LocalDate): LocalDateTime => joinDateTime(date, '23:59'
 const findPackSchedule = (source: Source, date: LocalDate): CyclicSchedule | null => {
   const dayEnd = getDayEnd(date);
   const schedule = source.phases.find((phase) => isInPeriod(phase, dayEnd))?.schedule;
-  return schedule?.kind === 'cyclic' && schedule.lengthDays > 1 && !isPaused(source, dayEnd) ? schedule : null;
+  return schedule?.kind === 'cyclic' && schedule.lengthDays > 1 && !isPaused(source, dayEnd)
+    ? schedule
+    : null;
 };
 
 const isBreakDay = ({ breakStartDay }: CyclicSchedule, dayNumber: number): boolean =>
@@ -35,7 +37,10 @@ export const getPackDay = (source: Source, date: LocalDate): PackDay | null => {
 };
 
 /** The dates in `range` on which `schedule` has its break, whether or not it applies then. */
-const listScheduledBreakDates = (schedule: CyclicSchedule, { startDate, endDate }: DateRange): LocalDate[] => {
+const listScheduledBreakDates = (
+  schedule: CyclicSchedule,
+  { startDate, endDate }: DateRange,
+): LocalDate[] => {
   const dates: LocalDate[] = [];
   const firstDayIndex = getDayNumber(schedule, startDate) - 1;
   const lastOffset = countDaysBetween(startDate, endDate);

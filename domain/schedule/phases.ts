@@ -2,7 +2,13 @@ import type { DayCount } from '../../types/dose';
 import type { Pause, Period, Phase } from '../../types/schedule';
 import type { Source, SourceStatus } from '../../types/source';
 import type { DateRange, LocalDate, LocalDateTime } from '../../types/time';
-import { countDaysBetween, getDatePart, getEarlierDate, getLaterDate, getTimePart } from '../../utils/localDate';
+import {
+  countDaysBetween,
+  getDatePart,
+  getEarlierDate,
+  getLaterDate,
+  getTimePart,
+} from '../../utils/localDate';
 
 export const hasEnded = ({ endsAt }: Period, dateTime: LocalDateTime): boolean =>
   endsAt !== null && endsAt <= dateTime;

@@ -17,7 +17,11 @@ import { getLocalToday } from '../getLocalNow';
 import { listRecentCycles } from './listCycles';
 
 /** `today` is the date in the device's zone. A caller that has read all `sources` passes them. */
-export const readCycleOverview = async (sql: SqlExecutor, today: LocalDate, sources?: Source[]): Promise<CycleOverview> => {
+export const readCycleOverview = async (
+  sql: SqlExecutor,
+  today: LocalDate,
+  sources?: Source[],
+): Promise<CycleOverview> => {
   const profile = await readProfile(sql);
   if (!isCycleShown(profile)) return HIDDEN_CYCLE_OVERVIEW;
   const cycles = await listRecentCycles(sql, today);

@@ -52,7 +52,12 @@ export const readOccurrences = async (
   sourceId?: string,
 ): Promise<Occurrence[]> => {
   const sources = sourceId === undefined ? await listSources(sql) : [await readSource(sql, sourceId)];
-  return readOccurrencesOfSources(sql, sources.filter((source) => source !== null), range, context);
+  return readOccurrencesOfSources(
+    sql,
+    sources.filter((source) => source !== null),
+    range,
+    context,
+  );
 };
 
 /** The dates on which an unrecorded occurrence with `key` can be due. */

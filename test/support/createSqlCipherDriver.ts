@@ -40,5 +40,5 @@ export const createSqlCipherDriver = (filePath: string): SqlDriver & { filePath:
     return connection;
   },
   deleteDatabase: async () =>
-    ['', '-wal', '-shm'].forEach((suffix) => rmSync(filePath + suffix, { force: true })),
+    ['-wal', '-shm', '-journal', ''].forEach((suffix) => rmSync(filePath + suffix, { force: true })),
 });

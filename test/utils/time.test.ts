@@ -51,7 +51,10 @@ describe.each([
 ])('around the transition of %s at %s', (zone, transition) => {
   const FORMAT = "yyyy-MM-dd'T'HH:mm";
   // Every quarter of an hour from 50 hours before to 50 hours after.
-  const instants = Array.from({ length: 401 }, (_, index) => Date.parse(transition) + (index - 200) * 900_000);
+  const instants = Array.from(
+    { length: 401 },
+    (_, index) => Date.parse(transition) + (index - 200) * 900_000,
+  );
 
   test('toLocalDateTime agrees with Luxon', () => {
     expect(instants.map((instant) => toLocalDateTime(instant, zone))).toEqual(
@@ -60,7 +63,9 @@ describe.each([
   });
 
   test("toInstant agrees with Luxon's earliest candidate", () => {
-    const dateTimes = instants.map((instant) => DateTime.fromMillis(instant, { zone: 'UTC' }).toFormat(FORMAT));
+    const dateTimes = instants.map((instant) =>
+      DateTime.fromMillis(instant, { zone: 'UTC' }).toFormat(FORMAT),
+    );
 
     expect(dateTimes.map((dateTime) => toInstant(dateTime, zone))).toEqual(
       dateTimes.map((dateTime) =>
