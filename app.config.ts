@@ -15,6 +15,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  // The iOS permission prompts. Their English text is in plugins/.
+  locales: { de: './assets/locales/de/native.json', es: './assets/locales/es/native.json' },
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,

@@ -1,5 +1,5 @@
-/** Generic names for the name lookup, in alphabetical order. The form accepts any other name too. */
-export const MEDICATION_NAMES: readonly string[] = [
+/** English generic names for the name lookup, in alphabetical order. The form accepts any other name too. */
+export const MEDICATION_NAMES = [
   'Acetaminophen',
   'Aciclovir',
   'Adapalene',
@@ -219,4 +219,6 @@ export const MEDICATION_NAMES: readonly string[] = [
   'Warfarin',
   'Zinc',
   'Zolpidem',
-];
+] as const;
+
+export type MedicationName = (typeof MEDICATION_NAMES)[number];

@@ -1,12 +1,13 @@
 import type { SourceDetails } from '../types/source';
 import type { PhaseValues, Rhythm } from '../types/sourceForm';
+import type { MedicationName } from './medicationNames';
 
 export type Preset = Pick<SourceDetails, 'type' | 'purpose' | 'form'> & {
   /** With more than one, none is preselected. */
   rhythms: readonly Rhythm[];
   /** A preset fills in a rhythm, never a dose. */
   defaults?: Partial<Omit<PhaseValues, 'dose' | 'rhythm'>>;
-  suggestedNames?: readonly string[];
+  suggestedNames?: readonly MedicationName[];
   /** Given at a clinic, so it gets an advance notice and no supply count or site rotation by default. */
   isClinicInjection?: boolean;
 };
@@ -31,7 +32,7 @@ const createClinicInjection = (defaults: Preset['defaults']) =>
   }) as const;
 
 const WEEKLY = { intervalCount: 1, intervalUnit: 'week' } as const;
-const ESTRADIOL = ['Estradiol'];
+const ESTRADIOL: MedicationName[] = ['Estradiol'];
 
 const PRESET_DEFINITIONS = {
   pill: { ...CONTRACEPTION, type: 'pill', form: 'tablet', rhythms: ['break', 'extended', 'continuous'] },
