@@ -3,19 +3,20 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { TextField } from '../../../components/TextField';
 import { isNameRequired } from '../../../domain/presets/formSetup';
 import { searchMedicationNames } from '../../../domain/presets/searchMedicationNames';
+import { getMedicationName } from '../../../utils/getMedicationName';
 import { useFormValues } from '../useFormValues';
 
 const MAX_NAME_LENGTH = 80;
 
 export const NameField = () => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { setup, values, errors, updateValues } = useFormValues();
   const { type, suggestedNames = [] } = setup.preset;
   const isRequired = isNameRequired(type);
 
   const listSuggestions = (): readonly string[] => {
-    if (values.name !== '') return type === 'postOp' ? [] : searchMedicationNames(values.name);
-    if (type !== 'postOp') return suggestedNames;
+    if (values.name !== '') return type === 'postOp' ? [] : searchMedicationNames(values.name, i18n.language);
+    if (type !== 'postOp') return suggestedNames.map((name) => getMedicationName(name, i18n.language));
     return Object.values(t('routine.form.postOpNames', { returnObjects: true }));
   };
   const suggestions = listSuggestions().filter((name) => name !== values.name);

@@ -130,7 +130,7 @@ describe('a phase added after a weekly injection', () => {
 });
 
 test('the name lookup lists names that start with the query first', () => {
-  expect(searchMedicationNames(' prog')).toEqual(['Progesterone', 'Medroxyprogesterone']);
+  expect(searchMedicationNames(' prog', 'en')).toEqual(['Progesterone', 'Medroxyprogesterone']);
 });
 
 test('every suggested name is in the bundled list', () => {
