@@ -1,10 +1,12 @@
 // Usage: npm run screenshots -- [NAME_PREFIX...] [--width 320] [--height 1400] [--large-text] [--light-only]
+// With --language de, it captures the scenes of createTranslatedScenes.ts in that language instead.
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from '../browser/launchChromium';
 import { openPreview } from '../browser/openPreview';
 import { startPreviewServer } from '../browser/startPreviewServer';
+import { createTranslatedScenes } from './createTranslatedScenes';
 import { SCENES } from './scenes';
 import type { Scene } from './types';
 
@@ -16,13 +18,14 @@ const { values: options, positionals: namePrefixes } = parseArgs({
   options: {
     width: { type: 'string' },
     height: { type: 'string' },
+    language: { type: 'string' },
     'large-text': { type: 'boolean' },
     'light-only': { type: 'boolean' },
   },
 });
 
 const colorSchemes = options['light-only'] ? (['light'] as const) : (['light', 'dark'] as const);
-const variantSuffix = `${options.width ? `.${options.width}` : ''}${options['large-text'] ? '.large' : ''}`;
+const variantSuffix = `${options.language ? `.${options.language}` : ''}${options.width ? `.${options.width}` : ''}${options['large-text'] ? '.large' : ''}`;
 
 const captureScene = async (
   browser: Browser,
@@ -33,6 +36,7 @@ const captureScene = async (
     ...scene,
     width: scene.width ?? (Number(options.width) || undefined),
     height: Number(options.height) || scene.height,
+    language: options.language,
     textSize: options['large-text'] ? 'largest' : undefined,
   });
   const { page } = driver;
@@ -57,7 +61,7 @@ const captureScene = async (
 };
 
 const captureScenes = async (): Promise<void> => {
-  const scenes = SCENES.filter(
+  const scenes = (options.language ? createTranslatedScenes(options.language) : SCENES).filter(
     ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
   );
   const browser = await launchChromium();

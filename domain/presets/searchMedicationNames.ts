@@ -10,10 +10,12 @@ export const searchMedicationNames = (query: string, language: string): string[]
   if (normalizedQuery === '') return [];
   // Two English names can have one translation, such as Acetaminophen and Paracetamol.
   const names = new Set(MEDICATION_NAMES.map((name) => getMedicationName(name, language)));
-  const matches = [...names].map((name) => ({
-    name,
-    matchIndex: normalizeSearchText(name).indexOf(normalizedQuery),
-  })).filter(({ matchIndex }) => matchIndex >= 0);
+  const matches = [...names]
+    .map((name) => ({
+      name,
+      matchIndex: normalizeSearchText(name).indexOf(normalizedQuery),
+    }))
+    .filter(({ matchIndex }) => matchIndex >= 0);
   return [
     ...matches.filter(({ matchIndex }) => matchIndex === 0),
     ...matches.filter(({ matchIndex }) => matchIndex > 0),

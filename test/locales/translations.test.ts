@@ -4,7 +4,10 @@ import { listTexts } from './listTexts';
 
 const i18n = createI18n();
 const getTexts = (language: string) => listTexts(i18n.getResourceBundle(language, 'translation'));
-const getKeys = (language: string) => getTexts(language).map(([key]) => key).sort();
+const getKeys = (language: string) =>
+  getTexts(language)
+    .map(([key]) => key)
+    .sort();
 const getPlaceholders = (language: string) =>
   Object.fromEntries(getTexts(language).map(([key, text]) => [key, (text.match(/{{.*?}}/g) ?? []).sort()]));
 

@@ -17,7 +17,7 @@ export const common: Translation<typeof english> = {
   retry: 'Erneut versuchen',
   save: 'Speichern',
   saved: 'Gespeichert',
-  skip: 'Später',
+  skip: 'Überspringen',
   undo: 'Rückgängig',
   undone: 'Rückgängig gemacht',
   today: 'Heute',
