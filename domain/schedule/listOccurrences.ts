@@ -7,6 +7,7 @@ import { isDateInRange } from '../../utils/localDate';
 import { getDayStart } from './context';
 import { createOccurrence, toRecordedOccurrence } from './createOccurrence';
 import { listFixedOccurrences } from './fixedOccurrences';
+import { omitCoveredOccurrences } from './omitCoveredOccurrences';
 import { listOnDemandOccurrences } from './onDemandOccurrences';
 import { getCurrentPhase } from './phases';
 import { listOnceOccurrences, listRollingOccurrences } from './rollingOccurrences';
@@ -47,10 +48,6 @@ const listRemovals = (source: Source, range: DateRange, context: ScheduleContext
       : [],
   );
 
-/** A change completed on some date also covers the same step on that date, as after "Start again from today". */
-const getCoverageKey = ({ date, stepId, intervalIndex }: DoseSlot): string =>
-  `${date}.${intervalIndex === null ? stepId : STEP_IDS.interval}`;
-
 /** Lists what is due or listed in `range`, in order of due time. */
 export const listTimeline = (
   history: SourceHistory,
@@ -66,15 +63,11 @@ export const listTimeline = (
     ...listOnceOccurrences(source, range, context),
     ...listOnDemandOccurrences(history, range, context),
   ];
-  const coveredKeys = new Set(
-    events.filter(({ cadence, status }) => cadence === 'change' && status === 'done').map(getCoverageKey),
-  );
   // Two phases that meet during a day can both contain a step. The later phase decides.
-  const open = [...new Map(scheduled.map((occurrence) => [occurrence.id, occurrence])).values()].filter(
-    (occurrence) =>
-      !recordedIds.has(occurrence.id) &&
-      !(occurrence.cadence === 'change' && coveredKeys.has(getCoverageKey(occurrence))),
+  const unrecorded = [...new Map(scheduled.map((occurrence) => [occurrence.id, occurrence])).values()].filter(
+    ({ id }) => !recordedIds.has(id),
   );
+  const open = omitCoveredOccurrences(unrecorded, events);
   const recorded = events
     .filter(({ dueDate, date }) => isDateInRange(dueDate, range) || isDateInRange(date, range))
     .map((event) => toRecordedOccurrence(source, event));
