@@ -6,7 +6,7 @@ import type { SqlConnection, SqlDriver, SqlValue } from '../../types/sql';
 /** Prepares and finalizes a statement per call, as expo-sqlite's runAsync and getAllAsync do. */
 const createConnection = (filePath: string): SqlConnection => {
   const database = new Database(filePath);
-  const useStatement = <Result>(
+  const withStatement = <Result>(
     text: string,
     operation: (statement: ReturnType<Database['prepare']>) => Result,
   ) => {
@@ -19,9 +19,9 @@ const createConnection = (filePath: string): SqlConnection => {
   };
   return {
     run: async (text, parameters = []) =>
-      useStatement(text, (statement) => statement.run([...parameters]).changes),
+      withStatement(text, (statement) => statement.run([...parameters]).changes),
     getAll: async <Row>(text: string, parameters: readonly SqlValue[] = []) =>
-      useStatement(
+      withStatement(
         text,
         (statement) => statement.all([...parameters]).map((row) => ({ ...(row as object) })) as Row[],
       ),
