@@ -1,9 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Log } from '../services/createLog';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 import { PageTitle } from './PageTitle';
 import { Screen } from './Screen';
 
@@ -11,14 +9,8 @@ const CrashScreen = ({ onRetry }: { onRetry: () => void }) => {
   const { t } = useTranslation();
   return (
     <Screen hero={<PageTitle title={t('common.appName')} />}>
-      <EmptyState
-        icon={CircleAlert}
-        tone="change"
-        title={t('common.errors.crashTitle')}
-        message={t('common.errors.crashMessage')}
-      >
-        <Button label={t('common.retry')} onPress={onRetry} />
-      </EmptyState>
+      <ErrorState title={t('common.errors.crashTitle')}
+        message={t('common.errors.crashMessage')} onRetry={onRetry} />
     </Screen>
   );
 };

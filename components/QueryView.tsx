@@ -1,12 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Query } from '../hooks/useServiceQuery';
 import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 
 const SPINNER_DELAY_MS = 300;
 
@@ -28,14 +26,8 @@ export const LoadingIndicator = () => {
 export const LoadError = ({ onRetry }: { onRetry: () => void }) => {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon={CircleAlert}
-      tone="change"
-      title={t('common.errors.loadTitle')}
-      message={t('common.errors.loadMessage')}
-    >
-      <Button label={t('common.retry')} onPress={onRetry} />
-    </EmptyState>
+    <ErrorState title={t('common.errors.loadTitle')}
+      message={t('common.errors.loadMessage')} onRetry={onRetry} />
   );
 };
 

@@ -8,6 +8,7 @@ import type { LabReportInput, LabRow } from '../../types/care';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
+import { DrawTimeField } from './DrawTimeField';
 import { FormDateTimeField, useErrorText } from './FormFields';
 import { LabRowEditor } from './LabRowEditor';
 
@@ -32,14 +33,7 @@ export const LabReportFields = () => {
           label={t('common.date')}
           maximumDate={today}
         />
-        <FormDateTimeField
-          control={control}
-          name="drawTime"
-          mode="time"
-          label={t('care.labs.drawTime')}
-          hint={t('care.labs.drawTimeHint')}
-          isOptional
-        />
+        <DrawTimeField />
       </Card>
       {fields.map((row, index) => (
         <LabRowEditor

@@ -62,8 +62,11 @@ export const TimeChart = ({
   const listPointXs = (width: number) => points.map(({ date }) => getX(date, width));
 
   const renderBands = (xs: number[], plotWidth: number) => {
-    const getEdge = (index: number) =>
-      index === 0 ? 0 : index === xs.length ? plotWidth : ((xs[index - 1] ?? 0) + (xs[index] ?? 0)) / 2;
+    const getEdge = (index: number) => {
+      if (index === 0) return 0;
+      if (index === xs.length) return plotWidth;
+      return ((xs[index - 1] ?? 0) + (xs[index] ?? 0)) / 2;
+    };
     // One path, because adjacent shapes would show seams.
     const outlines = points.map(({ band }, index) => {
       if (!band) return '';

@@ -16,9 +16,11 @@ export const findNearestIndex = (positions: number[], target: number): number =>
 export const removeOverlaps = <Item extends { position: number }>(
   items: Item[],
   minDistance: number,
-): Item[] =>
-  items.reduce<Item[]>(
-    (kept, item) =>
-      kept.some(({ position }) => Math.abs(position - item.position) < minDistance) ? kept : [...kept, item],
-    [],
-  );
+): Item[] => {
+  const selectedItems: Item[] = [];
+  for (const item of items) {
+    const isOverlapping = selectedItems.some(({ position }) => Math.abs(position - item.position) < minDistance);
+    if (!isOverlapping) selectedItems.push(item);
+  }
+  return selectedItems;
+};

@@ -1,9 +1,12 @@
+import { MONTHS_PER_YEAR } from '../../constants/time';
 import type { DateRange, LocalDate } from '../../types/time';
 import type { Formatter } from '../../utils/createFormatter';
 import { addLocalMonths, countDaysBetween, getMonthPart } from '../../utils/localDate';
 
 const MAX_DAYS_WITH_DATE_TICKS = 62;
 const MAX_DAYS_WITH_MONTH_TICKS = 730;
+/** Each further span of this length skips one more month between two ticks. */
+const DAYS_PER_MONTH_STEP = 190;
 
 /** Both ends of a short range, and otherwise the starts of months or years. */
 export const listTimeTicks = (
@@ -15,7 +18,7 @@ export const listTimeTicks = (
     return [startDate, endDate].map((date) => ({ date, label: formatDate(date, 'short') }));
   }
   const isYearly = dayCount > MAX_DAYS_WITH_MONTH_TICKS;
-  const monthStep = isYearly ? 12 : Math.ceil(dayCount / 190);
+  const monthStep = isYearly ? MONTHS_PER_YEAR : Math.ceil(dayCount / DAYS_PER_MONTH_STEP);
   const ticks = [];
   const lastTick = isYearly ? `${endDate.slice(0, 4)}-01-01` : `${getMonthPart(endDate)}-01`;
   for (let date = lastTick; date >= startDate; date = addLocalMonths(date, -monthStep)) {

@@ -45,7 +45,7 @@ const ScanningDrawing = ({ color, muted, surface }: DrawingProps) => (
   </>
 );
 
-const RingDrawing = ({ color, muted, surface }: DrawingProps) => (
+const WidgetDrawing = ({ color, muted, surface }: DrawingProps) => (
   <>
     <Rect x={68} y={18} width={104} height={104} rx={26} fill={surface} />
     <Circle cx={120} cy={70} r={32} fill="none" stroke={muted} strokeWidth={9} />
@@ -57,8 +57,8 @@ const RingDrawing = ({ color, muted, surface }: DrawingProps) => (
 const DRAWINGS = {
   insights: InsightsDrawing,
   scanning: ScanningDrawing,
-  widgets: RingDrawing,
-  watch: RingDrawing,
+  widgets: WidgetDrawing,
+  watch: WidgetDrawing,
 };
 
 export const FeatureIllustration = ({ feature }: { feature: PremiumFeature }) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { sortSiteIds } from '../../domain/sites/suggestSite';
 import type { SiteId } from '../../types/site';
 import type { Source } from '../../types/source';
-import { ChoiceChips } from '../ChoiceChips';
+import { OptionalChoice } from '../OptionalChoice';
 import { useSuggestedSite } from './useSuggestedSite';
 
 type Props = { source: Source; value: SiteId | null; onChange: (siteId: SiteId | null) => void };
@@ -22,11 +22,11 @@ export const SiteField = ({ source, value, onChange }: Props) => {
   });
 
   return (
-    <ChoiceChips
+    <OptionalChoice
       label={t('sites.site')}
       choices={choices}
       value={value}
-      onChange={(siteId) => onChange(siteId === value ? null : siteId)}
+      onChange={onChange}
     />
   );
 };

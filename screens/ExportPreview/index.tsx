@@ -1,9 +1,7 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -36,14 +34,8 @@ export const ExportPreviewScreen = ({ route }: ScreenProps<'ExportPreview'>) => 
           <ProgressBar label={t('care.export.preparing')} fraction={state.fraction} />
         </Card>
       ) : (
-        <EmptyState
-          icon={CircleAlert}
-          tone="change"
-          title={t('care.export.buildFailedTitle')}
-          message={t('care.export.buildFailedMessage')}
-        >
-          <Button label={t('common.retry')} onPress={retry} />
-        </EmptyState>
+        <ErrorState title={t('care.export.buildFailedTitle')}
+          message={t('care.export.buildFailedMessage')} onRetry={retry} />
       )}
     </Screen>
   );

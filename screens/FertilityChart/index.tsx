@@ -12,7 +12,7 @@ import { describeDateRange } from '../../domain/cycle/describeEstimate';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadFertilityChart } from '../../services/cycle/loadFertilityChart';
-import { ChartCard } from './components/ChartCard';
+import { FertilityChartCard } from './components/FertilityChartCard';
 import { ReadingList } from './components/ReadingList';
 
 export const FertilityChartScreen = ({ navigation }: ScreenProps<'FertilityChart'>) => {
@@ -52,7 +52,7 @@ export const FertilityChartScreen = ({ navigation }: ScreenProps<'FertilityChart
         {(chart) =>
           chart ? (
             <>
-              <ChartCard chart={chart} unit={unit} />
+              <FertilityChartCard chart={chart} unit={unit} />
               <ReadingList days={chart.days} unit={unit} />
             </>
           ) : (

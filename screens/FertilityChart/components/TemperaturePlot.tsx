@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { createScale } from '../../../components/charts/scales';
 import { buildTemperatureAxis, type FertilityChartDay } from '../../../domain/cycle/buildFertilityChart';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { FONT_FAMILY } from '../../../theme/tokens';
@@ -21,8 +22,7 @@ export const TemperaturePlot = ({ days, unit, width, getX }: Props) => {
   const { colors } = useTheme();
   const { formatNumber } = useFormatter();
   const { min, max, ticks } = buildTemperatureAxis(days, unit);
-  const getY = (value: number) =>
-    PLOT_PADDING + ((max - value) / (max - min)) * (PLOT_HEIGHT - 2 * PLOT_PADDING);
+  const getY = createScale([min, max], [PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING]);
   const points = days.flatMap(({ temperature }, index) =>
     temperature === null ? [] : [{ x: getX(index), y: getY(temperature) }],
   );

@@ -17,7 +17,7 @@ import { getSourceName } from '../../../utils/sourceName';
 
 const PAGE_SIZE = 12;
 
-const HistoryCard = ({ occurrence, context }: { occurrence: Occurrence; context: ScheduleContext }) => {
+const SiteUseCard = ({ occurrence, context }: { occurrence: Occurrence; context: ScheduleContext }) => {
   const textContext = useDoseText();
   const { t } = textContext;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -50,7 +50,7 @@ export const SiteHistory = ({ sourceId, context }: { sourceId: string; context: 
         {({ occurrences, hasMore }) => (
           <>
             {occurrences.map((occurrence) => (
-              <HistoryCard key={occurrence.id} occurrence={occurrence} context={context} />
+              <SiteUseCard key={occurrence.id} occurrence={occurrence} context={context} />
             ))}
             {occurrences.length === 0 && <Hint text={t('sites.noHistory')} />}
             {hasMore && (

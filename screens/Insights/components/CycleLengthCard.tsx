@@ -1,6 +1,7 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { RowBarChart } from '../../../components/charts/RowBarChart';
 import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
@@ -9,7 +10,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useBleedingTerm } from '../../../hooks/useProfile';
 import type { CompletedCycle } from '../../../types/cycle';
 import type { CycleSummary, DaySpread } from '../../../types/insights';
-import { ChartCard, ChartLegend } from './ChartCard';
+import { ChartCard } from './ChartCard';
 
 const MAX_BAR_COUNT = 14;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { DoseChange } from '../../../types/insights';
 import { joinParts } from '../../../utils/describeSchedule';
 import { describeDoseChange } from '../describeDoseChange';
-import { ChartLegend } from './ChartCard';
 
 /** Names the markers of the charts, newest first. */
 export const DoseChangesCard = ({ doseChanges }: { doseChanges: DoseChange[] }) => {

@@ -3,6 +3,7 @@ import Smile from 'lucide-react-native/icons/smile';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { TimeChart } from '../../../components/charts/TimeChart';
 import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
@@ -12,7 +13,7 @@ import type { DoseChange, Trend, TrendPoint } from '../../../types/insights';
 import { joinParts } from '../../../utils/describeSchedule';
 import { addLocalDays, countDaysBetween, isDateInRange } from '../../../utils/localDate';
 import { describeDoseChange } from '../describeDoseChange';
-import { ChartCard, ChartLegend } from './ChartCard';
+import { ChartCard } from './ChartCard';
 
 type Props = { trend: Trend; doseChanges: DoseChange[] };
 

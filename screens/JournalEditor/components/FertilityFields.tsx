@@ -8,7 +8,7 @@ import { MUCUS_TYPES, OVULATION_TESTS } from '../../../constants/journal';
 import type { JournalFormValues } from '../../../domain/journal/journalForm';
 import { SPACING } from '../../../theme/tokens';
 import type { TemperatureUnit } from '../../../types/preferences';
-import { OptionalChoice } from './OptionalChoice';
+import { OptionalChoice } from '../../../components/OptionalChoice';
 
 const UNITS: TemperatureUnit[] = ['celsius', 'fahrenheit'];
 

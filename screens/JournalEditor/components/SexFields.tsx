@@ -5,9 +5,14 @@ import { Card } from '../../../components/Card';
 import { LIBIDO_LEVELS } from '../../../constants/journal';
 import type { JournalFormValues } from '../../../domain/journal/journalForm';
 import { SPACING } from '../../../theme/tokens';
-import { OptionalChoice } from './OptionalChoice';
+import { OptionalChoice } from '../../../components/OptionalChoice';
 
 const SEX_CHOICES = ['yes', 'no'] as const;
+
+const toSexChoice = (hadSex: boolean | null) => {
+  if (hadSex === null) return null;
+  return hadSex ? 'yes' : 'no';
+};
 
 export const SexFields = ({ control }: { control: Control<JournalFormValues> }) => {
   const { t } = useTranslation();
@@ -32,7 +37,7 @@ export const SexFields = ({ control }: { control: Control<JournalFormValues> }) 
           <OptionalChoice
             label={t('journal.sex')}
             choices={SEX_CHOICES.map((value) => ({ value, label: t(`journal.sexChoices.${value}`) }))}
-            value={field.value === null ? null : field.value ? 'yes' : 'no'}
+            value={toSexChoice(field.value)}
             onChange={(choice) => field.onChange(choice === null ? null : choice === 'yes')}
           />
         )}

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { FormDateTimeField, useErrorText } from '../../../components/care/FormFields';
+import { DrawTimeField } from '../../../components/care/DrawTimeField';
+import { useErrorText } from '../../../components/care/FormFields';
 import { BLANK_LAB_ROW } from '../../../components/care/LabReportFields';
 import { LabRowEditor } from '../../../components/care/LabRowEditor';
 import { FieldError } from '../../../components/FieldError';
@@ -131,14 +132,7 @@ export const DraftReview = ({ title, draft, pages, onSaved, onSkip }: Props) => 
         )}
         <Button label={t('care.labs.addRow')} icon={Plus} variant="tonal" onPress={addRow} />
         <Card>
-          <FormDateTimeField
-            control={form.control}
-            name="drawTime"
-            mode="time"
-            label={t('care.labs.drawTime')}
-            hint={t('care.labs.drawTimeHint')}
-            isOptional
-          />
+          <DrawTimeField />
         </Card>
       </Screen>
     </FormProvider>

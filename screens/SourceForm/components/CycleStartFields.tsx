@@ -12,6 +12,11 @@ import { addLocalDays, countDaysBetween } from '../../../utils/localDate';
 import { isPackType } from '../../../utils/scheduleShape';
 import { usePhaseValues } from '../useFormValues';
 
+const toChangeStatus = (isDone: boolean | null) => {
+  if (isDone === null) return null;
+  return isDone ? 'done' : 'due';
+};
+
 /** Day 1 of a pack or a cycle, entered as a date or as "today is day N". */
 export const CycleStartFields = ({ schedule }: { schedule: CyclicSchedule }) => {
   const { t } = useTranslation();
@@ -73,7 +78,7 @@ export const CycleStartFields = ({ schedule }: { schedule: CyclicSchedule }) => 
             { value: 'done', label: t('routine.form.latestChange.done') },
             { value: 'due', label: t('routine.form.latestChange.due') },
           ]}
-          value={values.isLatestChangeDone === null ? null : values.isLatestChangeDone ? 'done' : 'due'}
+          value={toChangeStatus(values.isLatestChangeDone)}
           onChange={(answer) => updateValues({ isLatestChangeDone: answer === 'done' })}
           error={errors.isLatestChangeDone?.message}
         />

@@ -25,7 +25,7 @@ const DAY_LABEL_INTERVAL = 7;
 type Props = { chart: FertilityChart; unit: TemperatureUnit };
 
 /** Temperature, bleeding, mucus and tests over one shared axis of cycle days. A long cycle scrolls sideways. */
-export const ChartCard = ({ chart: { days, fertileWindow }, unit }: Props) => {
+export const FertilityChartCard = ({ chart: { days, fertileWindow }, unit }: Props) => {
   const { t, term } = useCycleText();
   const { colors } = useTheme();
   const { width: availableWidth, onLayout } = useMeasuredWidth(326);

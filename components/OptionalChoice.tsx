@@ -1,5 +1,5 @@
-import { ChoiceChips, type Choice } from '../../../components/ChoiceChips';
-import type { Tone } from '../../../theme/colors';
+import { ChoiceChips, type Choice } from './ChoiceChips';
+import type { Tone } from '../theme/colors';
 
 type Props<Value> = {
   label: string;
