@@ -10,7 +10,7 @@ import { toLocalDate, toLocalDateTime } from './timeZone';
 /** Instants are shown in the device's zone, so that they match the clock that the user sees. */
 export type DoseTextContext = { t: TFunction; formatter: Formatter; deviceTimeZone: TimeZone; now: Instant };
 
-export const formatInstantTime = (instant: Instant, { formatter, deviceTimeZone }: DoseTextContext): string =>
+const formatInstantTime = (instant: Instant, { formatter, deviceTimeZone }: DoseTextContext): string =>
   formatter.formatTime(getTimePart(toLocalDateTime(instant, deviceTimeZone)));
 
 /** "Today", "Yesterday", "Tomorrow" or the date. */

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { BODY_SIGNS, type BodySign } from '../constants/journal';
 
-export const isBuiltInBodySign = (name: string): name is BodySign =>
+const isBuiltInBodySign = (name: string): name is BodySign =>
   BODY_SIGNS.some((bodySign) => bodySign === name);
 
 export const getBodySignLabel = (name: string, t: TFunction): string =>

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DURATION_MINUTES } from '../../constants/schedule';
+import { DoseError } from '../../domain/doses/errors';
+import { SourceError } from '../../domain/sources/errors';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import type { Services } from '../../services/createServices';
-import { DoseError } from '../../services/doses/errors';
-import { SourceError } from '../../services/sources/errors';
 
 const FIELD_BY_ERROR_CODE = {
   futureTime: 'dateTime',

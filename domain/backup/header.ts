@@ -6,7 +6,7 @@ import { BackupError } from './BackupError';
 import { decodeSyncCode } from './syncCode';
 
 // The layout is specified in docs/formats/backup.md.
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const SALT_BYTE_LENGTH = 32;
 const MAGIC = utf8ToBytes('RONDEL');
 const KEY_BYTE_LENGTH = 32;

@@ -3,8 +3,8 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { base32crockford } from '@scure/base';
 
 export const SYNC_SECRET_BYTE_LENGTH = 16;
-export const SYNC_CODE_CHARACTER_COUNT = 32;
-export const SYNC_CODE_GROUP_LENGTH = 4;
+const SYNC_CODE_CHARACTER_COUNT = 32;
+const SYNC_CODE_GROUP_LENGTH = 4;
 const CHECKSUM_BYTE_LENGTH = 4;
 
 export type SyncCodeProblem = 'length' | 'typo';

@@ -10,7 +10,7 @@ import {
   type DayCounter,
 } from './windowTest';
 
-export const MIN_REPETITION_COUNT = 3;
+const MIN_REPETITION_COUNT = 3;
 /** The chance of stating any pattern in data without one. It is divided among all tests. */
 const FALSE_POSITIVE_RATE = 0.04;
 /** A signal has to be this many times as frequent inside the window as outside. */

@@ -12,7 +12,7 @@ export type JournalFormValues = Omit<JournalEntryInput, 'basalTemp'> & {
   temperatureUnit: TemperatureUnit;
 };
 
-export const EXAMPLE_TEMPERATURES: Record<TemperatureUnit, number> = { celsius: 36.55, fahrenheit: 97.8 };
+const EXAMPLE_TEMPERATURES: Record<TemperatureUnit, number> = { celsius: 36.55, fahrenheit: 97.8 };
 
 export const toJournalFormValues = (
   { basalTemp, ...otherValues }: JournalEntryInput,

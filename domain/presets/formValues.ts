@@ -10,7 +10,7 @@ import { getCycleStartDate } from './cycleDates';
 import { getEditedPhase, isDeviceType, type FormSetup, type SourceEdit } from './formSetup';
 import { createPhaseValues, isPackRhythm, readPhaseValues } from './phaseValues';
 
-export const CLINIC_NOTICE_DAYS = 14;
+const CLINIC_NOTICE_DAYS = 14;
 const DEFAULT_REFILL_DOSE_COUNT = 7;
 
 export const getDefaultSiteIds = (form: DoseForm): SiteId[] => {

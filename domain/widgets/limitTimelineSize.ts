@@ -3,7 +3,7 @@ import type { SnapshotTimeline } from '../../types/snapshot';
 import { createNotice } from './notices';
 
 /** A Wear OS data item holds 100 KB, which includes the labels and the applied action ids. */
-export const MAX_WATCH_SNAPSHOT_BYTES = 85_000;
+const MAX_WATCH_SNAPSHOT_BYTES = 85_000;
 
 /** Ends `timeline` with an out-of-date notice before the first snapshot that a watch has no room for. */
 export const limitTimelineSize = (timeline: SnapshotTimeline, t: TFunction): SnapshotTimeline => {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SourceError } from '../../domain/sources/errors';
 import { useToast } from '../../hooks/useOverlay';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import type { Services } from '../../services/createServices';
-import { SourceError } from '../../services/sources/errors';
 
 type DateErrorCode = 'restartBeforeStart' | 'removalAfterRestart';
 

@@ -6,12 +6,14 @@ export type JournalErrorCode =
 
 /** A refused write to the journal or the bleeding log. Nothing has been written. */
 export class JournalError extends Error {
+  override name = 'JournalError';
+
   constructor(
     readonly code: JournalErrorCode,
     message: string,
   ) {
     super(message);
-    this.name = 'JournalError';
+    
   }
 }
 

@@ -3,7 +3,7 @@ import { addSource } from '../../services/sources/addSource';
 import { addLocalDays, listDates } from '../../utils/localDate';
 
 /** The start dates of cycles with the given lengths, followed by `lastStartDate`. */
-export const listStartDates = (lengths, lastStartDate) =>
+const listStartDates = (lengths, lastStartDate) =>
   lengths.reduceRight((dates, length) => [addLocalDays(dates[0], -length), ...dates], [lastStartDate]);
 
 const listEdits = (startDate, dayCount, bleeding) =>

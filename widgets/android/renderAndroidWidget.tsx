@@ -13,7 +13,7 @@ import type { Primitives } from '../layout/types';
 import { getSpokenViewText, WidgetLayout } from '../layout/WidgetLayout';
 
 /** The click action of every button. Its data is the WidgetPress. */
-export const PRESS_ACTION = 'PRESS';
+const PRESS_ACTION = 'PRESS';
 
 const primitives: Primitives = {
   Box: ({ isRow, justify, isStartAligned, gap, radius, press, children, ...props }) => (

@@ -2,7 +2,7 @@ import Svg, { Ellipse, G, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme/useTheme';
 import type { BodyView } from '../../../types/site';
 
-export const FIGURE_WIDTH = 180;
+const FIGURE_WIDTH = 180;
 export const FIGURE_HEIGHT = 400;
 
 /** The right half, with x = 0 on the body's axis. It starts left of the axis so that the halves overlap. */

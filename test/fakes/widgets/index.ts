@@ -4,7 +4,7 @@ import type { WidgetView } from '../../../types/widget';
 import type { CoreFakes } from '../core';
 
 /** Unlike a phone, it both stores the timeline (iOS) and draws the view (Android), so one test can see both. */
-export const createFakeWidgetHost = (platform: WidgetPlatform) => {
+const createFakeWidgetHost = (platform: WidgetPlatform) => {
   let timeline: SnapshotTimeline | null = null;
   let view: WidgetView | null = null;
   const host = {

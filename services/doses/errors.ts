@@ -1,1 +1,0 @@
-export { DoseError, type DoseErrorCode } from '../../domain/doses/errors';

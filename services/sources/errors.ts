@@ -1,1 +1,0 @@
-export { SourceError, type SourceErrorCode } from '../../domain/sources/errors';
