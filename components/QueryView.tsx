@@ -6,7 +6,7 @@ import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { ErrorState } from './ErrorState';
 
-const SPINNER_DELAY_MS = 300;
+const SPINNER_DELAY_MILLISECONDS = 300;
 
 /** Appears after a delay, so a fast load does not flash it. */
 export const LoadingIndicator = () => {
@@ -15,7 +15,7 @@ export const LoadingIndicator = () => {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MILLISECONDS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -12,7 +12,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TOAST_DURATION_MS = 5000;
+const TOAST_DURATION_MILLISECONDS = 5000;
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 80;
 
@@ -28,14 +28,14 @@ export const ToastHost = () => {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MILLISECONDS);
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 
   if (!toast) return null;
 
   const { message, isError, onUndo } = toast;
-  const undo = () =>
+  const undoAction = () =>
     runAction(async () => {
       hideToast();
       await onUndo?.();
@@ -52,7 +52,7 @@ export const ToastHost = () => {
         {message}
       </Text>
       {onUndo && (
-        <Touchable label={t('common.undo')} onPress={undo} style={styles.undo}>
+        <Touchable label={t('common.undo')} onPress={undoAction} style={styles.undo}>
           <Text variant="cardTitle" color="inverseAccent">
             {t('common.undo')}
           </Text>

@@ -31,7 +31,7 @@ export const Touchable = ({
   const elementRef = useRef<View>(null);
   const overlayStore = useContext(OverlayContext);
 
-  const press = () => {
+  const handlePress = () => {
     overlayStore?.getState().recordPress(elementRef);
     onPress();
   };
@@ -42,7 +42,7 @@ export const Touchable = ({
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={press}
+      onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...props}
     />

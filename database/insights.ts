@@ -41,7 +41,7 @@ export const listBodySignDays = (
     [range.startDate, range.endDate],
   );
 
-export const readFirstRecordDate = async (sql: SqlExecutor): Promise<LocalDate | null> => {
+export const readFirstInsightDate = async (sql: SqlExecutor): Promise<LocalDate | null> => {
   const firstDates = ['journal_entries', 'hot_flashes', 'cycle_days', 'lab_reports']
     .map((table) => `SELECT min(date) AS date FROM ${table}`)
     .join(' UNION ALL ');

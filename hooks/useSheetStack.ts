@@ -6,7 +6,7 @@ import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 
 /** Screen readers ignore a focus request for a view that is still hidden or moving. */
-const FOCUS_DELAY_MS = 350;
+const FOCUS_DELAY_MILLISECONDS = 350;
 
 /** Registers a mounted sheet, moves the focus to its title, and returns the focus when it closes. */
 export const useSheetStack = () => {
@@ -19,7 +19,7 @@ export const useSheetStack = () => {
   useEffect(() => {
     const { addSheet, removeSheet, lastPressedRef: openerRef } = store.getState();
     const focusLater = (elementRef: typeof openerRef) =>
-      setTimeout(() => elementRef?.current && device.focusElement(elementRef.current), FOCUS_DELAY_MS);
+      setTimeout(() => elementRef?.current && device.focusElement(elementRef.current), FOCUS_DELAY_MILLISECONDS);
 
     addSheet(sheetId);
     const timer = focusLater(titleRef);

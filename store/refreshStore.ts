@@ -20,7 +20,7 @@ export const createRefreshStore = (services: Services): StoreApi<RefreshState> =
 export const startRefreshing = (services: Services, store: StoreApi<RefreshState>): (() => void) => {
   let timer: ReturnType<typeof setTimeout>;
 
-  const invalidate = () =>
+  const invalidateQueries = () =>
     store.setState(({ revision }) => ({ ...readClock(services), revision: revision + 1 }));
 
   const scheduleTick = () => {
@@ -28,7 +28,7 @@ export const startRefreshing = (services: Services, store: StoreApi<RefreshState
       () => {
         const clockState = readClock(services);
         if (clockState.today === store.getState().today) store.setState(clockState);
-        else invalidate();
+        else invalidateQueries();
         scheduleTick();
       },
       MILLISECONDS_PER_MINUTE - (services.clock.getNow() % MILLISECONDS_PER_MINUTE),
@@ -37,9 +37,9 @@ export const startRefreshing = (services: Services, store: StoreApi<RefreshState
 
   scheduleTick();
   const unsubscribers = [
-    services.events.subscribe('dataChanged', invalidate),
-    services.events.subscribe('statusChanged', invalidate),
-    services.lifecycle.subscribe((state) => state === 'active' && invalidate()),
+    services.events.subscribe('dataChanged', invalidateQueries),
+    services.events.subscribe('statusChanged', invalidateQueries),
+    services.lifecycle.subscribe((state) => state === 'active' && invalidateQueries()),
   ];
   return () => {
     clearTimeout(timer);

@@ -29,7 +29,7 @@ const requestPermission = async (): Promise<NotificationPermission> => {
   return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
 };
 
-const configure = async (labels: ActionLabels): Promise<void> => {
+const configureNotifications = async (labels: ActionLabels): Promise<void> => {
   if (Platform.OS === 'android') {
     const importance = Notifications.AndroidImportance.HIGH;
     await Notifications.setNotificationChannelAsync(CHANNEL_IDS.audible, {
@@ -75,7 +75,7 @@ export const createReminderScheduler = (): ReminderScheduler => {
 
   return {
     capacity: Platform.OS === 'ios' ? IOS_CAPACITY : ANDROID_CAPACITY,
-    configure,
+    configure: configureNotifications,
     schedule: async (reminder) => {
       if ((await getPermission()) !== 'granted') return 'denied';
       await Notifications.scheduleNotificationAsync(createNotificationRequest(reminder));

@@ -53,7 +53,7 @@ export const WebDavStep = ({ frame, initialTarget, onConnect }: Props) => {
   useRetainedForm('webDav', form);
   const { isDirty } = form.formState;
 
-  const connect = form.handleSubmit((values) => {
+  const connectServer = form.handleSubmit((values) => {
     Keyboard.dismiss();
     runBackupAction(() => onConnect(createWebDavTarget(values)));
   });
@@ -85,7 +85,7 @@ export const WebDavStep = ({ frame, initialTarget, onConnect }: Props) => {
       frame={{ ...frame, onBack: goBack }}
       title={t('backup.targets.webDav')}
       message={t('backup.webDav.message')}
-      footer={<Button label={t('backup.webDav.connect')} isBusy={isRunning} onPress={connect} />}
+      footer={<Button label={t('backup.webDav.connect')} isBusy={isRunning} onPress={connectServer} />}
     >
       <BackupErrorBanner message={errorMessage} />
       <Card>
@@ -95,7 +95,7 @@ export const WebDavStep = ({ frame, initialTarget, onConnect }: Props) => {
           autoComplete: 'current-password',
           secureTextEntry: !isPasswordShown,
           hint: t('backup.webDav.passwordHint'),
-          onSubmitEditing: () => connect(),
+          onSubmitEditing: () => connectServer(),
           trailing: (
             <IconButton
               label={t(isPasswordShown ? 'backup.webDav.hidePassword' : 'backup.webDav.showPassword')}

@@ -24,7 +24,7 @@ export const EditQuestionSheet = ({ question, index, questionCount, onClose }: P
   const showToast = useToast();
   const { runAction } = useServiceAction();
 
-  const moveTo = (newIndex: number) => runAction((services) => reorderQuestion(services, question, newIndex));
+  const moveToIndex = (newIndex: number) => runAction((services) => reorderQuestion(services, question, newIndex));
 
   const deleteWithUndo = () =>
     runAction(async (services) => {
@@ -53,7 +53,7 @@ export const EditQuestionSheet = ({ question, index, questionCount, onClose }: P
           color="accent"
           backgroundColor="accentTint"
           isDisabled={index === 0}
-          onPress={() => moveTo(index - 1)}
+          onPress={() => moveToIndex(index - 1)}
         />
         <IconButton
           label={t('care.questions.moveDown')}
@@ -61,7 +61,7 @@ export const EditQuestionSheet = ({ question, index, questionCount, onClose }: P
           color="accent"
           backgroundColor="accentTint"
           isDisabled={index === questionCount - 1}
-          onPress={() => moveTo(index + 1)}
+          onPress={() => moveToIndex(index + 1)}
         />
         <IconButton
           label={t('care.questions.delete')}

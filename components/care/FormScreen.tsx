@@ -40,7 +40,7 @@ export const FormScreen = <Values extends FieldValues, Result>({
   const releaseGuard = useDiscardGuard(isDirty);
   useRetainedForm('form', form);
 
-  const submit = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     runAction(async (services) => {
       const result = await saveValues(services, values);
       releaseGuard();
@@ -62,7 +62,7 @@ export const FormScreen = <Values extends FieldValues, Result>({
         <>
           {/* The field with the error may be scrolled out of view. */}
           <FieldError message={Object.keys(errors).length > 0 ? t('care.errors.checkFields') : undefined} />
-          <Button label={t('common.save')} isBusy={isRunning} onPress={submit} />
+          <Button label={t('common.save')} isBusy={isRunning} onPress={submitForm} />
         </>
       }
     >

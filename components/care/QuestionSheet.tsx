@@ -29,7 +29,7 @@ export const QuestionSheet = ({ title, initialText, saveText, onClose, children 
   const { control, handleSubmit, formState } = form;
   useRetainedForm('question', form);
 
-  const submit = handleSubmit(({ text }) =>
+  const submitForm = handleSubmit(({ text }) =>
     runAction(async (services) => {
       await saveText(services, text);
       onClose();
@@ -40,7 +40,7 @@ export const QuestionSheet = ({ title, initialText, saveText, onClose, children 
     <Sheet title={title} isDirty={formState.isDirty} onClose={onClose}>
       <FormTextField control={control} name="text" label={t('care.questions.field')} multiline />
       {children}
-      <Button label={t('common.save')} isBusy={isRunning} onPress={submit} />
+      <Button label={t('common.save')} isBusy={isRunning} onPress={submitForm} />
     </Sheet>
   );
 };

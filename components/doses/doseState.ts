@@ -3,7 +3,7 @@ import type { ScheduleContext } from '../../types/schedule';
 import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
 
 /** Keeps the hint away from a reminder that has only just arrived. It is no clinical window and is never shown. */
-const LATE_HINT_DELAY_MS = MILLISECONDS_PER_HOUR;
+const LATE_HINT_DELAY_MILLISECONDS = MILLISECONDS_PER_HOUR;
 
 export const isRecordable = ({ dueDate, isProjected }: Occurrence, { today }: ScheduleContext): boolean =>
   dueDate <= today && !isProjected;
@@ -12,4 +12,4 @@ export const isRecordable = ({ dueDate, isProjected }: Occurrence, { today }: Sc
 export const needsLateHint = (
   { status, action, dueAt, isProjected }: Occurrence,
   { now }: ScheduleContext,
-): boolean => status === 'due' && action !== 'session' && !isProjected && now >= dueAt + LATE_HINT_DELAY_MS;
+): boolean => status === 'due' && action !== 'session' && !isProjected && now >= dueAt + LATE_HINT_DELAY_MILLISECONDS;

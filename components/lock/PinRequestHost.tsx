@@ -8,20 +8,20 @@ import { PinCheck } from './PinCheck';
 
 const PinRequest = ({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }) => {
   const { t } = useTranslation();
-  const cancel = () => onAnswer(false);
-  useBackHandler(true, cancel);
+  const cancelRequest = () => onAnswer(false);
+  useBackHandler(true, cancelRequest);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
       role="dialog"
       aria-label={t('lock.confirmWithPin')}
-      onAccessibilityEscape={cancel}
+      onAccessibilityEscape={cancelRequest}
       style={StyleSheet.absoluteFill}
     >
       <PinCheck
         title={t('lock.confirmWithPin')}
-        header={<StackHeader onBack={cancel} />}
+        header={<StackHeader onBack={cancelRequest} />}
         onCorrect={() => onAnswer(true)}
       />
     </View>

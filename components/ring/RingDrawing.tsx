@@ -6,7 +6,7 @@ import { FONT_FAMILY } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { RingLayout } from '../../types/ring';
 
-const FILL_DURATION_MS = 700;
+const FILL_DURATION_MILLISECONDS = 700;
 const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const FULL_CIRCLE_PATH = createArcPath(0, 1);
 const OUTLINE_WIDTH = 1.5;
@@ -24,7 +24,7 @@ const FillMask = () => {
   }));
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: FILL_DURATION_MS, easing: Easing.out(Easing.cubic) }));
+    progress.set(withTiming(1, { duration: FILL_DURATION_MILLISECONDS, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
 
   return (

@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable';
 import { Ring } from './Ring';
 import { useRingText } from './useRingText';
 
-const SCROLL_EVENT_INTERVAL_MS = 50;
+const SCROLL_EVENT_INTERVAL_MILLISECONDS = 50;
 
 const getRingKey = (ring: RingModel): string => ('source' in ring ? ring.source.id : ring.kind);
 
@@ -44,7 +44,7 @@ const Pages = ({ rings, renderAction }: Props) => {
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MILLISECONDS}
         onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
       >
         {rings.map((ring, index) => (

@@ -12,18 +12,18 @@ export const describeStatus = (
   t: TFunction,
   { formatNearDate }: Formatter,
 ): string | null => {
-  const format = (date: LocalDate) => formatNearDate(date, today);
+  const formatDay = (date: LocalDate) => formatNearDate(date, today);
   if (status === 'upcoming' && startDate) {
     const count = countDaysBetween(today, startDate);
     return count === 0 ? t('routine.status.startsToday') : t('routine.status.startsIn', { count });
   }
   if (status === 'finished' && phase.endsAt) {
-    return t('routine.status.finished', { date: format(getLastDate(phase.endsAt)) });
+    return t('routine.status.finished', { date: formatDay(getLastDate(phase.endsAt)) });
   }
   if (status === 'active' || pause === null) return null;
-  if (status === 'stopped') return t('routine.status.stopped', { date: format(getDatePart(pause.startsAt)) });
-  if (startDate === null) return t('routine.status.paused', { date: format(getDatePart(pause.startsAt)) });
+  if (status === 'stopped') return t('routine.status.stopped', { date: formatDay(getDatePart(pause.startsAt)) });
+  if (startDate === null) return t('routine.status.paused', { date: formatDay(getDatePart(pause.startsAt)) });
   return t(pause.kind === 'break' ? 'routine.status.breakUntil' : 'routine.status.pausedUntil', {
-    date: format(startDate),
+    date: formatDay(startDate),
   });
 };

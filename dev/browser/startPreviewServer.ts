@@ -4,7 +4,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 500;
+const POLL_INTERVAL_MILLISECONDS = 500;
 const MAX_POLL_COUNT = 240;
 
 const findFreePort = async (): Promise<number> => {
@@ -26,7 +26,7 @@ const waitForBundle = async (url: string): Promise<void> => {
       if (!bundle.ok) throw new Error(`Bundling failed with status=${bundle.status}: ${text.slice(0, 2000)}`);
       return;
     }
-    await setTimeout(POLL_INTERVAL_MS);
+    await setTimeout(POLL_INTERVAL_MILLISECONDS);
   }
   throw new Error(`The preview at url=${url} did not start`);
 };

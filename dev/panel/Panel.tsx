@@ -7,13 +7,13 @@ import { ReminderSection } from './ReminderSection';
 import { SecuritySection } from './SecuritySection';
 import { WidgetSection } from './WidgetSection';
 
-const REFRESH_INTERVAL_MS = 500;
+const REFRESH_INTERVAL_MILLISECONDS = 500;
 
 export const Panel = ({ services }: SectionProps) => {
   // The sections read the stand-ins while rendering, and the stand-ins emit no events.
   const [, refresh] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
+    const timer = setInterval(refresh, REFRESH_INTERVAL_MILLISECONDS);
     return () => clearInterval(timer);
   }, []);
 

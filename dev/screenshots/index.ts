@@ -11,7 +11,7 @@ import { SCENES } from './scenes';
 import type { Scene } from './types';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
-const RENDER_DELAY_MS = 400;
+const RENDER_DELAY_MILLISECONDS = 400;
 
 const { values: options, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -44,7 +44,7 @@ const captureScene = async (
   const saveImages = async (baseName: string) => {
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(RENDER_DELAY_MS);
+      await page.waitForTimeout(RENDER_DELAY_MILLISECONDS);
       await page.screenshot({
         path: join(OUTPUT_DIRECTORY, `${baseName}${variantSuffix}.${colorScheme}.png`),
       });

@@ -15,7 +15,7 @@ export const createBrowserSqlDriver = () => {
       const { Database } = await initSqlJs();
       const database = new Database(await get<Uint8Array>(STORAGE_KEY));
 
-      const save = async () => {
+      const saveDatabase = async () => {
         const bytes = database.export();
         // export() reopens the database, which resets its pragmas.
         database.exec('PRAGMA foreign_keys = ON');
@@ -33,10 +33,10 @@ export const createBrowserSqlDriver = () => {
         },
         executeScript: async (script) => {
           database.exec(script);
-          if (script === 'COMMIT' && !isSavingPaused) await save();
+          if (script === 'COMMIT' && !isSavingPaused) await saveDatabase();
         },
         close: async () => {
-          await save();
+          await saveDatabase();
           database.close();
         },
       };

@@ -29,7 +29,7 @@ const BackupPanel = ({ overview: { target, state, failureReason } }: { overview:
   const isLocationProblem = LOCATION_PROBLEMS.some((reason) => reason === failureReason);
   useAnnouncement(failureMessage);
 
-  const backUpNow = () =>
+  const startBackup = () =>
     runAction(async (services) => {
       const reason = await runBackup(services);
       showToast(
@@ -47,7 +47,7 @@ const BackupPanel = ({ overview: { target, state, failureReason } }: { overview:
         />
       )}
       {target && (
-        <Button label={t('backup.status.runNow')} isBusy={state === 'running'} onPress={backUpNow} />
+        <Button label={t('backup.status.runNow')} isBusy={state === 'running'} onPress={startBackup} />
       )}
       <BackupActions target={target} />
       {target && <Hint text={t('backup.status.retention')} />}

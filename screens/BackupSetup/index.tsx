@@ -43,10 +43,10 @@ export const BackupSetupScreen = ({ navigation }: ScreenProps<'BackupSetup'>) =>
     );
   }
 
-  const turnOn = async () => {
+  const enableBackup = async () => {
     await saveBackupSettings(services, { syncCode, target: location.target });
     requestBackup(services);
     navigation.goBack();
   };
-  return <CodeConfirmationStep frame={frame} syncCode={syncCode} onConfirm={turnOn} />;
+  return <CodeConfirmationStep frame={frame} syncCode={syncCode} onConfirm={enableBackup} />;
 };

@@ -41,7 +41,7 @@ export const DatabaseErrorScreen = ({ error, onRetry }: Props) => {
   const startRestore = () => runAction(async () => setIsRestoring(await confirmPin()));
 
   // As with a forgotten PIN, erasing needs no PIN and keeps the backups.
-  const erase = () =>
+  const eraseData = () =>
     runAction(async (services) => {
       if (!(await confirmErase())) return;
       await deleteAllData(services);
@@ -81,7 +81,7 @@ export const DatabaseErrorScreen = ({ error, onRetry }: Props) => {
           tone="bleeding"
           title={t('lock.erase.startAgain')}
           subtitle={t('lock.databaseError.eraseMessage')}
-          onPress={erase}
+          onPress={eraseData}
         />
         <Hint text={t('lock.databaseError.unchanged')} />
       </Screen>

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-/** Follows `value` once it has not changed for `delayMs`. */
-export const useDebouncedValue = <Value>(value: Value, delayMs: number): Value => {
+/** Follows `value` once it has not changed for `delayMilliseconds`. */
+export const useDebouncedValue = <Value>(value: Value, delayMilliseconds: number): Value => {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMilliseconds);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value, delayMilliseconds]);
   return debouncedValue;
 };

@@ -37,7 +37,7 @@ export const OnboardingScreen = () => {
       setStepIndex(stepIndex + 1);
     });
 
-  const finish = (shouldRequestPermission: boolean) =>
+  const finishOnboarding = (shouldRequestPermission: boolean) =>
     runAction(async (services) => {
       if (shouldRequestPermission) await requestNotificationPermission(services);
       await updateProfile(services, { isOnboarded: true });
@@ -65,11 +65,11 @@ export const OnboardingScreen = () => {
       footer={
         isLastStep ? (
           <>
-            <Button label={t('onboarding.notifications.allow')} onPress={() => finish(true)} />
+            <Button label={t('onboarding.notifications.allow')} onPress={() => finishOnboarding(true)} />
             <Button
               label={t('onboarding.notifications.notNow')}
               variant="plain"
-              onPress={() => finish(false)}
+              onPress={() => finishOnboarding(false)}
             />
           </>
         ) : (

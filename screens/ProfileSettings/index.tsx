@@ -19,7 +19,7 @@ export const ProfileSettingsScreen = ({ navigation }: ScreenProps<'ProfileSettin
   const { profile, changes, isDirty, changeProfile } = useProfileDraft();
   const releaseGuard = useDiscardGuard(isDirty);
 
-  const save = () =>
+  const saveProfile = () =>
     runAction(async (services) => {
       await updateProfile(services, changes);
       showToast({ message: t('common.saved') });
@@ -30,7 +30,7 @@ export const ProfileSettingsScreen = ({ navigation }: ScreenProps<'ProfileSettin
   return (
     <Screen
       header={<StackHeader title={t('profile.title')} />}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={saveProfile} />}
     >
       <WordFields profile={profile} onChange={changeProfile} />
       <SectionHeader title={t('profile.lifeStage')} />

@@ -36,7 +36,7 @@ export const RestoreFlow = ({ localDataState, onCancel, onRestored }: Props) => 
 
   const createFrame = (onBack: () => void) => ({ headerTitle: t('backup.restore.title'), onBack });
 
-  const connect = async (target: BackupTarget) =>
+  const connectTarget = async (target: BackupTarget) =>
     setSelection({ listing: { target, files: await listBackups(services, target) } });
 
   if (opened) {
@@ -72,7 +72,7 @@ export const RestoreFlow = ({ localDataState, onCancel, onRestored }: Props) => 
       <BackupListStep
         {...listing}
         frame={createFrame(() => setSelection({}))}
-        onReload={() => connect(listing.target)}
+        onReload={() => connectTarget(listing.target)}
         onDownload={(downloadedBytes) => setSelection({ listing, bytes: downloadedBytes })}
       />
     );
@@ -84,13 +84,13 @@ export const RestoreFlow = ({ localDataState, onCancel, onRestored }: Props) => 
       frame={createFrame(onCancel)}
       title={t('backup.restore.whereTitle')}
       message={t('backup.restore.whereMessage')}
-      onConnect={connect}
+      onConnect={connectTarget}
       firstOption={
         currentTarget && {
           icon: TARGET_ICONS[currentTarget.kind],
           title: t('backup.restore.currentLocation'),
           subtitle: getTargetName(currentTarget, t),
-          select: () => connect(currentTarget),
+          select: () => connectTarget(currentTarget),
         }
       }
       lastOption={{

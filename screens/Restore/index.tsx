@@ -9,7 +9,7 @@ export const RestoreScreen = ({ navigation }: ScreenProps<'Restore'>) => {
   const showToast = useToast();
   const { isOnboarded } = useProfile();
 
-  const finish = () => {
+  const finishRestore = () => {
     showToast({ message: t('backup.restore.done') });
     // During onboarding, the restored profile replaces the whole stack.
     if (isOnboarded) navigation.popTo('Tabs', { screen: 'Today' });
@@ -19,7 +19,7 @@ export const RestoreScreen = ({ navigation }: ScreenProps<'Restore'>) => {
     <RestoreFlow
       localDataState={isOnboarded ? 'filled' : 'empty'}
       onCancel={() => navigation.goBack()}
-      onRestored={finish}
+      onRestored={finishRestore}
     />
   );
 };

@@ -1,4 +1,4 @@
-import { listBucketTotals, readFirstRecordDate } from '../../database/insights';
+import { listBucketTotals, readFirstInsightDate } from '../../database/insights';
 import { listLabResultsInRange } from '../../database/labResults';
 import { readProfile } from '../../database/profile';
 import { listSources } from '../../database/sources';
@@ -25,7 +25,7 @@ const MONTH_COUNTS: Record<InsightSpan, number> = { threeMonths: 3, sixMonths: 6
 
 const readRange = async (sql: SqlExecutor, span: InsightSpan, today: LocalDate): Promise<DateRange> => {
   const startDate = addLocalMonths(today, -MONTH_COUNTS[span]);
-  const firstDate = span === 'all' ? await readFirstRecordDate(sql) : null;
+  const firstDate = span === 'all' ? await readFirstInsightDate(sql) : null;
   return { startDate: getEarlierDate(startDate, firstDate ?? startDate), endDate: today };
 };
 

@@ -4,7 +4,7 @@ import { addLocalDays } from '../../utils/localDate';
 
 const toDate = (dayIndex) => addLocalDays('2026-01-01', dayIndex);
 
-const derive = (dayIndexes, records = {}) =>
+const deriveFromDayIndexes = (dayIndexes, records = {}) =>
   deriveCycles({
     flowDates: dayIndexes.map(toDate),
     overrides: [],
@@ -21,29 +21,29 @@ test.each([
   ['bleeding with flow 3 days before it does not', [0, 12, 15], [0]],
   ['bleeding with flow 4 days before it does', [0, 11, 15], [0, 15]],
 ])('%s', (_, flowIndexes, startIndexes) => {
-  expect(getStartDates(derive(flowIndexes))).toEqual(startIndexes.map(toDate));
+  expect(getStartDates(deriveFromDayIndexes(flowIndexes))).toEqual(startIndexes.map(toDate));
 });
 
 test('a cycle has its length and the length of its first bleeding', () => {
-  expect(derive([0, 1, 3, 10, 28])).toMatchObject([
+  expect(deriveFromDayIndexes([0, 1, 3, 10, 28])).toMatchObject([
     { lengthDays: 28, bleedingLengthDays: 4 },
     { lengthDays: null, bleedingLengthDays: 1 },
   ]);
 });
 
 test('a forced start needs neither bleeding nor 14 days', () => {
-  const cycles = derive([0], { overrides: [{ date: toDate(10), kind: 'forced' }] });
+  const cycles = deriveFromDayIndexes([0], { overrides: [{ date: toDate(10), kind: 'forced' }] });
   expect(cycles).toMatchObject([{ lengthDays: 10 }, { startDate: toDate(10), bleedingLengthDays: 0 }]);
 });
 
 test('a removed start joins its cycle to the one before', () => {
-  const cycles = derive([0, 15, 16, 28], { overrides: [{ date: toDate(15), kind: 'removed' }] });
+  const cycles = deriveFromDayIndexes([0, 15, 16, 28], { overrides: [{ date: toDate(15), kind: 'removed' }] });
   expect(getStartDates(cycles)).toEqual([toDate(0), toDate(28)]);
 });
 
 test.each([-2, 2])('an exclusion stays with its cycle when the start moves by %i days', (offsetDays) => {
   const reviews = [{ startDate: toDate(28), status: 'excluded', importId: null }];
-  const cycles = derive([0, 28 + offsetDays, 56], { reviews });
+  const cycles = deriveFromDayIndexes([0, 28 + offsetDays, 56], { reviews });
   expect(cycles.map((cycle) => cycle.reviewStatus)).toEqual([null, 'excluded', null]);
 });
 
@@ -57,8 +57,8 @@ test('truncated records give the same latest cycles as the whole history', () =>
   fc.assert(
     fc.property(flowIndexes, overrides, fc.nat(9), (indexes, allOverrides, cutIndex) => {
       const sortedIndexes = [...indexes].sort((first, second) => first - second);
-      const allCycles = derive(sortedIndexes, { overrides: allOverrides });
-      const latestCycles = derive(sortedIndexes.slice(cutIndex), {
+      const allCycles = deriveFromDayIndexes(sortedIndexes, { overrides: allOverrides });
+      const latestCycles = deriveFromDayIndexes(sortedIndexes.slice(cutIndex), {
         overrides: allOverrides.filter(({ date }) => date >= toDate(sortedIndexes[cutIndex])),
         isTruncated: true,
       });

@@ -16,7 +16,7 @@ const setUpQueue = async () => {
   const { services } = setup;
   const datasetId = await services.database.read(readDatasetId);
   const occurrenceId = (await setup.getOccurrence(MONDAY)).id;
-  const append = (tappedAt: string, fields: object = {}) =>
+  const appendAction = (tappedAt: string, fields: object = {}) =>
     services.actionQueue.append({
       actionId: services.createId(),
       datasetId,
@@ -32,13 +32,13 @@ const setUpQueue = async () => {
   const listStatuses = async () => (await setup.listBetween(MONDAY, TUESDAY)).map(({ status }) => status);
   const listJournalRows = () =>
     services.database.read((sql) => sql.getAll('SELECT date, time, mood, pain FROM journal_entries'));
-  return { ...setup, occurrenceId, append, applyAt, listStatuses, listJournalRows };
+  return { ...setup, occurrenceId, appendAction, applyAt, listStatuses, listJournalRows };
 };
 
 describe('a queued Done', () => {
   test('is applied as of its tap, days later, without a site', async () => {
-    const { services, append, applyAt, getOccurrence } = await setUpQueue();
-    await append(`${MONDAY}T20:05`);
+    const { services, appendAction, applyAt, getOccurrence } = await setUpQueue();
+    await appendAction(`${MONDAY}T20:05`);
 
     await applyAt('2027-01-09T10:00');
 
@@ -51,19 +51,19 @@ describe('a queued Done', () => {
   });
 
   test('is applied at once while the app runs', async () => {
-    const { services, append, listStatuses } = await setUpQueue();
+    const { services, appendAction, listStatuses } = await setUpQueue();
     await startServices(services);
     await waitForSynchronization(services);
 
-    await append(`${MONDAY}T07:00`);
+    await appendAction(`${MONDAY}T07:00`);
     await waitForSynchronization(services);
 
     expect(await listStatuses()).toEqual(['done', 'due']);
   });
 
   test('on a stale notification completes nothing and leaves a notice', async () => {
-    const { append, applyAt, listStatuses, getOverview } = await setUpQueue();
-    await append(`${TUESDAY}T09:00`);
+    const { appendAction, applyAt, listStatuses, getOverview } = await setUpQueue();
+    await appendAction(`${TUESDAY}T09:00`);
 
     await applyAt(`${TUESDAY}T09:00`);
 
@@ -75,8 +75,8 @@ describe('a queued Done', () => {
     ['dismissed', dismissStaleDoneNotice],
     ['answered by recording the dose', completeDose],
   ])('leaves no notice once it is %s', async (_name, resolveNotice) => {
-    const { services, append, applyAt, getOverview } = await setUpQueue();
-    await append(`${TUESDAY}T09:00`);
+    const { services, appendAction, applyAt, getOverview } = await setUpQueue();
+    await appendAction(`${TUESDAY}T09:00`);
     await applyAt(`${TUESDAY}T09:00`);
 
     await resolveNotice(services, (await getOverview()).staleDoneNotices[0].id);
@@ -85,8 +85,8 @@ describe('a queued Done', () => {
   });
 
   test('never completes a future day, even from a clock that is ahead', async () => {
-    const { append, applyAt, listStatuses, getOccurrence } = await setUpQueue();
-    await append(`${TUESDAY}T20:00`, { occurrenceId: (await getOccurrence(TUESDAY)).id });
+    const { appendAction, applyAt, listStatuses, getOccurrence } = await setUpQueue();
+    await appendAction(`${TUESDAY}T20:00`, { occurrenceId: (await getOccurrence(TUESDAY)).id });
 
     await applyAt(`${MONDAY}T21:00`);
 
@@ -97,10 +97,10 @@ describe('a queued Done', () => {
     ['due', undoDose],
     ['skipped', skipDose],
   ])('that is older than the last change leaves the dose %s', async (status, change) => {
-    const { services, occurrenceId, completeAt, append, applyAt, listStatuses } = await setUpQueue();
+    const { services, occurrenceId, completeAt, appendAction, applyAt, listStatuses } = await setUpQueue();
     await completeAt(`${MONDAY}T20:10`);
     await change(services, occurrenceId);
-    await append(`${MONDAY}T20:05`);
+    await appendAction(`${MONDAY}T20:05`);
 
     await applyAt(`${MONDAY}T20:15`);
 
@@ -108,10 +108,10 @@ describe('a queued Done', () => {
   });
 
   test('that is newer than an Undo completes the dose', async () => {
-    const { services, occurrenceId, completeAt, append, applyAt, listStatuses } = await setUpQueue();
+    const { services, occurrenceId, completeAt, appendAction, applyAt, listStatuses } = await setUpQueue();
     await completeAt(`${MONDAY}T20:10`);
     await undoDose(services, occurrenceId);
-    await append(`${MONDAY}T20:12`);
+    await appendAction(`${MONDAY}T20:12`);
 
     await applyAt(`${MONDAY}T20:15`);
 
@@ -119,8 +119,8 @@ describe('a queued Done', () => {
   });
 
   test('for another dataset is discarded', async () => {
-    const { append, applyAt, listStatuses } = await setUpQueue();
-    await append(`${MONDAY}T20:05`, { datasetId: 'other' });
+    const { appendAction, applyAt, listStatuses } = await setUpQueue();
+    await appendAction(`${MONDAY}T20:05`, { datasetId: 'other' });
 
     await applyAt(`${MONDAY}T20:15`);
 
@@ -128,8 +128,8 @@ describe('a queued Done', () => {
   });
 
   test('for a deleted method is discarded', async () => {
-    const { services, sourceId, append, applyAt, getOverview } = await setUpQueue();
-    await append(`${MONDAY}T20:05`);
+    const { services, sourceId, appendAction, applyAt, getOverview } = await setUpQueue();
+    await appendAction(`${MONDAY}T20:05`);
     await deleteSource(services, sourceId);
 
     await applyAt(`${MONDAY}T20:15`);
@@ -139,8 +139,8 @@ describe('a queued Done', () => {
   });
 
   test('stays queued when its transaction fails', async () => {
-    const { services, append, applyAt, listStatuses } = await setUpQueue();
-    await append(`${MONDAY}T20:05`);
+    const { services, appendAction, applyAt, listStatuses } = await setUpQueue();
+    await appendAction(`${MONDAY}T20:05`);
     jest.spyOn(services.database, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
     await expect(applyAt(`${MONDAY}T20:15`)).rejects.toThrow('SQLITE_FULL');
 
@@ -152,11 +152,11 @@ describe('a queued Done', () => {
 
 describe('the queue', () => {
   test('malformed entries are dropped and block no valid one', async () => {
-    const { services, append, applyAt, listStatuses, listJournalRows } = await setUpQueue();
+    const { services, appendAction, applyAt, listStatuses, listJournalRows } = await setUpQueue();
     for (const content of [null, undefined, 'text', [], { type: 'done' }])
       await services.actionQueue.append(content);
-    await append(`${MONDAY}T20:00`, { type: 'mood', value: 6 });
-    await append(`${MONDAY}T20:05`);
+    await appendAction(`${MONDAY}T20:00`, { type: 'mood', value: 6 });
+    await appendAction(`${MONDAY}T20:05`);
 
     await applyAt(`${MONDAY}T20:15`);
 
@@ -166,8 +166,8 @@ describe('the queue', () => {
   });
 
   test('a pain level of 0 is logged at the time of the tap', async () => {
-    const { append, applyAt, listJournalRows } = await setUpQueue();
-    await append(`${MONDAY}T23:50`, { type: 'pain', value: 0 });
+    const { appendAction, applyAt, listJournalRows } = await setUpQueue();
+    await appendAction(`${MONDAY}T23:50`, { type: 'pain', value: 0 });
 
     await applyAt(`${TUESDAY}T08:00`);
 
@@ -175,10 +175,10 @@ describe('the queue', () => {
   });
 
   test('an action that is delivered twice is applied once', async () => {
-    const { append, applyAt, listJournalRows } = await setUpQueue();
+    const { appendAction, applyAt, listJournalRows } = await setUpQueue();
     const mood = { actionId: 'same', type: 'mood', value: 4 };
-    await append(`${MONDAY}T09:00`, mood);
-    await append(`${MONDAY}T09:00`, mood);
+    await appendAction(`${MONDAY}T09:00`, mood);
+    await appendAction(`${MONDAY}T09:00`, mood);
 
     await applyAt(`${MONDAY}T10:00`);
 

@@ -12,7 +12,7 @@ import {
   typeText,
 } from '../support/renderApp';
 import {
-  card,
+  getCardPattern,
   listDueDates,
   listHistory,
   listPendingTimes,
@@ -75,7 +75,7 @@ describe('setup', () => {
     await press('Next');
     expect(screen.getByText('Choose an answer.')).toBeOnTheScreen();
 
-    await press('Not recorded yet', 'Next', 'Save', card('Ring'));
+    await press('Not recorded yet', 'Next', 'Save', getCardPattern('Ring'));
 
     expect(screen.getByText('Was due 2 days ago')).toBeOnTheScreen();
   });
@@ -106,7 +106,7 @@ describe('setup', () => {
 
     await press('Save');
 
-    expect(getControl(card('Levothyroxine'))).toBeOnTheScreen();
+    expect(getControl(getCardPattern('Levothyroxine'))).toBeOnTheScreen();
     expect(screen.getByText('5 left')).toBeOnTheScreen();
     expect(services.reminderScheduler.getPending().find(({ kind }) => kind === 'dose').body).toBe(
       'Water the plants',
@@ -127,7 +127,7 @@ describe('setup', () => {
 describe('editing', () => {
   test('a change from today keeps the earlier doses', async () => {
     const services = await renderMedication('2 mg', '2027-01-15T07:00');
-    await press(card('Dose and schedule'));
+    await press(getCardPattern('Dose and schedule'));
 
     await typeText('Dose (optional)', '4 mg');
     await press('Next');
@@ -141,7 +141,7 @@ describe('editing', () => {
 
   test('a correction also fixes the recorded doses', async () => {
     const services = await renderMedication('20 mg', '2027-01-15T07:00');
-    await press(card('Dose and schedule'));
+    await press(getCardPattern('Dose and schedule'));
 
     await typeText('Dose (optional)', '2 mg');
     await press('Next', 'Correct a mistake', 'Save');
@@ -154,7 +154,7 @@ describe('editing', () => {
     await openPreset('Birth control', 'Injection');
     await press('Next', 'The last one');
     await pickDateTime('Last done on', '2027-01-11');
-    await press('Next', 'Save', card('Injection'), card('Schedule'), 'Next', 'Correct a mistake');
+    await press('Next', 'Save', getCardPattern('Injection'), getCardPattern('Schedule'), 'Next', 'Correct a mistake');
 
     await pickDateTime('Last done on', '2027-01-04');
     await press('Save');
@@ -167,7 +167,7 @@ describe('editing', () => {
 
   test('correcting the start of a ring moves its record and its removal', async () => {
     const services = await renderRing('2027-01-08');
-    await press(card('Schedule'), 'Next', 'Correct a mistake');
+    await press(getCardPattern('Schedule'), 'Next', 'Correct a mistake');
 
     await pickDateTime('Day the ring goes in', '2027-01-10');
     await press('Save');
@@ -184,7 +184,7 @@ describe('editing', () => {
     const services = await renderMedication('');
     await runInApp(() => services.clock.setTimeZone('America/New_York'));
 
-    await press(card('Dose and schedule'), 'Next');
+    await press(getCardPattern('Dose and schedule'), 'Next');
 
     expect(screen.getByText(/^Times are in Berlin time/)).toBeOnTheScreen();
   });
@@ -204,7 +204,7 @@ describe('editing', () => {
 describe('interruptions', () => {
   test('a flexible break has no reminder until its restart date', async () => {
     const services = await renderPill('continuous', '2026-12-19');
-    await press(card('Take a break'));
+    await press(getCardPattern('Take a break'));
 
     await pickDateTime('Start again on', '2027-01-16');
     await press('Save the break');
@@ -227,9 +227,9 @@ describe('interruptions', () => {
 
   test('a time change keeps a new pack that is planned for later', async () => {
     const services = await renderPill('break', '2026-12-23');
-    await press(card('Start a new pack'));
+    await press(getCardPattern('Start a new pack'));
     await pickDateTime('New day 1', '2027-01-17');
-    await press('Save', card('Schedule'), 'Next');
+    await press('Save', getCardPattern('Schedule'), 'Next');
 
     await pickDateTime('Time', '21:00');
     await press('Save');

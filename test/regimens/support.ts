@@ -13,9 +13,9 @@ import { press, renderApp } from '../support/renderApp';
 const HISTORY_LIMIT = 1000;
 
 /** A card's accessible name is its title followed by its subtitle. */
-export const card = (title: string) => new RegExp(`^${title}(,|$)`);
+export const getCardPattern = (title: string) => new RegExp(`^${title}(,|$)`);
 
-export const openPreset = (...titles: string[]) => press('Add to your routine', ...titles.map(card));
+export const openPreset = (...titles: string[]) => press('Add to your routine', ...titles.map(getCardPattern));
 
 export const renderRoutineTab = async (options: Parameters<typeof renderApp>[0] = {}) => {
   const services = await renderApp(options);
@@ -33,7 +33,7 @@ export const renderSourceDetail = async (name: string, sample: PresetSample, now
     for (const { id, dueAt } of occurrences) await completeDose(services, id, { doneAt: dueAt });
   };
   const services = await renderRoutineTab({ now: '2027-01-12T07:00', arrange });
-  await press(card(name));
+  await press(getCardPattern(name));
   return services;
 };
 

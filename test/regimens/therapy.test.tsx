@@ -3,7 +3,7 @@ import { loadSourceSummaries } from '../../services/sources/loadSources';
 import { listDates } from '../../utils/localDate';
 import { mountApp, pickDateTime, press, setAppTime, typeText } from '../support/renderApp';
 import {
-  card,
+  getCardPattern,
   completeRemindersUntil,
   listDailyTimes,
   listHistory,
@@ -137,7 +137,7 @@ test('twice-daily PEP begun in the evening has 56 doses and ends on the 29th mor
 
   const times = await completeRemindersUntil(services, '2027-02-09T09:00');
   await mountApp(services);
-  await press('Routine', card('PEP'));
+  await press('Routine', getCardPattern('PEP'));
 
   expect([times.length, times[0], times.at(-1)]).toEqual([56, '2027-01-12T20:00', '2027-02-09T08:00']);
   expect(listPendingTimes(services)).toEqual([]);
@@ -150,7 +150,7 @@ test('2-1-1 with an added day keeps 24 elapsed hours across a clock change', asy
   await openPreset('Prevention', 'PrEP tablets');
   await press('2-1-1', 'Next', 'Save');
   expect(listPendingTimes(services)).toEqual([]);
-  await press('Start, PrEP', card('PrEP'), 'Add a day, PrEP');
+  await press('Start, PrEP', getCardPattern('PrEP'), 'Add a day, PrEP');
 
   const times = await completeRemindersUntil(services, '2027-04-30T00:00');
 
@@ -161,7 +161,7 @@ test('2-1-1 with an added day keeps 24 elapsed hours across a clock change', asy
 test('Doxy-PEP shows its last dose and has only the one reminder that the user sets', async () => {
   const services = await renderRoutineTab({ now: MORNING });
   await openPreset('Prevention', 'Doxy-PEP');
-  await press('Next', 'Save', 'Log dose, Doxy-PEP', card('Doxy-PEP'));
+  await press('Next', 'Save', 'Log dose, Doxy-PEP', getCardPattern('Doxy-PEP'));
   expect(screen.getByText('Last: Today, 07:00')).toBeOnTheScreen();
   expect(listPendingTimes(services)).toEqual([]);
   await press(/^Doxy-PEP, Last/, 'Remind me once');

@@ -27,7 +27,7 @@ beforeAll(async () => {
   runtime = await loadIosRuntime();
 });
 
-const setUp = async ({ widgetFamily = 'systemMedium', ...options } = {}) => {
+const setUpIosWidget = async ({ widgetFamily = 'systemMedium', ...options } = {}) => {
   const services = await setUpWidgets(options);
   return { services, widget: createIosWidget(runtime, services, { widgetFamily }) };
 };
@@ -63,7 +63,7 @@ describe('states', () => {
   });
 
   test('the circular family shows the day number', async () => {
-    const { widget } = await setUp({ widgetFamily: 'accessoryCircular' });
+    const { widget } = await setUpIosWidget({ widgetFamily: 'accessoryCircular' });
 
     expect((await widget.render()).texts).toEqual(['17']);
   });
@@ -73,14 +73,14 @@ describe('states', () => {
   });
 
   test('a notice has no buttons', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     await lapsePremium(services);
 
     expect((await widget.render()).buttonLabels).toEqual([]);
   });
 
   test('the detailed medium widget names the item', async () => {
-    const { widget } = await setUp({ sources: [VITAMIN], style: 'detailed' });
+    const { widget } = await setUpIosWidget({ sources: [VITAMIN], style: 'detailed' });
 
     expect((await widget.render()).texts).toEqual(expect.arrayContaining(['Vitamin D', '08:00 · 1000 IU']));
   });
@@ -88,14 +88,14 @@ describe('states', () => {
   test.each(['systemSmall', ...LOCK_FAMILIES])(
     '%s names no item in the detailed style',
     async (widgetFamily) => {
-      const { widget } = await setUp({ sources: [VITAMIN], style: 'detailed', widgetFamily });
+      const { widget } = await setUpIosWidget({ sources: [VITAMIN], style: 'detailed', widgetFamily });
 
       expect((await widget.render()).texts.join()).not.toMatch(/Vitamin|IU/);
     },
   );
 
   test('the next day is shown without the app running', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     await widget.press('Done');
 
     services.clock.setLocalTime('2027-01-13T00:00');
@@ -145,7 +145,7 @@ describe('Done', () => {
   test.each([...HOME_FAMILIES, 'accessoryRectangular'])(
     'in %s is stored with the time of the tap',
     async (widgetFamily) => {
-      const { services, widget } = await setUp({ widgetFamily });
+      const { services, widget } = await setUpIosWidget({ widgetFamily });
       const tappedAt = services.clock.getNow();
 
       await widget.press('Done');
@@ -159,7 +159,7 @@ describe('Done', () => {
   );
 
   test('is confirmed at once', async () => {
-    const { widget } = await setUp();
+    const { widget } = await setUpIosWidget();
 
     await widget.press('Done');
 
@@ -167,7 +167,7 @@ describe('Done', () => {
   });
 
   test('leads to "Done for today" without the app running', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
 
     await widget.press('Done');
     advanceClock(services, CONFIRMATION_DURATION_MILLISECONDS);
@@ -176,7 +176,7 @@ describe('Done', () => {
   });
 
   test('in a notification shows in the widget without the app running', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     services.clock.setLocalTime('2027-01-12T21:01');
 
     await services.reminderScheduler.pressAction(services.reminderScheduler.getDelivered()[0].id, 'done');
@@ -186,7 +186,7 @@ describe('Done', () => {
   });
 
   test('pressed twice on one frame does not complete a second item', async () => {
-    const { services, widget } = await setUp({ sources: [PILL, VITAMIN] });
+    const { services, widget } = await setUpIosWidget({ sources: [PILL, VITAMIN] });
     const frame = await widget.render();
 
     await frame.press('Done');
@@ -199,7 +199,7 @@ describe('Done', () => {
   test.each([...HOME_FAMILIES, 'accessoryRectangular'])(
     'leaves no button in %s for a second tap',
     async (widgetFamily) => {
-      const { widget } = await setUp({ sources: [PILL, VITAMIN], widgetFamily });
+      const { widget } = await setUpIosWidget({ sources: [PILL, VITAMIN], widgetFamily });
 
       await widget.press('Done');
 
@@ -208,13 +208,13 @@ describe('Done', () => {
   );
 
   test('says how many items follow', async () => {
-    const { widget } = await setUp({ sources: [PILL, VITAMIN] });
+    const { widget } = await setUpIosWidget({ sources: [PILL, VITAMIN] });
 
     expect((await widget.render()).texts).toContain('Due 08:00 · 1 more');
   });
 
   test('offers the next item after the confirmation', async () => {
-    const { services, widget } = await setUp({ sources: [PILL, VITAMIN] });
+    const { services, widget } = await setUpIosWidget({ sources: [PILL, VITAMIN] });
 
     await widget.press('Done');
     advanceClock(services, CONFIRMATION_DURATION_MILLISECONDS);
@@ -223,7 +223,7 @@ describe('Done', () => {
   });
 
   test('after midnight completes the dose of last night', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     services.clock.setLocalTime('2027-01-13T00:20');
 
     await widget.press('Done');
@@ -233,7 +233,7 @@ describe('Done', () => {
   });
 
   test('on a frame from yesterday completes nothing', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     const frame = await widget.render();
     services.clock.setLocalTime('2027-01-13T12:00');
 
@@ -244,7 +244,7 @@ describe('Done', () => {
   });
 
   test('is offered again after Undo in the app', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     await widget.press('Done');
     await synchronize(services);
 
@@ -255,7 +255,7 @@ describe('Done', () => {
   });
 
   test('tapped before a lapse is applied after it', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     await widget.press('Done');
 
     await lapsePremium(services);
@@ -264,7 +264,7 @@ describe('Done', () => {
   });
 
   test('for a method that was deleted since does not block a later tap', async () => {
-    const { services, widget } = await setUp();
+    const { services, widget } = await setUpIosWidget();
     await widget.press('Done');
     advanceClock(services, CONFIRMATION_DURATION_MILLISECONDS);
     await widget.press('Check in', 'Good');
@@ -279,7 +279,7 @@ describe('Done', () => {
 
 describe.each(HOME_FAMILIES)('mood and pain in %s', (widgetFamily) => {
   const pressEachLevel = async (pickerLabel, levelLabels) => {
-    const { services, widget } = await setUp({ widgetFamily, style: 'detailed' });
+    const { services, widget } = await setUpIosWidget({ widgetFamily, style: 'detailed' });
     for (const levelLabel of levelLabels) {
       await widget.press(pickerLabel, levelLabel);
       advanceClock(services, 60_000);
@@ -306,7 +306,7 @@ describe.each(HOME_FAMILIES)('mood and pain in %s', (widgetFamily) => {
   });
 
   test('a level is confirmed at once', async () => {
-    const { widget } = await setUp({ widgetFamily });
+    const { widget } = await setUpIosWidget({ widgetFamily });
 
     await widget.press('Level', '3 of 10');
 
@@ -314,7 +314,7 @@ describe.each(HOME_FAMILIES)('mood and pain in %s', (widgetFamily) => {
   });
 
   test('a level pressed twice on one frame is queued once', async () => {
-    const { services, widget } = await setUp({ widgetFamily });
+    const { services, widget } = await setUpIosWidget({ widgetFamily });
     await widget.press('Check in');
     const frame = await widget.render();
 
@@ -325,7 +325,7 @@ describe.each(HOME_FAMILIES)('mood and pain in %s', (widgetFamily) => {
   });
 
   test('Close returns to the summary', async () => {
-    const { widget } = await setUp({ widgetFamily });
+    const { widget } = await setUpIosWidget({ widgetFamily });
 
     await widget.press('Check in', 'Close');
 
@@ -333,7 +333,7 @@ describe.each(HOME_FAMILIES)('mood and pain in %s', (widgetFamily) => {
   });
 
   test('an unused picker closes by itself', async () => {
-    const { services, widget } = await setUp({ widgetFamily });
+    const { services, widget } = await setUpIosWidget({ widgetFamily });
 
     await widget.press('Level');
     advanceClock(services, PICKER_DURATION_MILLISECONDS);

@@ -1,6 +1,6 @@
 import type { Scene } from '../types';
 
-const card = (title: string) => new RegExp(`^${title},`);
+const getCardPattern = (title: string) => new RegExp(`^${title},`);
 const OPEN_FORM = ['Routine', 'Add to your routine'];
 const TALL = 1300;
 
@@ -13,9 +13,9 @@ export const ROUTINE_SCENES: Scene[] = [
       await capture('empty');
       await press('Add to your routine');
       await capture('purpose');
-      await press(card('Birth control'));
+      await press(getCardPattern('Birth control'));
       await capture('presets');
-      await press(card('Pill'), 'With a break');
+      await press(getCardPattern('Pill'), 'With a break');
       await capture('rhythm');
       await press('Next');
       await typeText('Or: today is day', '20');
@@ -27,7 +27,7 @@ export const ROUTINE_SCENES: Scene[] = [
     name: 'routine-injection',
     fixture: 'empty',
     prepare: async ({ press, typeText }, capture) => {
-      await press(...OPEN_FORM, card('Hormone therapy'), card('Injection'));
+      await press(...OPEN_FORM, getCardPattern('Hormone therapy'), getCardPattern('Injection'));
       await typeText('Name', 'estra');
       await capture('name');
       await press('Estradiol valerate', 'Next', 'At an interval');
@@ -44,7 +44,7 @@ export const ROUTINE_SCENES: Scene[] = [
     name: 'routine-iud',
     fixture: 'empty',
     prepare: async ({ press, pickDateTime }, capture) => {
-      await press(...OPEN_FORM, card('Birth control'), card('IUD'));
+      await press(...OPEN_FORM, getCardPattern('Birth control'), getCardPattern('IUD'));
       await pickDateTime('Put in on \\(optional\\)', '2026-03-10');
       await press('5 years');
       await capture('dates');
@@ -55,22 +55,22 @@ export const ROUTINE_SCENES: Scene[] = [
     name: 'routine-pep',
     fixture: 'empty',
     prepare: async ({ press }, capture) => {
-      await press(...OPEN_FORM, card('Prevention'), card('PEP'), 'Twice a day');
+      await press(...OPEN_FORM, getCardPattern('Prevention'), getCardPattern('PEP'), 'Twice a day');
       await capture('rhythm');
       await press('Next');
       await capture('start');
-      await press('Next', 'Save', card('PEP'));
+      await press('Next', 'Save', getCardPattern('PEP'));
     },
   },
   {
     name: 'routine-ring',
     fixture: 'empty',
     prepare: async ({ press, typeText }, capture) => {
-      await press(...OPEN_FORM, card('Birth control'), card('Ring'), 'With a break', 'Next');
+      await press(...OPEN_FORM, getCardPattern('Birth control'), getCardPattern('Ring'), 'With a break', 'Next');
       await typeText('Or: today is day', '24');
       await press('Not recorded yet');
       await capture('start');
-      await press('Next', 'Save', card('Ring'));
+      await press('Next', 'Save', getCardPattern('Ring'));
       await capture('overdue');
       await press('Pause');
     },
@@ -81,17 +81,17 @@ export const ROUTINE_SCENES: Scene[] = [
     fixture: 'routine',
     height: TALL,
     prepare: async ({ press }, capture) => {
-      await press('Routine', card('Testosterone'));
+      await press('Routine', getCardPattern('Testosterone'));
       await capture('injection');
-      await press(card('Dose and schedule'), 'Next', 'Correct a mistake');
+      await press(getCardPattern('Dose and schedule'), 'Next', 'Correct a mistake');
       await capture('edit');
-      await press('Close', 'Discard', 'Back', card('Hormonal IUD'));
+      await press('Close', 'Discard', 'Back', getCardPattern('Hormonal IUD'));
       await capture('iud');
-      await press('Back', card('Iron'));
+      await press('Back', getCardPattern('Iron'));
       await capture('paused');
-      await press('Back', card('Doxy-PEP'));
+      await press('Back', getCardPattern('Doxy-PEP'));
       await capture('on-demand');
-      await press('Back', card('Scar care'));
+      await press('Back', getCardPattern('Scar care'));
       await capture('phases');
       await press('See all');
       await capture('history');

@@ -32,7 +32,7 @@ export const BackupActions = ({ target }: { target: BackupTarget | null }) => {
       if (await confirmPin()) await action(services);
     });
 
-  const turnOff = async (services: Services) => {
+  const confirmAndDisableBackup = async (services: Services) => {
     const isConfirmed = await requestConfirmation({
       title: t('backup.actions.turnOffTitle'),
       message: t('backup.actions.turnOffMessage'),
@@ -73,7 +73,7 @@ export const BackupActions = ({ target }: { target: BackupTarget | null }) => {
         icon={CloudOff}
         tone="bleeding"
         title={t('backup.actions.turnOff')}
-        onPress={() => runWithPin(turnOff)}
+        onPress={() => runWithPin(confirmAndDisableBackup)}
       />
       {shownCode !== null && (
         <Sheet title={t('backup.code.label')} onClose={() => setShownCode(null)}>

@@ -15,7 +15,7 @@ export const CodeConfirmationStep = ({ frame, syncCode, onConfirm }: Props) => {
   const [text, setText] = useState('');
   const [isMismatch, setIsMismatch] = useState(false);
 
-  const confirm = () => {
+  const confirmCode = () => {
     if (isSyncCodeConfirmation(text, syncCode)) runAction(onConfirm);
     else setIsMismatch(true);
   };
@@ -25,7 +25,7 @@ export const CodeConfirmationStep = ({ frame, syncCode, onConfirm }: Props) => {
       frame={frame}
       title={t('backup.setup.confirmTitle')}
       message={t('backup.setup.confirmMessage')}
-      footer={<Button label={t('backup.setup.finish')} isBusy={isRunning} onPress={confirm} />}
+      footer={<Button label={t('backup.setup.finish')} isBusy={isRunning} onPress={confirmCode} />}
     >
       <Card>
         <TextField
@@ -35,7 +35,7 @@ export const CodeConfirmationStep = ({ frame, syncCode, onConfirm }: Props) => {
             setText(nextText);
             setIsMismatch(false);
           }}
-          onSubmitEditing={confirm}
+          onSubmitEditing={confirmCode}
           error={isMismatch ? t('backup.setup.confirmMismatch') : undefined}
           autoCapitalize="characters"
           autoCorrect={false}

@@ -34,7 +34,7 @@ export const NextDateCard = ({ checkup }: Props) => {
   }
 
   const futureDate = nextDate && nextDate >= today ? nextDate : undefined;
-  const book = () =>
+  const addAppointment = () =>
     navigation.navigate('Appointment', { checkupId, date: futureDate, label: getCheckupName(checkup, t) });
 
   return (
@@ -52,7 +52,7 @@ export const NextDateCard = ({ checkup }: Props) => {
             icon={CalendarPlus}
             variant="tonal"
             tone="appointment"
-            onPress={book}
+            onPress={addAppointment}
           />
         )}
       </ListCard>

@@ -17,7 +17,7 @@ export const ShareButton = ({ report }: Props) => {
   const { runAction, isRunning } = useServiceAction();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const share = () =>
+  const shareDocument = () =>
     runAction(async (services) => {
       setHasFailed(false);
       if (!(await confirmPin())) return;
@@ -38,7 +38,7 @@ export const ShareButton = ({ report }: Props) => {
           {t('care.export.shareHint')}
         </Text>
       )}
-      <Button label={t('care.export.share')} icon={Share} isBusy={isRunning} onPress={share} />
+      <Button label={t('care.export.share')} icon={Share} isBusy={isRunning} onPress={shareDocument} />
     </>
   );
 };

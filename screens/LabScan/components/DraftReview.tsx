@@ -70,7 +70,7 @@ export const DraftReview = ({ title, draft, pages, onSaved, onSkip }: Props) => 
     setSelectedIndex(fields.length);
   };
 
-  const save = (values: ReviewValues) =>
+  const saveValues = (values: ReviewValues) =>
     runAction(async (services) => {
       await saveLabResults(services, values, { source: 'scan' });
       showToast({ message: t('scan.review.saved') });
@@ -106,7 +106,7 @@ export const DraftReview = ({ title, draft, pages, onSaved, onSkip }: Props) => 
       <Button
         label={t('scan.review.save', { count: fields.length })}
         isBusy={isRunning}
-        onPress={() => void form.handleSubmit(save, showFirstError)()}
+        onPress={() => void form.handleSubmit(saveValues, showFirstError)()}
       />
     </>
   );

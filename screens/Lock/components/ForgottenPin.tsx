@@ -21,7 +21,7 @@ export const ForgottenPin = ({ onBack }: { onBack: () => void }) => {
   const { runAction } = useServiceAction();
   const { data: overview } = useServiceQuery(loadBackupOverview);
 
-  const erase = () =>
+  const eraseData = () =>
     runAction(async (services) => {
       if (await confirmErase()) await deleteAllData(services);
     });
@@ -34,7 +34,7 @@ export const ForgottenPin = ({ onBack }: { onBack: () => void }) => {
       footer={
         <>
           <Button label={t('lock.forgot.back')} onPress={onBack} />
-          <Button label={t('lock.erase.startAgain')} variant="plain" tone="bleeding" onPress={erase} />
+          <Button label={t('lock.erase.startAgain')} variant="plain" tone="bleeding" onPress={eraseData} />
         </>
       }
     >

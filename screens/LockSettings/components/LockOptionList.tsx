@@ -41,7 +41,7 @@ export const LockOptionList = ({ options, onChangePin }: Props) => {
       if (await confirmPin()) onChangePin();
     });
 
-  const turnOff = () =>
+  const confirmAndDisableLock = () =>
     runAction(async (services) => {
       if (!(await confirmPin())) return;
       await disableLock(services);
@@ -78,7 +78,7 @@ export const LockOptionList = ({ options, onChangePin }: Props) => {
         />
       </Card>
       <ListCard icon={KeyRound} title={t('lock.settings.changePin')} onPress={changePin} />
-      <ListCard icon={LockKeyholeOpen} tone="bleeding" title={t('lock.settings.turnOff')} onPress={turnOff} />
+      <ListCard icon={LockKeyholeOpen} tone="bleeding" title={t('lock.settings.turnOff')} onPress={confirmAndDisableLock} />
       {biometricKind === null && <Hint text={t('lock.settings.biometricsUnavailable')} />}
       <Hint text={t('lock.settings.forgottenWarning')} />
     </Screen>

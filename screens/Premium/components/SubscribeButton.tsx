@@ -12,7 +12,7 @@ export const SubscribeButton = () => {
   const { runAction, isRunning } = useServiceAction();
   const { data: price, hasFailed, reload } = useServiceQuery(loadPremiumPrice);
 
-  const subscribe = () =>
+  const startPurchase = () =>
     runAction(async (services) => {
       const outcome = await purchasePremium(services);
       if (outcome === 'purchased') services.device.playHaptic();
@@ -28,7 +28,7 @@ export const SubscribeButton = () => {
         <Button
           label={price === undefined ? t('premium.contactingStore') : t('premium.subscribe', { price })}
           isBusy={isRunning || price === undefined}
-          onPress={subscribe}
+          onPress={startPurchase}
         />
       )}
       <Text variant="caption" align="center" maxScale={1.4}>

@@ -22,7 +22,7 @@ export const SubscriptionLinks = ({ canManage }: { canManage: boolean }) => {
       }),
     );
 
-  const restore = async (services: Services) => {
+  const restorePurchase = async (services: Services) => {
     const isActive = await restorePremium(services);
     showToast({ message: t(isActive ? 'premium.restored' : 'premium.nothingToRestore'), isError: !isActive });
   };
@@ -39,7 +39,7 @@ export const SubscriptionLinks = ({ canManage }: { canManage: boolean }) => {
       <ListCard
         title={t('premium.restore')}
         subtitle={isRunning ? t('premium.contactingStore') : undefined}
-        onPress={() => runStoreAction(restore)}
+        onPress={() => runStoreAction(restorePurchase)}
       />
       <ListCard
         title={t('premium.terms')}

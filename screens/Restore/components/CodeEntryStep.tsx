@@ -24,7 +24,7 @@ export const CodeEntryStep = ({ frame, storedCode, onOpen }: Props) => {
   const [problemMessage, setProblemMessage] = useState<string>();
   const [fraction, setFraction] = useState(0);
 
-  const open = (syncCode: string) => {
+  const submitCode = (syncCode: string) => {
     const problem = findSyncCodeProblem(syncCode);
     const characterCount = normalizeSyncCode(syncCode).length;
     setProblemMessage(problem ? t(`backup.code.problems.${problem}`, { characterCount }) : undefined);
@@ -39,7 +39,7 @@ export const CodeEntryStep = ({ frame, storedCode, onOpen }: Props) => {
       frame={frame}
       title={t('backup.restore.codeTitle')}
       message={t('backup.restore.codeMessage')}
-      footer={<Button label={t('backup.restore.open')} isBusy={isRunning} onPress={() => open(text)} />}
+      footer={<Button label={t('backup.restore.open')} isBusy={isRunning} onPress={() => submitCode(text)} />}
     >
       <Card>
         <TextField
@@ -56,7 +56,7 @@ export const CodeEntryStep = ({ frame, storedCode, onOpen }: Props) => {
         {isRunning && <ProgressBar label={t('backup.restore.opening')} fraction={fraction} />}
       </Card>
       {storedCode !== undefined && (
-        <Button label={t('backup.restore.useStoredCode')} variant="tonal" onPress={() => open(storedCode)} />
+        <Button label={t('backup.restore.useStoredCode')} variant="tonal" onPress={() => submitCode(storedCode)} />
       )}
     </StepScreen>
   );

@@ -41,7 +41,7 @@ export const PauseSheet = ({
     return pauseSource(services, id, { startDate, restartDate: restartDate ?? undefined, removalDate });
   };
 
-  const confirm = () => {
+  const confirmPause = () => {
     if (kind === 'break' && restartDate === null) setIsRestartMissing(true);
     else submit(savePause);
   };
@@ -82,7 +82,7 @@ export const PauseSheet = ({
           error={getError('removalAfterRestart')}
         />
       )}
-      <Button label={t(`routine.pause.${kind}.confirm`)} isBusy={isSubmitting} onPress={confirm} />
+      <Button label={t(`routine.pause.${kind}.confirm`)} isBusy={isSubmitting} onPress={confirmPause} />
     </Sheet>
   );
 };

@@ -27,10 +27,10 @@ export const TimeFields = ({ phaseIndex }: { phaseIndex?: number }) => {
             }
             value={time}
             onChange={(newTime) =>
-              updatePhase({ times: phase.times.map((old, i) => (i === index ? newTime : old)) })
+              updatePhase({ times: phase.times.map((otherTime, otherIndex) => (otherIndex === index ? newTime : otherTime)) })
             }
             onClear={
-              isRemovable ? () => updatePhase({ times: times.filter((_, i) => i !== index) }) : undefined
+              isRemovable ? () => updatePhase({ times: times.filter((_, otherIndex) => otherIndex !== index) }) : undefined
             }
           />
         ))}

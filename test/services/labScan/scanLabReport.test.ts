@@ -7,7 +7,7 @@ import { createTestServices } from '../../support/createTestServices';
 
 let services;
 
-const scan = (source, options = {}) =>
+const runScan = (source, options = {}) =>
   scanLabReport(services, source, { signal: new AbortController().signal, onProgress: () => {}, ...options });
 
 beforeEach(async () => {
@@ -18,11 +18,11 @@ beforeEach(async () => {
 test('a scan needs Premium', async () => {
   services = createTestServices();
 
-  await expect(scan('camera')).rejects.toThrow(PremiumRequiredError);
+  await expect(runScan('camera')).rejects.toThrow(PremiumRequiredError);
 });
 
 test('a scan saves nothing', async () => {
-  expect((await scan('camera')).drafts[0].rows).toHaveLength(2);
+  expect((await runScan('camera')).drafts[0].rows).toHaveLength(2);
   expect(await loadLabReports(services, 10)).toEqual([]);
 });
 
@@ -30,21 +30,21 @@ test('a file over the size limit is refused before recognition', async () => {
   services.fileStore.setNextPick('report.pdf', new Uint8Array(MAX_SCAN_BYTE_LENGTH + 1));
   const recognize = jest.spyOn(services.textRecognizer, 'recognize');
 
-  expect(await scan('pdf')).toEqual({ status: 'failed', reason: 'tooLarge' });
+  expect(await runScan('pdf')).toEqual({ status: 'failed', reason: 'tooLarge' });
   expect(recognize).not.toHaveBeenCalled();
 });
 
 test('a scan without rows leaves no copy', async () => {
   services.textRecognizer.setText('Dear patient');
 
-  expect(await scan('photo')).toEqual({ status: 'failed', reason: 'noRows' });
+  expect(await runScan('photo')).toEqual({ status: 'failed', reason: 'noRows' });
   expect(services.fileStore.listUris()).toEqual([]);
 });
 
 test('a scan that is cancelled while reading leaves no copy', async () => {
   const controller = new AbortController();
 
-  const result = await scan('photo', { signal: controller.signal, onProgress: () => controller.abort() });
+  const result = await runScan('photo', { signal: controller.signal, onProgress: () => controller.abort() });
 
   expect(result).toEqual({ status: 'cancelled' });
   expect(services.fileStore.listUris()).toEqual([]);
@@ -53,7 +53,7 @@ test('a scan that is cancelled while reading leaves no copy', async () => {
 test('a reading of the date that lies in the future is dropped', async () => {
   services.textRecognizer.setText('Collected: 1/5/2027\nTSH    1.8    mIU/L');
 
-  expect((await scan('photo')).drafts[0].dates).toEqual(['2027-01-05']);
+  expect((await runScan('photo')).drafts[0].dates).toEqual(['2027-01-05']);
 });
 
 test('a page with another collection date starts a new report', async () => {
@@ -63,7 +63,7 @@ test('a page with another collection date starts a new report', async () => {
     'Collected: 2027-01-04\nTSH    2.6    mIU/L',
   );
 
-  expect((await scan('photo')).drafts).toMatchObject([
+  expect((await runScan('photo')).drafts).toMatchObject([
     { dates: ['2026-09-01'], rows: [{ value: '1.8' }, { value: '4.1' }] },
     { dates: ['2027-01-04'], rows: [{ value: '2.6', pageIndex: 2 }] },
   ]);
