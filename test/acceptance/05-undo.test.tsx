@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createPill } from '../../dev/fixtures/sampleSources';
+import { listReminderTimes } from '../support/listReminderTimes';
 import { advanceTimers, getControl, press, queryControls } from '../support/renderApp';
-import { listReminderTimes, renderToday } from '../support/renderToday';
+import { renderToday } from '../support/renderToday';
 
 test('the Undo toast disappears after 5 seconds and the dose stays done', async () => {
   await renderToday([createPill('2027-01-10')]);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createPatch } from '../../dev/fixtures/sampleSources';
+import { listReminderTimes } from '../support/listReminderTimes';
 import { getControl, press, setAppTime } from '../support/renderApp';
-import { listReminderTimes, renderToday } from '../support/renderToday';
+import { renderToday } from '../support/renderToday';
 
 const renderDuePatchChange = () => renderToday([createPatch('2027-01-05')]);
 

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { saveAppointment } from '../../services/care/appointments';
-import { toLocalDateTime } from '../../utils/timeZone';
+import { listReminderTimes } from '../support/listReminderTimes';
 import { getControl, pickDateTime, press, renderApp, runInApp, typeText } from '../support/renderApp';
-
-const listPendingTimes = ({ reminderScheduler }) =>
-  reminderScheduler.getPending().map(({ fireAt }) => toLocalDateTime(fireAt, 'Europe/Berlin'));
 
 const addAppointmentInApp = async () => {
   const services = await renderApp({ now: '2027-01-12T09:41' });
@@ -25,7 +22,7 @@ const renderWithAppointment = () =>
 test('an appointment tomorrow at 10:00 is reminded today at 18:00 and tomorrow at 08:00', async () => {
   const services = await addAppointmentInApp();
 
-  expect(listPendingTimes(services)).toEqual(['2027-01-12T18:00', '2027-01-13T08:00']);
+  expect(listReminderTimes(services)).toEqual(['2027-01-12T18:00', '2027-01-13T08:00']);
 });
 
 test('the reminders are neutral', async () => {
@@ -43,7 +40,7 @@ test('an edit replans the reminders', async () => {
   await pickDateTime('Date', '2027-01-15');
   await press('Save');
 
-  expect(listPendingTimes(services)).toEqual(['2027-01-14T18:00', '2027-01-15T08:00']);
+  expect(listReminderTimes(services)).toEqual(['2027-01-14T18:00', '2027-01-15T08:00']);
 });
 
 test('a tap on the reminder opens that appointment', async () => {

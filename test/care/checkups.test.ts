@@ -1,10 +1,10 @@
-import { createDailySchedule } from '../../dev/fixtures/careRecords/addSources';
 import { deleteAppointment, saveAppointment } from '../../services/care/appointments';
 import { deleteCheckup, loadCheckupSeries, saveCheckup } from '../../services/care/checkups';
 import { syncReminders } from '../../services/reminders/syncReminders';
 import { addSource } from '../../services/sources/addSource';
 import { toLocalDateTime } from '../../utils/timeZone';
 import { createTestServices } from '../support/createTestServices';
+import { createDailySchedule } from '../support/sourceInputs';
 
 const addCheckup = (services, fields, id) =>
   saveCheckup(

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { createDailySchedule } from '../../dev/fixtures/careRecords/addSources';
 import { describeDoseGap } from '../../domain/care/describe';
 import { suggestLabTests } from '../../domain/care/suggestLabTests';
 import { loadLabReport, loadLabReports, loadLabTests, saveLabResults } from '../../services/care/labs';
@@ -7,6 +6,7 @@ import { loadOccurrences } from '../../services/doses/readOccurrences';
 import { completeDose } from '../../services/doses/recordDose';
 import { addSource } from '../../services/sources/addSource';
 import { createTestServices } from '../support/createTestServices';
+import { createDailySchedule } from '../support/sourceInputs';
 
 const createRow = (fields) => ({ test: 'Estradiol', value: '164', unit: '', range: '', ...fields });
 

@@ -1,6 +1,7 @@
 import { saveBleeding } from '../../services/cycle/bleeding';
 import { addSource } from '../../services/sources/addSource';
 import { addLocalDays, listDates } from '../../utils/localDate';
+import { createContinuousPill, createPill } from '../support/sourceInputs';
 
 /** The start dates of cycles with the given lengths, followed by `lastStartDate`. */
 const listStartDates = (lengths, lastStartDate) =>
@@ -26,31 +27,4 @@ export const logCycles = async (services, lengths, lastStartDate = '2027-01-01')
 };
 
 export const addPill = (services, startDate, regimen = 'break') =>
-  addSource(services, {
-    type: 'pill',
-    purpose: 'contraception',
-    form: 'tablet',
-    regimen,
-    phases: [
-      {
-        startsAt: `${startDate}T00:00`,
-        endsAt: null,
-        dose: '',
-        schedule: {
-          kind: 'cyclic',
-          anchorDate: startDate,
-          lengthDays: 28,
-          steps: [
-            {
-              id: '',
-              firstDayNumber: 1,
-              lastDayNumber: regimen === 'break' ? 21 : 28,
-              time: '21:00',
-              action: 'dose',
-            },
-          ],
-          ...(regimen === 'break' && { breakStartDay: 22 }),
-        },
-      },
-    ],
-  });
+  addSource(services, { ...(regimen === 'break' ? createPill(startDate) : createContinuousPill(startDate)), regimen });

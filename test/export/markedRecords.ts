@@ -1,5 +1,4 @@
 import { insertJournalEntry } from '../../database/journalEntries';
-import { createDailySchedule } from '../../dev/fixtures/careRecords/addSources';
 import { createJournalEntry } from '../../domain/journal/createJournalEntry';
 import { saveAppointment, saveDiscussion } from '../../services/care/appointments';
 import { saveCheckup } from '../../services/care/checkups';
@@ -11,6 +10,7 @@ import { completeDose, updateDose } from '../../services/doses/recordDose';
 import { updateProfile } from '../../services/profile';
 import { addSource } from '../../services/sources/addSource';
 import { insertCycleDays } from '../../database/cycleDays';
+import { createDailySchedule } from '../support/sourceInputs';
 
 export const NOTE_MARKERS = ['JOURNALNOTE', 'JOURNALTAG', 'SESSIONNOTE', 'DISCUSSION'];
 

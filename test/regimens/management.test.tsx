@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 import { loadDoseOverview } from '../../services/doses/loadDoseOverview';
 import type { Rhythm } from '../../types/sourceForm';
+import { listReminderTimes } from '../support/listReminderTimes';
 import {
   getControl,
   pickDateTime,
@@ -11,16 +12,7 @@ import {
   setAppTime,
   typeText,
 } from '../support/renderApp';
-import {
-  getCardPattern,
-  listDueDates,
-  listHistory,
-  listPendingTimes,
-  openPreset,
-  renderMedication,
-  renderRoutineTab,
-  renderSourceDetail,
-} from './support';
+import { getCardPattern, listDueDates, listHistory, openPreset, renderMedication, renderRoutineTab, renderSourceDetail } from './support';
 
 const now = '2027-01-12T07:00';
 
@@ -136,7 +128,7 @@ describe('editing', () => {
 
     expect((await listHistory(services)).map(({ dose }) => dose)).toEqual(['2 mg', '2 mg', '2 mg']);
     expect(screen.getByText('4 mg · Every day at 21:00')).toBeOnTheScreen();
-    expect(listPendingTimes(services)[0]).toBe('2027-01-15T21:00');
+    expect(listReminderTimes(services)[0]).toBe('2027-01-15T21:00');
   });
 
   test('a correction also fixes the recorded doses', async () => {
@@ -210,19 +202,19 @@ describe('interruptions', () => {
     await press('Save the break');
 
     expect(screen.getByText('On a break until 16 Jan')).toBeOnTheScreen();
-    expect(listPendingTimes(services)[0]).toBe('2027-01-16T08:00');
+    expect(listReminderTimes(services)[0]).toBe('2027-01-16T08:00');
   });
 
   test('resuming a paused pill starts a new pack', async () => {
     const services = await renderPill('break', '2027-01-03');
     await press('Pause', 'Pause reminders');
-    expect(listPendingTimes(services)).toEqual([]);
+    expect(listReminderTimes(services)).toEqual([]);
     await setAppTime(services, '2027-01-20T07:00');
 
     await press('Resume', 'Save');
 
     expect(screen.getByText('Day 1 of 28')).toBeOnTheScreen();
-    expect(listPendingTimes(services)[0]).toBe('2027-01-20T08:00');
+    expect(listReminderTimes(services)[0]).toBe('2027-01-20T08:00');
   });
 
   test('a time change keeps a new pack that is planned for later', async () => {
@@ -234,7 +226,7 @@ describe('interruptions', () => {
     await pickDateTime('Time', '21:00');
     await press('Save');
 
-    expect(listPendingTimes(services).slice(0, 2)).toEqual(['2027-01-12T21:00', '2027-01-17T21:00']);
+    expect(listReminderTimes(services).slice(0, 2)).toEqual(['2027-01-12T21:00', '2027-01-17T21:00']);
   });
 
   test('stopping a ring asks for its removal and reminds only of that', async () => {
@@ -256,7 +248,7 @@ describe('interruptions', () => {
     await press('Delete', 'Delete with history');
 
     expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
-    expect(listPendingTimes(services)).toEqual([]);
+    expect(listReminderTimes(services)).toEqual([]);
   });
 });
 

@@ -47,9 +47,6 @@ export const renderMedication = (dose: string, laterTime?: string) =>
 const toLocalTime = (services: TestServices, instant: number) =>
   toLocalDateTime(instant, services.clock.getTimeZone());
 
-export const listPendingTimes = (services: TestServices) =>
-  services.reminderScheduler.getPending().map(({ fireAt }) => toLocalTime(services, fireAt));
-
 export const listDueDates = async (services: TestServices, startDate: LocalDate, endDate: LocalDate) =>
   (await loadOccurrences(services, { startDate, endDate })).map(
     ({ dueDate, action }) => `${dueDate} ${action}`,

@@ -1,18 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { loadSourceSummaries } from '../../services/sources/loadSources';
 import { listDates } from '../../utils/localDate';
+import { listReminderTimes } from '../support/listReminderTimes';
 import { mountApp, pickDateTime, press, setAppTime, typeText } from '../support/renderApp';
-import {
-  getCardPattern,
-  completeRemindersUntil,
-  listDailyTimes,
-  listHistory,
-  listNotificationTexts,
-  listPendingTimes,
-  openPreset,
-  renderMedication,
-  renderRoutineTab,
-} from './support';
+import { getCardPattern, completeRemindersUntil, listDailyTimes, listHistory, listNotificationTexts, openPreset, renderMedication, renderRoutineTab } from './support';
 
 // 2027-01-12 is a Tuesday.
 const MORNING = '2027-01-12T07:00';
@@ -40,7 +31,7 @@ test('weekly testosterone keeps its weekday and rotates through the enabled site
     ['2027-01-26', '50 mg', 'leftBelly'],
     ['2027-02-02', '50 mg', 'leftThigh'],
   ]);
-  expect(listPendingTimes(services)[0]).toBe('2027-02-09T08:00');
+  expect(listReminderTimes(services)[0]).toBe('2027-02-09T08:00');
 });
 
 test('estradiol every 5 days and a daily blocker each keep their own dates', async () => {
@@ -140,7 +131,7 @@ test('twice-daily PEP begun in the evening has 56 doses and ends on the 29th mor
   await press('Routine', getCardPattern('PEP'));
 
   expect([times.length, times[0], times.at(-1)]).toEqual([56, '2027-01-12T20:00', '2027-02-09T08:00']);
-  expect(listPendingTimes(services)).toEqual([]);
+  expect(listReminderTimes(services)).toEqual([]);
   expect(screen.getByText('Day 28 of 28')).toBeOnTheScreen();
   expect(screen.getByText('56 recorded as done')).toBeOnTheScreen();
 });
@@ -149,7 +140,7 @@ test('2-1-1 with an added day keeps 24 elapsed hours across a clock change', asy
   const services = await renderRoutineTab({ now: '2027-03-26T22:00' });
   await openPreset('Prevention', 'PrEP tablets');
   await press('2-1-1', 'Next', 'Save');
-  expect(listPendingTimes(services)).toEqual([]);
+  expect(listReminderTimes(services)).toEqual([]);
   await press('Start, PrEP', getCardPattern('PrEP'), 'Add a day, PrEP');
 
   const times = await completeRemindersUntil(services, '2027-04-30T00:00');
@@ -163,7 +154,7 @@ test('Doxy-PEP shows its last dose and has only the one reminder that the user s
   await openPreset('Prevention', 'Doxy-PEP');
   await press('Next', 'Save', 'Log dose, Doxy-PEP', getCardPattern('Doxy-PEP'));
   expect(screen.getByText('Last: Today, 07:00')).toBeOnTheScreen();
-  expect(listPendingTimes(services)).toEqual([]);
+  expect(listReminderTimes(services)).toEqual([]);
   await press(/^Doxy-PEP, Last/, 'Remind me once');
   await pickDateTime('Date', '2027-01-15');
   await pickDateTime('Time', '10:00');

@@ -7,6 +7,7 @@ import type { Services } from '../../services/createServices';
 import { addSource } from '../../services/sources/addSource';
 import type { SqlExecutor } from '../../types/sql';
 import type { TestServices } from '../support/createTestServices';
+import { createMedication } from '../support/sourceInputs';
 
 export const PIN = '135790';
 export const WRONG_PIN = '000000';
@@ -18,25 +19,7 @@ export const advanceClock = ({ clock }: TestServices, milliseconds: number) =>
   clock.setNow(clock.getNow() + milliseconds);
 
 export const addDailyMedication = (services: Services, name = 'Estradiol', time = '21:00') =>
-  addSource(services, {
-    type: 'medication',
-    purpose: 'medication',
-    form: 'tablet',
-    name,
-    phases: [
-      {
-        startsAt: '2027-01-12T00:00',
-        endsAt: null,
-        dose: '2 mg',
-        schedule: {
-          kind: 'cyclic',
-          anchorDate: '2027-01-12',
-          lengthDays: 1,
-          steps: [{ id: '', firstDayNumber: 1, lastDayNumber: 1, time, action: 'dose' }],
-        },
-      },
-    ],
-  });
+  addSource(services, { ...createMedication('2027-01-12', [time], '2 mg'), name });
 
 export const enableBackup = (services: Services, syncCode = SYNC_CODE) =>
   saveBackupSettings(services, { syncCode, target: TARGET });

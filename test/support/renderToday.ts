@@ -1,7 +1,5 @@
 import { addSource } from '../../services/sources/addSource';
 import type { SourceInput } from '../../types/source';
-import { toLocalDateTime } from '../../utils/timeZone';
-import type { TestServices } from './createTestServices';
 import { renderApp } from './renderApp';
 
 /** Starts the app on Today with `sources`, added at `now`. The default is Tuesday, 2027-01-12, 09:41 in Berlin. */
@@ -14,8 +12,3 @@ export const renderToday = (sources: SourceInput[], options: Parameters<typeof r
       await options.arrange?.(services);
     },
   });
-
-export const listReminderTimes = (
-  services: TestServices,
-  reminders = services.reminderScheduler.getPending(),
-) => reminders.map(({ fireAt }) => toLocalDateTime(fireAt, services.clock.getTimeZone()));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as samples from '../../dev/fixtures/sampleSources';
+import { listReminderTimes } from '../support/listReminderTimes';
 import {
   getControl,
   pickDateTime,
@@ -9,7 +10,7 @@ import {
   setAppTime,
   typeText,
 } from '../support/renderApp';
-import { listReminderTimes, renderToday } from '../support/renderToday';
+import { renderToday } from '../support/renderToday';
 
 const LATE_HINT = 'Late or missed? Check your leaflet or ask a pharmacist or clinician today.';
 

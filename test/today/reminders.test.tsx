@@ -4,8 +4,9 @@ import { saveAppointment } from '../../services/care/appointments';
 import { saveCheckup } from '../../services/care/checkups';
 import { setJournalReminderTime } from '../../services/journal/journalReminder';
 import { setPin } from '../../services/lock/lockSettings';
+import { listReminderTimes } from '../support/listReminderTimes';
 import { getControl, press, queryControls, restartApp, runInApp, setAppTime } from '../support/renderApp';
-import { listReminderTimes, renderToday } from '../support/renderToday';
+import { renderToday } from '../support/renderToday';
 
 const renderPill = (arrange?) =>
   renderToday([createPill('2027-01-10')], { arrange: async (services) => arrange?.(services) });

@@ -12,10 +12,11 @@ import { addSource } from '../../services/sources/addSource';
 import { synchronize } from '../../services/synchronize';
 import { updateWidgetSettings } from '../../services/widgets/updateWidgetSettings';
 import { loadWidgetSettings } from '../../services/widgets/widgetSettings';
-import { MILLISECONDS_PER_HOUR, toInstant } from '../../utils/timeZone';
+import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
 import { createFakeWatchLink } from '../fakes/widgets';
 import { activatePremium } from '../support/activatePremium';
 import { createTestServices } from '../support/createTestServices';
+import { toBerlinInstant } from '../support/doseQueries';
 import { loadDoneDates, loadJournalEntries, PILL, setUpWidgets, VITAMIN } from './support/setUpWidgets';
 
 const HEALTH_TERMS =
@@ -31,8 +32,6 @@ const ALL_SOURCES = [
   samples.createScarCare('2027-01-05'),
   samples.createPep('2027-01-10'),
 ];
-
-const toBerlinInstant = (dateTime) => toInstant(dateTime, 'Europe/Berlin');
 
 const getViewAt = (services, dateTime) =>
   resolveWidgetView(services.widgetHost.getTimeline(), toBerlinInstant(dateTime));
