@@ -9,8 +9,11 @@ const CrashScreen = ({ onRetry }: { onRetry: () => void }) => {
   const { t } = useTranslation();
   return (
     <Screen hero={<PageTitle title={t('common.appName')} />}>
-      <ErrorState title={t('common.errors.crashTitle')}
-        message={t('common.errors.crashMessage')} onRetry={onRetry} />
+      <ErrorState
+        title={t('common.errors.crashTitle')}
+        message={t('common.errors.crashMessage')}
+        onRetry={onRetry}
+      />
     </Screen>
   );
 };

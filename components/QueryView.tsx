@@ -1,12 +1,14 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Query } from '../hooks/useServiceQuery';
 import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { ErrorState } from './ErrorState';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 
-const SPINNER_DELAY_MILLISECONDS = 300;
+const SPINNER_DELAY_MS = 300;
 
 /** Appears after a delay, so a fast load does not flash it. */
 export const LoadingIndicator = () => {
@@ -15,7 +17,7 @@ export const LoadingIndicator = () => {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MILLISECONDS);
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -26,8 +28,14 @@ export const LoadingIndicator = () => {
 export const LoadError = ({ onRetry }: { onRetry: () => void }) => {
   const { t } = useTranslation();
   return (
-    <ErrorState title={t('common.errors.loadTitle')}
-      message={t('common.errors.loadMessage')} onRetry={onRetry} />
+    <EmptyState
+      icon={CircleAlert}
+      tone="change"
+      title={t('common.errors.loadTitle')}
+      message={t('common.errors.loadMessage')}
+    >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
   );
 };
 

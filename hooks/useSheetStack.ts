@@ -19,7 +19,10 @@ export const useSheetStack = () => {
   useEffect(() => {
     const { addSheet, removeSheet, lastPressedRef: openerRef } = store.getState();
     const focusLater = (elementRef: typeof openerRef) =>
-      setTimeout(() => elementRef?.current && device.focusElement(elementRef.current), FOCUS_DELAY_MILLISECONDS);
+      setTimeout(
+        () => elementRef?.current && device.focusElement(elementRef.current),
+        FOCUS_DELAY_MILLISECONDS,
+      );
 
     addSheet(sheetId);
     const timer = focusLater(titleRef);

@@ -24,7 +24,8 @@ export const EditQuestionSheet = ({ question, index, questionCount, onClose }: P
   const showToast = useToast();
   const { runAction } = useServiceAction();
 
-  const moveToIndex = (newIndex: number) => runAction((services) => reorderQuestion(services, question, newIndex));
+  const moveToIndex = (newIndex: number) =>
+    runAction((services) => reorderQuestion(services, question, newIndex));
 
   const deleteWithUndo = () =>
     runAction(async (services) => {

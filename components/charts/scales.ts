@@ -19,7 +19,9 @@ export const removeOverlaps = <Item extends { position: number }>(
 ): Item[] => {
   const selectedItems: Item[] = [];
   for (const item of items) {
-    const isOverlapping = selectedItems.some(({ position }) => Math.abs(position - item.position) < minDistance);
+    const isOverlapping = selectedItems.some(
+      ({ position }) => Math.abs(position - item.position) < minDistance,
+    );
     if (!isOverlapping) selectedItems.push(item);
   }
   return selectedItems;

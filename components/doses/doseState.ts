@@ -12,4 +12,5 @@ export const isRecordable = ({ dueDate, isProjected }: Occurrence, { today }: Sc
 export const needsLateHint = (
   { status, action, dueAt, isProjected }: Occurrence,
   { now }: ScheduleContext,
-): boolean => status === 'due' && action !== 'session' && !isProjected && now >= dueAt + LATE_HINT_DELAY_MILLISECONDS;
+): boolean =>
+  status === 'due' && action !== 'session' && !isProjected && now >= dueAt + LATE_HINT_DELAY_MILLISECONDS;

@@ -21,12 +21,5 @@ export const SiteField = ({ source, value, onChange }: Props) => {
     return { value: siteId, label: isSuggested ? t('sites.suggestedChoice', { site }) : site };
   });
 
-  return (
-    <OptionalChoice
-      label={t('sites.site')}
-      choices={choices}
-      value={value}
-      onChange={onChange}
-    />
-  );
+  return <OptionalChoice label={t('sites.site')} choices={choices} value={value} onChange={onChange} />;
 };

@@ -21,7 +21,8 @@ export const describeStatus = (
     return t('routine.status.finished', { date: formatDay(getLastDate(phase.endsAt)) });
   }
   if (status === 'active' || pause === null) return null;
-  if (status === 'stopped') return t('routine.status.stopped', { date: formatDay(getDatePart(pause.startsAt)) });
+  if (status === 'stopped')
+    return t('routine.status.stopped', { date: formatDay(getDatePart(pause.startsAt)) });
   if (startDate === null) return t('routine.status.paused', { date: formatDay(getDatePart(pause.startsAt)) });
   return t(pause.kind === 'break' ? 'routine.status.breakUntil' : 'routine.status.pausedUntil', {
     date: formatDay(startDate),

@@ -34,8 +34,11 @@ export const ExportPreviewScreen = ({ route }: ScreenProps<'ExportPreview'>) => 
           <ProgressBar label={t('care.export.preparing')} fraction={state.fraction} />
         </Card>
       ) : (
-        <ErrorState title={t('care.export.buildFailedTitle')}
-          message={t('care.export.buildFailedMessage')} onRetry={retry} />
+        <ErrorState
+          title={t('care.export.buildFailedTitle')}
+          message={t('care.export.buildFailedMessage')}
+          onRetry={retry}
+        />
       )}
     </Screen>
   );

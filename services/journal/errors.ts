@@ -13,7 +13,6 @@ export class JournalError extends Error {
     message: string,
   ) {
     super(message);
-    
   }
 }
 

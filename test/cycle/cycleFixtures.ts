@@ -27,4 +27,7 @@ export const logCycles = async (services, lengths, lastStartDate = '2027-01-01')
 };
 
 export const addPill = (services, startDate, regimen = 'break') =>
-  addSource(services, { ...(regimen === 'break' ? createPill(startDate) : createContinuousPill(startDate)), regimen });
+  addSource(services, {
+    ...(regimen === 'break' ? createPill(startDate) : createContinuousPill(startDate)),
+    regimen,
+  });

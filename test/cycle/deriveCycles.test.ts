@@ -37,7 +37,9 @@ test('a forced start needs neither bleeding nor 14 days', () => {
 });
 
 test('a removed start joins its cycle to the one before', () => {
-  const cycles = deriveFromDayIndexes([0, 15, 16, 28], { overrides: [{ date: toDate(15), kind: 'removed' }] });
+  const cycles = deriveFromDayIndexes([0, 15, 16, 28], {
+    overrides: [{ date: toDate(15), kind: 'removed' }],
+  });
   expect(getStartDates(cycles)).toEqual([toDate(0), toDate(28)]);
 });
 

@@ -12,7 +12,15 @@ import {
   setAppTime,
   typeText,
 } from '../support/renderApp';
-import { getCardPattern, listDueDates, listHistory, openPreset, renderMedication, renderRoutineTab, renderSourceDetail } from './support';
+import {
+  getCardPattern,
+  listDueDates,
+  listHistory,
+  openPreset,
+  renderMedication,
+  renderRoutineTab,
+  renderSourceDetail,
+} from './support';
 
 const now = '2027-01-12T07:00';
 
@@ -146,7 +154,14 @@ describe('editing', () => {
     await openPreset('Birth control', 'Injection');
     await press('Next', 'The last one');
     await pickDateTime('Last done on', '2027-01-11');
-    await press('Next', 'Save', getCardPattern('Injection'), getCardPattern('Schedule'), 'Next', 'Correct a mistake');
+    await press(
+      'Next',
+      'Save',
+      getCardPattern('Injection'),
+      getCardPattern('Schedule'),
+      'Next',
+      'Correct a mistake',
+    );
 
     await pickDateTime('Last done on', '2027-01-04');
     await press('Save');

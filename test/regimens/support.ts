@@ -15,7 +15,8 @@ const HISTORY_LIMIT = 1000;
 /** A card's accessible name is its title followed by its subtitle. */
 export const getCardPattern = (title: string) => new RegExp(`^${title}(,|$)`);
 
-export const openPreset = (...titles: string[]) => press('Add to your routine', ...titles.map(getCardPattern));
+export const openPreset = (...titles: string[]) =>
+  press('Add to your routine', ...titles.map(getCardPattern));
 
 export const renderRoutineTab = async (options: Parameters<typeof renderApp>[0] = {}) => {
   const services = await renderApp(options);

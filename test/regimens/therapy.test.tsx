@@ -3,7 +3,16 @@ import { loadSourceSummaries } from '../../services/sources/loadSources';
 import { listDates } from '../../utils/localDate';
 import { listReminderTimes } from '../support/listReminderTimes';
 import { mountApp, pickDateTime, press, setAppTime, typeText } from '../support/renderApp';
-import { getCardPattern, completeRemindersUntil, listDailyTimes, listHistory, listNotificationTexts, openPreset, renderMedication, renderRoutineTab } from './support';
+import {
+  getCardPattern,
+  completeRemindersUntil,
+  listDailyTimes,
+  listHistory,
+  listNotificationTexts,
+  openPreset,
+  renderMedication,
+  renderRoutineTab,
+} from './support';
 
 // 2027-01-12 is a Tuesday.
 const MORNING = '2027-01-12T07:00';

@@ -4,19 +4,19 @@ import { downloadBackup, listBackups, openBackup } from '../../services/backup/o
 import { restoreBackup } from '../../services/backup/restoreBackup';
 import { runBackup } from '../../services/backup/runBackup';
 import type { Services } from '../../services/createServices';
+import { updateProfile } from '../../services/profile';
 import { addSource } from '../../services/sources/addSource';
 import type { SqlExecutor } from '../../types/sql';
-import type { TestServices } from '../support/createTestServices';
+import { createTestServices } from '../support/createTestServices';
 import { createMedication } from '../support/sourceInputs';
+
+export { advanceClock } from '../support/advanceClock';
 
 export const PIN = '135790';
 export const WRONG_PIN = '000000';
 export const SYNC_CODE = encodeSyncCode(new Uint8Array(16).fill(7));
 export const ANOTHER_SYNC_CODE = encodeSyncCode(new Uint8Array(16).fill(8));
 export const TARGET = { kind: 'iCloud' } as const;
-
-export const advanceClock = ({ clock }: TestServices, milliseconds: number) =>
-  clock.setNow(clock.getNow() + milliseconds);
 
 export const addDailyMedication = (services: Services, name = 'Estradiol', time = '21:00') =>
   addSource(services, { ...createMedication('2027-01-12', [time], '2 mg'), name });
@@ -27,6 +27,13 @@ export const enableBackup = (services: Services, syncCode = SYNC_CODE) =>
 export const createFirstBackup = async (services: Services, syncCode = SYNC_CODE) => {
   await enableBackup(services, syncCode);
   expect(await runBackup(services)).toBeNull();
+};
+
+export const createBackedUpServices = async (options = {}) => {
+  const services = createTestServices(options);
+  await updateProfile(services, { isOnboarded: true, bleedingTerm: 'plaintext-marker' });
+  await createFirstBackup(services);
+  return services;
 };
 
 export const downloadNewestBackup = async (services: Services) =>

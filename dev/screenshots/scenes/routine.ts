@@ -66,7 +66,13 @@ export const ROUTINE_SCENES: Scene[] = [
     name: 'routine-ring',
     fixture: 'empty',
     prepare: async ({ press, typeText }, capture) => {
-      await press(...OPEN_FORM, getCardPattern('Birth control'), getCardPattern('Ring'), 'With a break', 'Next');
+      await press(
+        ...OPEN_FORM,
+        getCardPattern('Birth control'),
+        getCardPattern('Ring'),
+        'With a break',
+        'Next',
+      );
       await typeText('Or: today is day', '24');
       await press('Not recorded yet');
       await capture('start');

@@ -78,7 +78,12 @@ export const LockOptionList = ({ options, onChangePin }: Props) => {
         />
       </Card>
       <ListCard icon={KeyRound} title={t('lock.settings.changePin')} onPress={changePin} />
-      <ListCard icon={LockKeyholeOpen} tone="bleeding" title={t('lock.settings.turnOff')} onPress={confirmAndDisableLock} />
+      <ListCard
+        icon={LockKeyholeOpen}
+        tone="bleeding"
+        title={t('lock.settings.turnOff')}
+        onPress={confirmAndDisableLock}
+      />
       {biometricKind === null && <Hint text={t('lock.settings.biometricsUnavailable')} />}
       <Hint text={t('lock.settings.forgottenWarning')} />
     </Screen>

@@ -56,7 +56,11 @@ export const CodeEntryStep = ({ frame, storedCode, onOpen }: Props) => {
         {isRunning && <ProgressBar label={t('backup.restore.opening')} fraction={fraction} />}
       </Card>
       {storedCode !== undefined && (
-        <Button label={t('backup.restore.useStoredCode')} variant="tonal" onPress={() => submitCode(storedCode)} />
+        <Button
+          label={t('backup.restore.useStoredCode')}
+          variant="tonal"
+          onPress={() => submitCode(storedCode)}
+        />
       )}
     </StepScreen>
   );

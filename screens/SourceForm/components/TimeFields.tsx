@@ -27,10 +27,16 @@ export const TimeFields = ({ phaseIndex }: { phaseIndex?: number }) => {
             }
             value={time}
             onChange={(newTime) =>
-              updatePhase({ times: phase.times.map((otherTime, otherIndex) => (otherIndex === index ? newTime : otherTime)) })
+              updatePhase({
+                times: phase.times.map((otherTime, otherIndex) =>
+                  otherIndex === index ? newTime : otherTime,
+                ),
+              })
             }
             onClear={
-              isRemovable ? () => updatePhase({ times: times.filter((_, otherIndex) => otherIndex !== index) }) : undefined
+              isRemovable
+                ? () => updatePhase({ times: times.filter((_, otherIndex) => otherIndex !== index) })
+                : undefined
             }
           />
         ))}

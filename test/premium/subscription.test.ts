@@ -1,11 +1,11 @@
-import { readDataset } from '../../../database/dataset';
-import { isPremiumActive } from '../../../domain/premium/premiumStatus';
-import { loadPremiumStatus } from '../../../services/premium/loadPremiumStatus';
-import { purchasePremium, refreshPremiumStatus } from '../../../services/premium/subscription';
-import { addSource } from '../../../services/sources/addSource';
-import { synchronize } from '../../../services/synchronize';
-import { activatePremium } from '../../support/activatePremium';
-import { createTestServices, waitForSynchronization } from '../../support/createTestServices';
+import { readDataset } from '../../database/dataset';
+import { isPremiumActive } from '../../domain/premium/premiumStatus';
+import { loadPremiumStatus } from '../../services/premium/loadPremiumStatus';
+import { purchasePremium, refreshPremiumStatus } from '../../services/premium/subscription';
+import { addSource } from '../../services/sources/addSource';
+import { synchronize } from '../../services/synchronize';
+import { activatePremium } from '../support/activatePremium';
+import { createTestServices, waitForSynchronization } from '../support/createTestServices';
 
 const refreshAndCheck = async (services) => {
   await refreshPremiumStatus(services);

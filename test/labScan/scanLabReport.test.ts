@@ -1,9 +1,9 @@
-import { MAX_SCAN_BYTE_LENGTH } from '../../../constants/scan';
-import { loadLabReports } from '../../../services/care/labs';
-import { scanLabReport } from '../../../services/labScan/scanLabReport';
-import { PremiumRequiredError } from '../../../services/premium/loadPremiumStatus';
-import { activatePremium } from '../../support/activatePremium';
-import { createTestServices } from '../../support/createTestServices';
+import { MAX_SCAN_BYTE_LENGTH } from '../../constants/scan';
+import { loadLabReports } from '../../services/care/labs';
+import { scanLabReport } from '../../services/labScan/scanLabReport';
+import { PremiumRequiredError } from '../../services/premium/loadPremiumStatus';
+import { activatePremium } from '../support/activatePremium';
+import { createTestServices } from '../support/createTestServices';
 
 let services;
 

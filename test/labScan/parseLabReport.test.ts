@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { parseLabReport } from '../../../domain/labScan/parseLabReport';
-import { createTextPage } from '../../fakes/premium/createTextPage';
+import { parseLabReport } from '../../domain/labScan/parseLabReport';
+import { createTextPage } from '../fakes/premium/createTextPage';
 import { REPORTS } from './reports';
 
 const HORMONE_PANEL = REPORTS['a hormone panel with ranges by cycle phase'];

@@ -1,14 +1,14 @@
-import { writeHotFlashes } from '../../../database/hotFlashes';
-import { loadOccurrences } from '../../../services/doses/readOccurrences';
-import { completeDose } from '../../../services/doses/recordDose';
-import { loadInsights } from '../../../services/insights/loadInsights';
-import { PremiumRequiredError } from '../../../services/premium/loadPremiumStatus';
-import { updateProfile } from '../../../services/profile';
-import { addSource } from '../../../services/sources/addSource';
-import { addLocalDays } from '../../../utils/localDate';
-import { activatePremium } from '../../support/activatePremium';
-import { createTestServices } from '../../support/createTestServices';
-import { addCyclesWithHeadaches, addEntries } from '../../support/insightRecords';
+import { writeHotFlashes } from '../../database/hotFlashes';
+import { loadOccurrences } from '../../services/doses/readOccurrences';
+import { completeDose } from '../../services/doses/recordDose';
+import { loadInsights } from '../../services/insights/loadInsights';
+import { PremiumRequiredError } from '../../services/premium/loadPremiumStatus';
+import { updateProfile } from '../../services/profile';
+import { addSource } from '../../services/sources/addSource';
+import { addLocalDays } from '../../utils/localDate';
+import { activatePremium } from '../support/activatePremium';
+import { createTestServices } from '../support/createTestServices';
+import { addCyclesWithHeadaches, addEntries } from './insightRecords';
 
 const createCyclicPhase = (startDate, lengthDays, lastDayNumber, fields = {}) => ({
   startsAt: `${startDate}T00:00`,

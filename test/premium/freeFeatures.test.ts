@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const ROOT = join(__dirname, '../../..');
+const ROOT = join(__dirname, '../..');
 const SOURCE_DIRECTORIES = ['components', 'database', 'domain', 'hooks', 'navigation', 'screens', 'services'];
 const PREMIUM_CHECK = /\b(?:PremiumGate|usePremium|loadPremiumStatus|assertPremiumActive|isPremiumActive)\b/;
 const PAID_FEATURE_PATH = /premium|insights|labScan|widget/i;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { parseLabRange, parseLabValue } from '../../../domain/insights/labNumbers';
-import { listLabSeries } from '../../../domain/insights/labSeries';
+import { parseLabRange, parseLabValue } from '../../domain/insights/labNumbers';
+import { listLabSeries } from '../../domain/insights/labSeries';
 
 const createResult = (fields) => ({
   test: 'Estradiol',

@@ -1,7 +1,7 @@
-import { findPatterns } from '../../../domain/insights/findPatterns';
-import { createCycleRhythm } from '../../../domain/insights/rhythms';
-import { listSignals } from '../../../domain/insights/signals';
-import { addLocalDays } from '../../../utils/localDate';
+import { findPatterns } from '../../domain/insights/findPatterns';
+import { createCycleRhythm } from '../../domain/insights/rhythms';
+import { listSignals } from '../../domain/insights/signals';
+import { addLocalDays } from '../../utils/localDate';
 
 const RUN_COUNT = Number(process.env.PATTERN_RUN_COUNT ?? 100);
 const SIGNAL_COUNT = 8;

@@ -4,7 +4,7 @@ import {
   FREE_STATUS,
   getPremiumState,
   isPremiumActive,
-} from '../../../domain/premium/premiumStatus';
+} from '../../domain/premium/premiumStatus';
 
 const DAY = 86_400_000;
 const NOW = 20_000 * DAY;

@@ -3,7 +3,7 @@ import { loadLabReports, saveLabResults } from '../../services/care/labs';
 import { updateProfile } from '../../services/profile';
 import { ScanError } from '../../utils/ScanError';
 import { activatePremium } from '../support/activatePremium';
-import { addCyclesWithHeadaches } from '../support/insightRecords';
+import { addCyclesWithHeadaches } from '../insights/insightRecords';
 import { pickDateTime, press, queryControls, renderApp, runInApp, typeText } from '../support/renderApp';
 
 const SUBSCRIBE = 'Subscribe for €2.99 a month';
