@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupErrorBanner } from '../../../components/backup/BackupErrorBanner';
+import { describeDatasetCounts } from '../../../components/backup/describeDatasetCounts';
 import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
 import { getTargetName } from '../../../components/backup/targetAppearance';
 import { useBackupAction } from '../../../components/backup/useBackupAction';
@@ -31,12 +32,6 @@ type Props = {
   offeredSettings?: { syncCode: string; target: BackupTarget };
   onRestored: () => void;
 };
-
-const COUNTED_TABLES = {
-  sources: 'sourceCount',
-  dose_events: 'doseCount',
-  journal_entries: 'entryCount',
-} as const;
 
 export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onRestored }: Props) => {
   const { t } = useTranslation();
@@ -69,11 +64,6 @@ export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onR
     return t('backup.restore.changedAt', { date: formatInstant(localChangedAt) });
   };
 
-  const countLines = Object.entries(COUNTED_TABLES).flatMap(([tableName, key]) => {
-    const count = contents.dataset.tables[tableName]?.rows.length;
-    return count ? [t(`backup.restore.${key}`, { count })] : [];
-  });
-
   return (
     <StepScreen
       frame={fraction === null ? frame : { ...frame, onBack: () => undefined }}
@@ -99,7 +89,7 @@ export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onR
           {
             icon: FileLock,
             title: t('backup.restore.madeAt', { date: formatInstant(contents.createdAt) }),
-            message: countLines.join('\n') || t('backup.restore.noCounts'),
+            message: describeDatasetCounts(contents.dataset, t),
           },
           { icon: Smartphone, title: t('backup.restore.phoneDate'), message: describePhone() },
         ]}

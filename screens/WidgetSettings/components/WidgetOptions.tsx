@@ -10,7 +10,7 @@ import type { WidgetOverview } from '../../../services/widgets/loadWidgetOvervie
 import { updateWidgetSettings } from '../../../services/widgets/updateWidgetSettings';
 import { SPACING } from '../../../theme/tokens';
 import type { WidgetSettings } from '../../../types/widget';
-import { StepList } from './StepList';
+import { StepList } from '../../../components/StepList';
 import { StyleOption } from './StyleOption';
 
 const STYLES = ['discreet', 'detailed'] as const;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
-import { RADIUS, SPACING } from '../../../theme/tokens';
-import { createStyleHook } from '../../../theme/useTheme';
+import { Card } from './Card';
+import { Text } from './Text';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { createStyleHook } from '../theme/useTheme';
 
 type Props = { title: string; steps: string[] };
 
