@@ -5,8 +5,6 @@ import { parseImportFile } from '../domain/imports/parseImportFile';
 import type { DateOrder, ParsedImport, ParseOptions } from '../types/imports';
 import { fromSystemDate, isLocalDate } from '../utils/localDate';
 
-export const IMPORT_FLAGS_USAGE = '[--password TEXT] [--date-order dmy|mdy] [--today YYYY-MM-DD]';
-
 const DATE_ORDERS = new Map<string, DateOrder>([
   ['dmy', 'dayFirst'],
   ['mdy', 'monthFirst'],
