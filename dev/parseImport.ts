@@ -54,6 +54,13 @@ export const parseImport = async (path: string, flags: string[]): Promise<unknow
 
   const { tables } = parsed.contents.dataset;
   const listRecords = (name: string) =>
-    tables[name]?.rows.map((row) => Object.fromEntries(row.map((value, index) => [tables[name]?.columns[index], value])));
-  return { source: 'rondel', cycleDays: listRecords('cycle_days'), entries: listRecords('journal_entries'), skipped: [] };
+    tables[name]?.rows.map((row) =>
+      Object.fromEntries(row.map((value, index) => [tables[name]?.columns[index], value])),
+    );
+  return {
+    source: 'rondel',
+    cycleDays: listRecords('cycle_days'),
+    entries: listRecords('journal_entries'),
+    skipped: [],
+  };
 };

@@ -26,7 +26,12 @@ export type SkipReason =
 export type SkipExample = { value: string; lineNumber?: number };
 
 /** `examples` holds the first distinct values. */
-export type SkipGroup = { reason: SkipReason; count: number; examples: SkipExample[]; hasMoreExamples: boolean };
+export type SkipGroup = {
+  reason: SkipReason;
+  count: number;
+  examples: SkipExample[];
+  hasMoreExamples: boolean;
+};
 
 /** `isLevelAssumed`: the file records bleeding without a level. */
 export type ImportedDay = Omit<CycleDay, 'importId'> & { isLevelAssumed: boolean };

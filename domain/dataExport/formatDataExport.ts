@@ -26,7 +26,10 @@ const appendParentColumn = (
   if (keyIndex === -1 || !parent) return table;
   const readCell = (row: SqlValue[], column: string) => row[parent.columns.indexOf(column)] ?? null;
   const valuesById = new Map(
-    parent.rows.map((row) => [readCell(row, 'id'), parentColumns.map((column) => readCell(row, column)).find(Boolean)]),
+    parent.rows.map((row) => [
+      readCell(row, 'id'),
+      parentColumns.map((column) => readCell(row, column)).find(Boolean),
+    ]),
   );
   return {
     columns: [...table.columns, name],
@@ -37,10 +40,14 @@ const appendParentColumn = (
 const formatCsv = ({ columns, rows }: DatasetTable): string => {
   const isInstantColumn = columns.map((column) => /_(at|since)$/.test(column));
   const data = rows.map((row) =>
-    row.map((value, index) => (isInstantColumn[index] && typeof value === 'number' ? new Date(value).toISOString() : value)),
+    row.map((value, index) =>
+      isInstantColumn[index] && typeof value === 'number' ? new Date(value).toISOString() : value,
+    ),
   );
   const quotes = (value: SqlValue) => typeof value === 'string';
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: columns, data }, { escapeFormulae: FORMULA_PATTERN, quotes });
+  return (
+    BYTE_ORDER_MARK + Papa.unparse({ fields: columns, data }, { escapeFormulae: FORMULA_PATTERN, quotes })
+  );
 };
 
 /** A zip with one CSV file for each table that holds the user's data. */
@@ -52,6 +59,9 @@ export const formatCsvExport = ({ tables }: Dataset): Uint8Array => {
   ];
   const files = Object.entries(tables)
     .filter(([name, { rows }]) => rows.length > 0 && !BOOKKEEPING_TABLES.includes(name))
-    .map(([name, table]) => [`${name}.csv`, strToU8(formatCsv(parentColumns.reduce(appendParentColumn, table)))]);
+    .map(([name, table]) => [
+      `${name}.csv`,
+      strToU8(formatCsv(parentColumns.reduce(appendParentColumn, table))),
+    ]);
   return zipSync(Object.fromEntries(files), { level: 1 });
 };

@@ -25,7 +25,10 @@ export class ImportError extends Error {
   readonly reason: ImportErrorReason;
   readonly example?: SkipExample;
 
-  constructor(reason: ImportErrorReason, { example, cause }: { example?: SkipExample; cause?: unknown } = {}) {
+  constructor(
+    reason: ImportErrorReason,
+    { example, cause }: { example?: SkipExample; cause?: unknown } = {},
+  ) {
     super(`reason=${reason}: ${TECHNICAL_MESSAGES[reason]}`, { cause });
     this.name = `ImportError.${reason}`;
     this.reason = reason;

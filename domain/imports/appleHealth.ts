@@ -11,7 +11,8 @@ type Attributes = Record<string, string | undefined>;
 const TAG_START_BYTE = '<'.charCodeAt(0);
 /** Bounds the DTD before the root element, and any single tag. */
 const MAX_MARKUP_BYTE_LENGTH = BYTES_PER_MEGABYTE;
-const VALUE_PREFIX_PATTERN = /^HKCategoryValue(MenstrualFlow|VaginalBleeding|CervicalMucusQuality|OvulationTestResult)/;
+const VALUE_PREFIX_PATTERN =
+  /^HKCategoryValue(MenstrualFlow|VaginalBleeding|CervicalMucusQuality|OvulationTestResult)/;
 
 const readCategory = ({ value = '' }: Attributes): string => value.trim().replace(VALUE_PREFIX_PATTERN, '');
 
@@ -20,17 +21,24 @@ const RECORD_READERS = new Map<string, (day: DayRecorder, record: Attributes) =>
   ['HKCategoryTypeIdentifierIntermenstrualBleeding', (day) => day.addFlow('spotting')],
   [
     'HKQuantityTypeIdentifierBasalBodyTemperature',
-    (day, { value, unit, startDate }) => day.addTemperature(value, unit === 'degF' ? 'fahrenheit' : 'celsius', startDate),
+    (day, { value, unit, startDate }) =>
+      day.addTemperature(value, unit === 'degF' ? 'fahrenheit' : 'celsius', startDate),
   ],
   ['HKCategoryTypeIdentifierCervicalMucusQuality', (day, record) => day.addMucus(readCategory(record))],
-  ['HKCategoryTypeIdentifierOvulationTestResult', (day, record) => day.addOvulationTest(readCategory(record))],
+  [
+    'HKCategoryTypeIdentifierOvulationTestResult',
+    (day, record) => day.addOvulationTest(readCategory(record)),
+  ],
   ['HKCategoryTypeIdentifierSexualActivity', (day) => day.addSex()],
 ]);
 
 const RECORD_TYPES = [...RECORD_READERS.keys()];
 
 /** Memory use does not depend on the size of the export. */
-export const parseAppleHealth = async (readChunks: ChunkStream, options: ParseOptions): Promise<ImportedHistory> => {
+export const parseAppleHealth = async (
+  readChunks: ChunkStream,
+  options: ParseOptions,
+): Promise<ImportedHistory> => {
   const builder = createHistoryBuilder('appleHealth', options);
   const decoder = new TextDecoder();
   let remainder: Uint8Array = new Uint8Array();
@@ -49,7 +57,8 @@ export const parseAppleHealth = async (readChunks: ChunkStream, options: ParseOp
     const text = decoder.decode(bytes);
     hasRootStarted ||= text.includes('<HealthData');
     hasRootEnded ||= text.includes('</HealthData');
-    if (RECORD_TYPES.some((type) => text.includes(type))) new Parser({ onopentag }, { xmlMode: true }).end(text);
+    if (RECORD_TYPES.some((type) => text.includes(type)))
+      new Parser({ onopentag }, { xmlMode: true }).end(text);
   };
 
   await readChunks((chunk) => {

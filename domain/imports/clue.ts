@@ -48,7 +48,8 @@ const addValue = (day: DayRecorder, type: unknown, value: unknown): void => {
 };
 
 export const isClueMeasurements = (json: unknown): json is unknown[] =>
-  Array.isArray(json) && json.some((item) => isJsonObject(item) && 'type' in item && 'date' in item && 'value' in item);
+  Array.isArray(json) &&
+  json.some((item) => isJsonObject(item) && 'type' in item && 'date' in item && 'value' in item);
 
 /** `cycleAttributes` is the contents of cycle_attributes.json, which only the zip has. */
 export const parseClueMeasurements = (
@@ -68,7 +69,9 @@ export const parseClueMeasurements = (
 };
 
 export const isClueData = (json: unknown): json is { data: unknown[] } =>
-  isJsonObject(json) && Array.isArray(json.data) && json.data.some((item) => isJsonObject(item) && 'day' in item);
+  isJsonObject(json) &&
+  Array.isArray(json.data) &&
+  json.data.some((item) => isJsonObject(item) && 'day' in item);
 
 export const parseClueData = ({ data }: { data: unknown[] }, options: ParseOptions): ImportedHistory => {
   const builder = createHistoryBuilder('clue', options);

@@ -13,7 +13,12 @@ export type CsvFormat = {
   isHeader(fields: Set<string>): boolean;
 };
 
-export type CsvHeader = { delimiter: string; rowIndex: number; cells: string[]; fields: (string | undefined)[] };
+export type CsvHeader = {
+  delimiter: string;
+  rowIndex: number;
+  cells: string[];
+  fields: (string | undefined)[];
+};
 
 /** `cells` holds the non-empty cells by field. */
 export type CsvRow = { lineNumber: number; cells: Map<string, string> };
@@ -28,7 +33,11 @@ export const findCsvHeader = (text: string, format: CsvFormat): CsvHeader | null
   let header: CsvHeader | null = null;
   let maxFieldCount = 0;
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: MAX_HEADER_LINE_NUMBER });
+    const { data } = Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      preview: MAX_HEADER_LINE_NUMBER,
+    });
     for (const [rowIndex, rawCells] of data.entries()) {
       const cells = rawCells.map((cell) => cell.trim());
       const fields = cells.map(format.findField);
@@ -42,7 +51,9 @@ export const findCsvHeader = (text: string, format: CsvFormat): CsvHeader | null
 };
 
 const assertDistinctFields = ({ cells, fields, rowIndex }: CsvHeader): void => {
-  const duplicateField = fields.find((field, index) => field !== undefined && fields.indexOf(field) !== index);
+  const duplicateField = fields.find(
+    (field, index) => field !== undefined && fields.indexOf(field) !== index,
+  );
   if (duplicateField === undefined) return;
   const value = cells.filter((_, index) => fields[index] === duplicateField).join(', ');
   throw new ImportError('duplicateColumn', { example: { value, lineNumber: rowIndex + 1 } });
@@ -54,14 +65,20 @@ export const readCsvRows = (text: string, header: CsvHeader, skip: Skip): CsvRow
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter, newline: '\n' });
   const quoteError = errors.find(({ type }) => type === 'Quotes');
   if (quoteError) {
-    throw new ImportError('unclosedQuote', { example: { value: '"', lineNumber: (quoteError.row ?? 0) + 1 } });
+    throw new ImportError('unclosedQuote', {
+      example: { value: '"', lineNumber: (quoteError.row ?? 0) + 1 },
+    });
   }
 
   const rows: CsvRow[] = [];
   const unknownColumnNames = new Set<string>();
   for (const [rowIndex, rawCells] of data.entries()) {
     const values = rawCells.map((cell) => cell.trim());
-    if (rowIndex <= header.rowIndex || values.every((value, index) => value === '' || value === header.cells[index])) continue;
+    if (
+      rowIndex <= header.rowIndex ||
+      values.every((value, index) => value === '' || value === header.cells[index])
+    )
+      continue;
     const lineNumber = rowIndex + 1;
     if (values.slice(header.cells.length).some(Boolean)) {
       skip('invalidRow', values.join(header.delimiter), lineNumber);
@@ -82,5 +99,7 @@ export const readCsvRows = (text: string, header: CsvHeader, skip: Skip): CsvRow
 
 export const inferCsvDateOrder = (rows: CsvRow[], dateFields: string[]): DateOrder | undefined =>
   inferDateOrder(
-    rows.flatMap(({ cells, lineNumber }) => dateFields.map((field) => ({ value: cells.get(field) ?? '', lineNumber }))),
+    rows.flatMap(({ cells, lineNumber }) =>
+      dateFields.map((field) => ({ value: cells.get(field) ?? '', lineNumber })),
+    ),
   );

@@ -1,7 +1,13 @@
 import { MIN_IMPORT_DATE } from '../../constants/imports';
 import type { DateOrder, SkipExample } from '../../types/imports';
 import type { LocalDate, LocalTime } from '../../types/time';
-import { addLocalDays, createLocalDate, createLocalTime, isLocalDate, isLocalTime } from '../../utils/localDate';
+import {
+  addLocalDays,
+  createLocalDate,
+  createLocalTime,
+  isLocalDate,
+  isLocalTime,
+} from '../../utils/localDate';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { ImportError } from './ImportError';
 
@@ -46,7 +52,8 @@ const readDate = (text: string): Record<DateOrder, LocalDate | null> => {
   const numbers = dateText.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
 
-  if (/^\d{8}$/.test(dateText)) return useForBoth(buildDate(first.slice(0, 4), first.slice(4, 6), first.slice(6)));
+  if (/^\d{8}$/.test(dateText))
+    return useForBoth(buildDate(first.slice(0, 4), first.slice(4, 6), first.slice(6)));
   if (/^\d{5}([.,]\d+)?$/.test(dateText)) {
     const date = addLocalDays(SPREADSHEET_EPOCH, Number(first));
     return useForBoth(date >= MIN_IMPORT_DATE ? date : null);
@@ -73,7 +80,9 @@ export const parseDate = (text: string, dateOrder?: DateOrder): LocalDate | null
 
 export const parseTime = (text: string): LocalTime | null => {
   const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(text) ?? [];
-  const hour = meridiem ? (Number(hourText) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0) : Number(hourText);
+  const hour = meridiem
+    ? (Number(hourText) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0)
+    : Number(hourText);
   const time = createLocalTime(hour, Number(minuteText));
   return isLocalTime(time) ? time : null;
 };
@@ -88,6 +97,7 @@ export const inferDateOrder = (cells: SkipExample[]): DateOrder | undefined => {
     if (dayFirst && monthFirst) ambiguousCell ??= cell;
     else provenOrders.add(dayFirst ? 'dayFirst' : 'monthFirst');
   }
-  if (ambiguousCell && provenOrders.size !== 1) throw new ImportError('dateOrderRequired', { example: ambiguousCell });
+  if (ambiguousCell && provenOrders.size !== 1)
+    throw new ImportError('dateOrderRequired', { example: ambiguousCell });
   return [...provenOrders][0];
 };

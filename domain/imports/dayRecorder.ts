@@ -51,7 +51,12 @@ export const createDayRecorder = (draft: DayDraft, skip: Skip) => {
       if (flow === undefined) return skip('invalidValue', toText(value) || entry.date);
       if (flow === 'none') return;
       const isLevelAssumed = flow === 'unspecified';
-      const day = { date: entry.date, bleeding: isLevelAssumed ? 'medium' : flow, isMenstrual, isLevelAssumed } as const;
+      const day = {
+        date: entry.date,
+        bleeding: isLevelAssumed ? 'medium' : flow,
+        isMenstrual,
+        isLevelAssumed,
+      } as const;
       if (!draft.cycleDay || getFlowRank(day) > getFlowRank(draft.cycleDay)) draft.cycleDay = day;
     },
 

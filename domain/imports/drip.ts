@@ -26,7 +26,9 @@ const DRIP_FORMAT: CsvFormat = {
 /** drip doubles the quotes of a field even when it does not wrap the field in quotes. This wraps those fields. */
 const wrapQuotedFields = (text: string): string =>
   text.replace(/"[^"]*(?:""[^"]*)*"(?=[ ]*(?:[,\n]|$))|([^,\n]+)/g, (field, unwrappedField?: string) =>
-    unwrappedField?.includes('""') && !unwrappedField.replaceAll('""', '').includes('"') ? `"${field}"` : field,
+    unwrappedField?.includes('""') && !unwrappedField.replaceAll('""', '').includes('"')
+      ? `"${field}"`
+      : field,
   );
 
 const addRow = (day: DayRecorder, { cells }: CsvRow): void => {
@@ -53,7 +55,8 @@ const addRow = (day: DayRecorder, { cells }: CsvRow): void => {
   if (bleeding && isBleedingExcluded !== null) day.addFlow(bleeding, !isBleedingExcluded);
 
   const temperature = cells.get('temperature.value');
-  if (temperature && isIncluded('temperature')) day.addTemperature(temperature, 'celsius', cells.get('temperature.time'));
+  if (temperature && isIncluded('temperature'))
+    day.addTemperature(temperature, 'celsius', cells.get('temperature.time'));
 
   const mucus = readScale('mucus.texture', MUCUS_BY_TEXTURE) ?? readScale('mucus.feeling', MUCUS_BY_FEELING);
   if (mucus && isIncluded('mucus')) day.addMucus(mucus);
@@ -67,7 +70,12 @@ const addRow = (day: DayRecorder, { cells }: CsvRow): void => {
     const [group, name] = field.split('.');
     if (UNSUPPORTED_FIELD_PATTERN.test(field)) {
       if (group === 'cervix' || parseFlag(text) !== false) day.skip('unsupported', field);
-    } else if ((group === 'pain' || group === 'mood') && name !== 'note' && name !== 'other' && readFlag(field)) {
+    } else if (
+      (group === 'pain' || group === 'mood') &&
+      name !== 'note' &&
+      name !== 'other' &&
+      readFlag(field)
+    ) {
       if (group === 'mood') day.addMood(name);
       else day.addBodySign(name === 'ovulationpain' ? 'ovulationPain' : name);
     }

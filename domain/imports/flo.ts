@@ -41,7 +41,9 @@ const listLiveRecords = (value: unknown): JsonObject[] =>
 /** Exports differ in whether the first day has index 0 or 1. Returns null when the file proves neither. */
 const inferFirstDayIndex = (periods: Period[]): number | null => {
   if (periods.some(({ intensities }) => '0' in intensities)) return 0;
-  return periods.some(({ dates, intensities }) => dates.length > 1 && String(dates.length) in intensities) ? 1 : null;
+  return periods.some(({ dates, intensities }) => dates.length > 1 && String(dates.length) in intensities)
+    ? 1
+    : null;
 };
 
 const addPeriods = (cycles: JsonObject[], builder: HistoryBuilder): void => {
@@ -64,7 +66,8 @@ const addPeriods = (cycles: JsonObject[], builder: HistoryBuilder): void => {
 const addEvent = (day: DayRecorder, { category, subcategory }: JsonObject, properties: JsonObject): void => {
   const categoryKey = toKey(category);
   if (categoryKey === 'temperature' && toKey(subcategory) === 'basal') day.addTemperature(properties.value);
-  else if (categoryKey === 'ovulationtest' && findOvulationTest(subcategory)) day.addOvulationTest(subcategory);
+  else if (categoryKey === 'ovulationtest' && findOvulationTest(subcategory))
+    day.addOvulationTest(subcategory);
   else if (categoryKey === 'fluid' && toKey(subcategory) === 'bloody') day.addFlow('spotting');
   else if (categoryKey === 'fluid') day.addMucus(subcategory);
   else if (categoryKey === 'symptom') day.addBodySign(subcategory);

@@ -16,7 +16,11 @@ const createDraft = (date: LocalDate): DayDraft => ({
 });
 
 /** Holds the rules that all sources share: which dates are accepted, and one record per date. */
-export const createHistoryBuilder = (source: ImportSource, { today, dateOrder }: ParseOptions, skipList = createSkipList()) => {
+export const createHistoryBuilder = (
+  source: ImportSource,
+  { today, dateOrder }: ParseOptions,
+  skipList = createSkipList(),
+) => {
   const drafts = new Map<LocalDate, DayDraft>();
 
   const readDate = (value: unknown, lineNumber?: number): LocalDate | null => {
@@ -48,13 +52,16 @@ export const createHistoryBuilder = (source: ImportSource, { today, dateOrder }:
       skipList.add('invalidRange', startDate, lineNumber);
       return [];
     }
-    if (countDaysBetween(startDate, endDate) < MAX_BLEEDING_RANGE_DAYS) return listDates({ startDate, endDate });
+    if (countDaysBetween(startDate, endDate) < MAX_BLEEDING_RANGE_DAYS)
+      return listDates({ startDate, endDate });
     skipList.add('longRange', startDate, lineNumber);
     return [startDate];
   };
 
   const build = (): ImportedHistory => {
-    const days = [...drafts.values()].sort((first, second) => (first.entry.date < second.entry.date ? -1 : 1));
+    const days = [...drafts.values()].sort((first, second) =>
+      first.entry.date < second.entry.date ? -1 : 1,
+    );
     return {
       source,
       cycleDays: days.flatMap(({ cycleDay }) => cycleDay ?? []),

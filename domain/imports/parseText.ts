@@ -18,7 +18,11 @@ const rejectAsDamaged = <Result>(parse: () => Result): Result => {
 
 export const parseJson = (text: string): unknown => rejectAsDamaged(() => JSON.parse(text));
 
-const parseTrackerJson = (json: unknown, options: ParseOptions, cycleAttributes: unknown): ImportedHistory | null => {
+const parseTrackerJson = (
+  json: unknown,
+  options: ParseOptions,
+  cycleAttributes: unknown,
+): ImportedHistory | null => {
   if (isClueMeasurements(json)) return parseClueMeasurements(json, cycleAttributes, options);
   if (isClueData(json)) return parseClueData(json, options);
   return isFloExport(json) ? parseFloExport(json, options) : null;
@@ -30,7 +34,11 @@ const parseCsv = (text: string, options: ParseOptions): ImportedHistory | null =
 };
 
 /** Recognizes JSON and CSV by their contents. Returns null for any other text. */
-export const parseText = (text: string, options: ParseOptions, clueCycleAttributes?: unknown): ParsedImport | null => {
+export const parseText = (
+  text: string,
+  options: ParseOptions,
+  clueCycleAttributes?: unknown,
+): ParsedImport | null => {
   const isJson = /^\s*(\{|\[\s*[[{\]])/.test(text);
   const json = isJson ? parseJson(text) : undefined;
   if (toJsonObject(json).format === DATA_EXPORT_FORMAT) {

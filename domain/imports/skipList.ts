@@ -5,7 +5,9 @@ const MAX_EXAMPLE_LENGTH = 40;
 
 /** Counts skipped items by reason. Its size does not depend on the size of the file. */
 export const createSkipList = (initialGroups: SkipGroup[] = []) => {
-  const groups = new Map(initialGroups.map((group) => [group.reason, { ...group, examples: [...group.examples] }]));
+  const groups = new Map(
+    initialGroups.map((group) => [group.reason, { ...group, examples: [...group.examples] }]),
+  );
 
   const add = (reason: SkipReason, text: string, lineNumber?: number): void => {
     const group = groups.get(reason) ?? { reason, count: 0, examples: [], hasMoreExamples: false };

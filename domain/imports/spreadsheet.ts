@@ -6,7 +6,8 @@ import { createLookup, parseFlag } from './values';
 
 const findField = createLookup({
   date: 'date day datum tag fecha dia',
-  start: 'start startdate periodstart periodstartdate started firstday from beginn anfang startdatum von inicio fechadeinicio desde',
+  start:
+    'start startdate periodstart periodstartdate started firstday from beginn anfang startdatum von inicio fechadeinicio desde',
   end: 'end enddate periodend periodenddate ended lastday to ende enddatum bis fin fechadefin hasta',
   flow: 'flow flowlevel periodflow menstrualflow bleeding period menstruation intensity blutung periode starke flujo sangrado regla periodo',
   temperature: 'temperature temp bbt basaltemperature temperatur basaltemperatur temperatura',
@@ -35,7 +36,9 @@ export const parseSpreadsheetCsv = (text: string, options: ParseOptions): Import
   for (const { cells, lineNumber } of rows) {
     const flowText = cells.get('flow') ?? (isDaily ? 'none' : 'unspecified');
     const flow = flowText === '0' ? 'none' : isFlowBinary && flowText === '1' ? 'unspecified' : flowText;
-    const dates = isDaily ? [cells.get('date')] : builder.listRangeDates(cells.get('start'), cells.get('end'), lineNumber);
+    const dates = isDaily
+      ? [cells.get('date')]
+      : builder.listRangeDates(cells.get('start'), cells.get('end'), lineNumber);
     const days = dates.map((date) => builder.openDay(date, lineNumber));
     for (const day of days) day?.addFlow(flow, parseFlag(cells.get('isMenstrual') ?? 'true') !== false);
 

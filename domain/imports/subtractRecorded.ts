@@ -39,7 +39,8 @@ const subtractValues = (entry: JournalEntryInput, recordedEntries: JournalEntry[
 /** Returns what `history` adds. A recorded value always wins, and the imported one is reported as skipped. */
 export const subtractRecorded = (history: ImportedHistory, recorded: RecordedHistory): ImportedHistory => {
   const skipList = createSkipList(history.skipped);
-  const skipConflict = (date: LocalDate, isOwn: boolean) => skipList.add(isOwn ? 'ownEntry' : 'alreadyImported', date);
+  const skipConflict = (date: LocalDate, isOwn: boolean) =>
+    skipList.add(isOwn ? 'ownEntry' : 'alreadyImported', date);
 
   const recordedDays = new Map(recorded.cycleDays.map((day) => [day.date, day]));
   const cycleDays = history.cycleDays.filter(({ date }) => {
@@ -57,7 +58,8 @@ export const subtractRecorded = (history: ImportedHistory, recorded: RecordedHis
     }
     const recordedEntries = entriesByDate.get(entry.date) ?? [];
     const ownEntries = recordedEntries.filter(({ importId }) => importId === null);
-    const isReducedBy = (others: JournalEntry[]) => JSON.stringify(subtractValues(entry, others)) !== JSON.stringify(entry);
+    const isReducedBy = (others: JournalEntry[]) =>
+      JSON.stringify(subtractValues(entry, others)) !== JSON.stringify(entry);
     if (isReducedBy(recordedEntries)) skipConflict(entry.date, isReducedBy(ownEntries));
     const remainder = subtractValues(entry, recordedEntries);
     return hasJournalContent(remainder) ? [remainder] : [];
@@ -67,5 +69,11 @@ export const subtractRecorded = (history: ImportedHistory, recorded: RecordedHis
     recorded.reviews.map((review) => findReviewedStartDate(review, history.excludedCycleStartDates)),
   );
   const excludedCycleStartDates = history.excludedCycleStartDates.filter((date) => !reviewedDates.has(date));
-  return { source: history.source, cycleDays, entries, excludedCycleStartDates, skipped: skipList.listGroups() };
+  return {
+    source: history.source,
+    cycleDays,
+    entries,
+    excludedCycleStartDates,
+    skipped: skipList.listGroups(),
+  };
 };

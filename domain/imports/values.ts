@@ -30,7 +30,10 @@ export const createLookup = <Result extends string>(keysByResult: Partial<Record
   return (value: unknown): Result | undefined => results.get(toKey(value));
 };
 
-const findBoolean = createLookup({ true: 'true 1 yes y x wahr ja verdadero si', false: 'false 0 no n falsch nein falso' });
+const findBoolean = createLookup({
+  true: 'true 1 yes y x wahr ja verdadero si',
+  false: 'false 0 no n falsch nein falso',
+});
 
 /** A missing value is false. Returns null for text that is no boolean. */
 export const parseFlag = (value: unknown): boolean | null => {

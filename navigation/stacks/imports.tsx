@@ -3,4 +3,7 @@ import { ImportScreen } from '../../screens/Import';
 import type { ScreenMap } from '../routes';
 import type { ImportRoutes } from '../routes/imports';
 
-export const IMPORTS_SCREENS: ScreenMap<ImportRoutes> = { Import: ImportScreen, DataExport: DataExportScreen };
+export const IMPORTS_SCREENS: ScreenMap<ImportRoutes> = {
+  Import: ImportScreen,
+  DataExport: DataExportScreen,
+};

@@ -35,9 +35,15 @@ export const DataExportScreen = () => {
     <Screen
       header={<StackHeader title={t('imports.export.title')} />}
       hero={<PageTitle title={t('imports.export.heading')} message={t('imports.export.message')} />}
-      footer={<Button label={t('imports.export.confirm')} icon={Share} isBusy={isRunning} onPress={exportData} />}
+      footer={
+        <Button label={t('imports.export.confirm')} icon={Share} isBusy={isRunning} onPress={exportData} />
+      }
     >
-      <Banner icon={LockKeyholeOpen} title={t('imports.export.warningTitle')} message={t('imports.export.warning')} />
+      <Banner
+        icon={LockKeyholeOpen}
+        title={t('imports.export.warningTitle')}
+        message={t('imports.export.warning')}
+      />
       {FORMATS.map(({ name, icon, tone }) => (
         <OptionCard
           key={name}

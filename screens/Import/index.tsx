@@ -51,7 +51,12 @@ export const ImportScreen = ({ navigation }: ScreenProps<'Import'>) => {
   switch (step.name) {
     case 'choose':
       return source ? (
-        <InstructionStep frame={sourceListFrame} source={source} error={error} onChooseFile={flow.chooseFile} />
+        <InstructionStep
+          frame={sourceListFrame}
+          source={source}
+          error={error}
+          onChooseFile={flow.chooseFile}
+        />
       ) : (
         <SourceStep frame={createFrame(() => navigation.goBack())} onSelect={setSource} />
       );
@@ -65,12 +70,30 @@ export const ImportScreen = ({ navigation }: ScreenProps<'Import'>) => {
       );
     case 'dateOrder':
       return (
-        <DateOrderStep frame={frame} example={step.example} onSelect={(dateOrder) => flow.answerQuestion({ dateOrder })} />
+        <DateOrderStep
+          frame={frame}
+          example={step.example}
+          onSelect={(dateOrder) => flow.answerQuestion({ dateOrder })}
+        />
       );
     case 'preview':
-      return <PreviewStep frame={frame} history={step.history} error={error} onConfirm={() => flow.saveHistory(step.history)} />;
+      return (
+        <PreviewStep
+          frame={frame}
+          history={step.history}
+          error={error}
+          onConfirm={() => flow.saveHistory(step.history)}
+        />
+      );
     case 'replace':
-      return <ReplaceStep frame={frame} contents={step.contents} error={error} onConfirm={() => replaceAllData(step.contents)} />;
+      return (
+        <ReplaceStep
+          frame={frame}
+          contents={step.contents}
+          error={error}
+          onConfirm={() => replaceAllData(step.contents)}
+        />
+      );
     case 'done':
       return <DoneStep frame={sourceListFrame} history={step.history} />;
   }

@@ -12,7 +12,11 @@ export const shareDataExport = async (services: Services, format: DataExportForm
   const dataset = await services.database.read(readDataset);
   const { extension, mimeType, contents } =
     format === 'json'
-      ? { extension: 'json', mimeType: 'application/json', contents: formatJsonExport({ createdAt: clock.getNow(), dataset }) }
+      ? {
+          extension: 'json',
+          mimeType: 'application/json',
+          contents: formatJsonExport({ createdAt: clock.getNow(), dataset }),
+        }
       : { extension: 'zip', mimeType: 'application/zip', contents: formatCsvExport(dataset) };
   const file = await fileStore.writeTemporaryFile(`rondel-${getLocalToday(clock)}.${extension}`, contents);
   await runWithoutAutoLock(services, () => fileStore.shareFile(file, mimeType));

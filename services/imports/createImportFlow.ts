@@ -41,7 +41,9 @@ export const createImportFlow = (services: Services) => {
     const file = pendingFile?.file;
     pendingFile = null;
     if (!file) return;
-    await services.fileStore.deleteFile(file).catch((error: unknown) => services.log.record('import.deleteFailed', error));
+    await services.fileStore
+      .deleteFile(file)
+      .catch((error: unknown) => services.log.record('import.deleteFailed', error));
   };
 
   const recordFailure = (error: unknown) => {
@@ -58,7 +60,8 @@ export const createImportFlow = (services: Services) => {
     if (store.getState().task) return false;
     const controller = new AbortController();
     const cancel = isCancellable ? () => controller.abort() : undefined;
-    const onProgress = (fraction: number) => store.setState({ task: { name, fraction, cancel }, error: null });
+    const onProgress = (fraction: number) =>
+      store.setState({ task: { name, fraction, cancel }, error: null });
     onProgress(0);
     try {
       store.setState({ step: await operation({ signal: controller.signal, onProgress }), task: null });

@@ -1,8 +1,16 @@
 import { MAX_DATE, MIN_DATE } from '../../constants/cycle';
 import { deleteImportedCycleDays, insertCycleDays, listCycleDays } from '../../database/cycleDays';
-import { deleteImportedCycleReviews, insertCycleReviews, listCycleReviews } from '../../database/cycleReviews';
+import {
+  deleteImportedCycleReviews,
+  insertCycleReviews,
+  listCycleReviews,
+} from '../../database/cycleReviews';
 import { deleteImport, insertImport, listImports } from '../../database/imports';
-import { deleteImportedJournalEntries, insertJournalEntries, listJournalEntries } from '../../database/journalEntries';
+import {
+  deleteImportedJournalEntries,
+  insertJournalEntries,
+  listJournalEntries,
+} from '../../database/journalEntries';
 import { ImportError } from '../../domain/imports/ImportError';
 import {
   getHistoryRange,
@@ -31,8 +39,10 @@ const readRecordedHistory = async (sql: SqlExecutor): Promise<RecordedHistory> =
 });
 
 /** What `importHistory` would add and skip. It changes nothing. */
-export const previewHistory = async (services: Services, history: ImportedHistory): Promise<ImportedHistory> =>
-  subtractRecorded(history, await services.database.read(readRecordedHistory));
+export const previewHistory = async (
+  services: Services,
+  history: ImportedHistory,
+): Promise<ImportedHistory> => subtractRecorded(history, await services.database.read(readRecordedHistory));
 
 /** Writes in one transaction, which a cancellation rolls back. Returns what was added. */
 export const importHistory = (
@@ -51,7 +61,12 @@ export const importHistory = (
     const cycleDays = addition.cycleDays.map((day) => ({ ...day, importId }));
     const entries = addition.entries.map((entry) => {
       const id = getImportedEntryId(history.source, entry.date);
-      return { ...entry, id: recordedIds.has(id) ? services.createId() : id, createdAt: importedAt, importId };
+      return {
+        ...entry,
+        id: recordedIds.has(id) ? services.createId() : id,
+        createdAt: importedAt,
+        importId,
+      };
     });
 
     await insertImport(sql, { id: importId, source: history.source, importedAt });
@@ -69,7 +84,8 @@ export const importHistory = (
     return addition;
   });
 
-export const loadImports = (services: Services): Promise<ImportSummary[]> => services.database.read(listImports);
+export const loadImports = (services: Services): Promise<ImportSummary[]> =>
+  services.database.read(listImports);
 
 /** A row that the user has edited no longer belongs to the import, and stays. */
 export const removeImport = (services: Services, importId: string): Promise<void> =>

@@ -35,7 +35,8 @@ export const readImportFile = async (
 ): Promise<ParsedImport> => {
   const source = {
     byteLength: file.byteLength,
-    readRange: (offset: number, byteLength: number) => services.fileStore.readByteRange(file, offset, byteLength),
+    readRange: (offset: number, byteLength: number) =>
+      services.fileStore.readByteRange(file, offset, byteLength),
   };
   const parsed = await parseImportFile(source, {
     ...answers,

@@ -26,7 +26,9 @@ const readCsvRecords = (zip: Uint8Array, name: string) =>
 
 test('the JSON export imports back with every column of every table', async () => {
   const services = createTestServices();
-  await services.database.write((sql) => fillEveryColumn(sql, [{ text: '="ü",\n𝄞', integer: 1, real: 36.55 }]));
+  await services.database.write((sql) =>
+    fillEveryColumn(sql, [{ text: '="ü",\n𝄞', integer: 1, real: 36.55 }]),
+  );
   const otherPhone = createTestServices();
 
   const { contents } = await readContents(otherPhone, await exportBytes(services, 'json'));
@@ -38,7 +40,11 @@ test('the JSON export imports back with every column of every table', async () =
 test.each([
   ['a newer schema', (dataset) => (dataset.schemaVersion = 99), 'newerVersion'],
   ['a missing table', (dataset) => delete dataset.tables.sources, 'damaged'],
-  ['an invalid value', (dataset) => dataset.tables.cycle_days.rows.push(['2026-01-01', 'blue', 1, null]), 'damaged'],
+  [
+    'an invalid value',
+    (dataset) => dataset.tables.cycle_days.rows.push(['2026-01-01', 'blue', 1, null]),
+    'damaged',
+  ],
 ])('a JSON export with %s is refused', async (_, editDataset, reason) => {
   const services = createTestServices();
   const json = JSON.parse(strFromU8(await exportBytes(services, 'json')));
@@ -51,19 +57,29 @@ test('a CSV row names its source, and an instant is readable', async () => {
   await addDailyMedication(services, 'Estradiol');
   const zip = await exportBytes(services, 'csv');
   expect(readCsvRecords(zip, 'phases.csv')).toMatchObject([{ source_name: 'Estradiol', dose: '2 mg' }]);
-  expect(readCsvRecords(zip, 'sources.csv')).toMatchObject([{ created_at: new Date(services.clock.getNow()).toISOString() }]);
+  expect(readCsvRecords(zip, 'sources.csv')).toMatchObject([
+    { created_at: new Date(services.clock.getNow()).toISOString() },
+  ]);
 });
 
-test.each(['=1+1', '+49 30', '-2', '@SUM(A1)', '=A1\nsecond line'])('the note %j stays text in CSV', async (note) => {
-  const services = createTestServices();
-  await addJournalEntry(services, { note });
-  expect(readCsvRecords(await exportBytes(services, 'csv'), 'journal_entries.csv')).toMatchObject([{ note: `'${note}` }]);
-});
+test.each(['=1+1', '+49 30', '-2', '@SUM(A1)', '=A1\nsecond line'])(
+  'the note %j stays text in CSV',
+  async (note) => {
+    const services = createTestServices();
+    await addJournalEntry(services, { note });
+    expect(readCsvRecords(await exportBytes(services, 'csv'), 'journal_entries.csv')).toMatchObject([
+      { note: `'${note}` },
+    ]);
+  },
+);
 
 test('any text stays in its own CSV cell and starts no formula', () =>
   fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...'=+-@ a",;\n\t') }), (text) => {
-      const zip = formatCsvExport({ schemaVersion: 1, tables: { notes: { columns: ['a', 'b'], rows: [[text, 'end']] } } });
+      const zip = formatCsvExport({
+        schemaVersion: 1,
+        tables: { notes: { columns: ['a', 'b'], rows: [[text, 'end']] } },
+      });
       const [{ a, b }] = readCsvRecords(zip, 'notes.csv');
       expect([a.replace(/^'/, ''), b]).toEqual([text, 'end']);
       expect(a).not.toMatch(/^\s*[=+\-@]/);

@@ -12,7 +12,8 @@ import { getBleedingByDate, parseContents, parseHistory, TODAY } from './support
 const CLUE_FILES = {
   'Clue/profile.json': '{"name":"Sam"}',
   'Clue/measurements.json': SAMPLE_FILES.clue,
-  'Clue/cycle_attributes.json': '[{"startDate":"2026-11-04","excluded":true},{"startDate":"2026-12-04","excluded":false}]',
+  'Clue/cycle_attributes.json':
+    '[{"startDate":"2026-11-04","excluded":true},{"startDate":"2026-12-04","excluded":false}]',
   '__MACOSX/Clue/._measurements.json': 'resource fork',
 };
 
@@ -38,13 +39,21 @@ describe.each([
 });
 
 test('a Flo export is found among other files in a zip', async () => {
-  const zip = await createZip({ 'settings.json': JSON.stringify({ text: 'a'.repeat(5000) }), '42.json': SAMPLE_FILES.flo });
+  const zip = await createZip({
+    'settings.json': JSON.stringify({ text: 'a'.repeat(5000) }),
+    '42.json': SAMPLE_FILES.flo,
+  });
   expect((await parseHistory(zip)).source).toBe('flo');
 });
 
 test('an Apple Health export is found under a localized name in a Zip64 archive', async () => {
-  const files = { 'health/export_cda.xml': '<ClinicalDocument/>'.repeat(999), 'health/exportación.xml': SAMPLE_FILES.appleHealth };
-  expect((await parseHistory(await createZip(files, { zip64: true }))).cycleDays).toMatchObject(EXPECTED_CYCLE_DAYS);
+  const files = {
+    'health/export_cda.xml': '<ClinicalDocument/>'.repeat(999),
+    'health/exportación.xml': SAMPLE_FILES.appleHealth,
+  };
+  expect((await parseHistory(await createZip(files, { zip64: true }))).cycleDays).toMatchObject(
+    EXPECTED_CYCLE_DAYS,
+  );
 });
 
 test('a cancellation ends the read of a zipped export with its own error', async () => {
@@ -96,10 +105,14 @@ describe('a zip that misstates its unpacked size', () => {
 
 describe('properties', () => {
   const dateArbitrary = fc.integer({ min: 0, max: 3650 }).map((offset) => addLocalDays(TODAY, -offset));
-  const bleedingArbitrary = fc.dictionary(dateArbitrary, fc.constantFrom('spotting', 'light', 'medium', 'heavy'), {
-    minKeys: 1,
-    noNullPrototype: true,
-  });
+  const bleedingArbitrary = fc.dictionary(
+    dateArbitrary,
+    fc.constantFrom('spotting', 'light', 'medium', 'heavy'),
+    {
+      minKeys: 1,
+      noNullPrototype: true,
+    },
+  );
 
   test('a spreadsheet gives its days under any delimiter, line ending and date order', () =>
     fc.assert(
@@ -121,13 +134,16 @@ describe('properties', () => {
 
   test('a drip note survives the quoting of its exporter', () =>
     fc.assert(
-      fc.asyncProperty(fc.string({ unit: fc.constantFrom('a', 'é', '"', ',', ';', '\n') }), async (middle) => {
-        const note = `${middle}a`.trim();
-        const escapedNote = note.replaceAll('"', '""');
-        const cell = /[,;\n]/.test(note) ? `"${escapedNote}"` : escapedNote;
-        const { entries } = await parseHistory(`date,note.value,desire.value\n2026-05-01,${cell},0`);
-        expect(entries).toMatchObject([{ note, libido: 1 }]);
-      }),
+      fc.asyncProperty(
+        fc.string({ unit: fc.constantFrom('a', 'é', '"', ',', ';', '\n') }),
+        async (middle) => {
+          const note = `${middle}a`.trim();
+          const escapedNote = note.replaceAll('"', '""');
+          const cell = /[,;\n]/.test(note) ? `"${escapedNote}"` : escapedNote;
+          const { entries } = await parseHistory(`date,note.value,desire.value\n2026-05-01,${cell},0`);
+          expect(entries).toMatchObject([{ note, libido: 1 }]);
+        },
+      ),
     ));
 
   test('an Apple Health export gives the same days wherever its chunks end', () =>
@@ -154,22 +170,37 @@ describe('properties', () => {
     expect(dates.filter((date) => !isLocalDate(date) || date > TODAY)).toEqual([]);
   };
 
-  test.each(Object.entries(SAMPLE_FILES))('a corrupted %s file gives valid past dates or a named cause', (_, text) =>
-    fc.assert(
-      fc.asyncProperty(fc.nat(text.length), fc.nat(12), fc.string({ maxLength: 4 }), (index, length, insertion) =>
-        expectValidOutcome(text.slice(0, index) + insertion + text.slice(index + length)),
+  test.each(Object.entries(SAMPLE_FILES))(
+    'a corrupted %s file gives valid past dates or a named cause',
+    (_, text) =>
+      fc.assert(
+        fc.asyncProperty(
+          fc.nat(text.length),
+          fc.nat(12),
+          fc.string({ maxLength: 4 }),
+          (index, length, insertion) =>
+            expectValidOutcome(text.slice(0, index) + insertion + text.slice(index + length)),
+        ),
       ),
-    ),
   );
 
   test('a value of any JSON type gives valid past dates or a named cause', () =>
     fc.assert(
-      fc.asyncProperty(fc.constantFrom('period', 'bbt', 'pain', 'notes', 'tags'), fc.jsonValue(), async (type, value) => {
-        const date = '2026-05-01';
-        await expectValidOutcome(JSON.stringify([{ type, date, value }, value]));
-        await expectValidOutcome(JSON.stringify({ data: [{ day: date, [type]: value }, value] }));
-        const cycles = [{ period_start_date: date, period_end_date: value, period_intensity: value }, value];
-        await expectValidOutcome(JSON.stringify({ operationalData: { cycles, notes: value, point_events_manual_v2: value } }));
-      }),
+      fc.asyncProperty(
+        fc.constantFrom('period', 'bbt', 'pain', 'notes', 'tags'),
+        fc.jsonValue(),
+        async (type, value) => {
+          const date = '2026-05-01';
+          await expectValidOutcome(JSON.stringify([{ type, date, value }, value]));
+          await expectValidOutcome(JSON.stringify({ data: [{ day: date, [type]: value }, value] }));
+          const cycles = [
+            { period_start_date: date, period_end_date: value, period_intensity: value },
+            value,
+          ];
+          await expectValidOutcome(
+            JSON.stringify({ operationalData: { cycles, notes: value, point_events_manual_v2: value } }),
+          );
+        },
+      ),
     ));
 });

@@ -4,7 +4,12 @@ import { listJournalEntries } from '../../database/journalEntries';
 import { loadCycleDay, saveBleeding } from '../../services/cycle/bleeding';
 import { readCycleOverview } from '../../services/cycle/readCycleOverview';
 import { createImportFlow } from '../../services/imports/createImportFlow';
-import { importHistory, loadImports, previewHistory, removeImport } from '../../services/imports/importHistory';
+import {
+  importHistory,
+  loadImports,
+  previewHistory,
+  removeImport,
+} from '../../services/imports/importHistory';
 import { addJournalEntry, updateJournalEntry } from '../../services/journal/journalEntries';
 import { addLocalDays } from '../../utils/localDate';
 import { createTestServices, type TestServices } from '../support/createTestServices';
@@ -14,11 +19,13 @@ import { getSkipCounts, parseHistory, TODAY } from './support';
 
 const [FIRST_DATE] = START_DATES;
 
-const importClue = async (services: TestServices) => importHistory(services, await parseHistory(SAMPLE_FILES.clue));
+const importClue = async (services: TestServices) =>
+  importHistory(services, await parseHistory(SAMPLE_FILES.clue));
 const loadDataset = (services: TestServices) => services.database.read(readDataset);
 const loadEntries = (services: TestServices) =>
   services.database.read((sql) => listJournalEntries(sql, { startDate: MIN_DATE, endDate: MAX_DATE }));
-const removeLastImport = async (services: TestServices) => removeImport(services, (await loadImports(services))[0].id);
+const removeLastImport = async (services: TestServices) =>
+  removeImport(services, (await loadImports(services))[0].id);
 
 test('a preview writes nothing', async () => {
   const services = createTestServices();
@@ -79,7 +86,10 @@ test('removing an import restores the data from before it', async () => {
   const services = createTestServices();
   await saveBleeding(services, [{ date: FIRST_DATE, bleeding: 'spotting' }]);
   const datasetBefore = await loadDataset(services);
-  await importHistory(services, { ...(await parseHistory(SAMPLE_FILES.clue)), excludedCycleStartDates: [FIRST_DATE] });
+  await importHistory(services, {
+    ...(await parseHistory(SAMPLE_FILES.clue)),
+    excludedCycleStartDates: [FIRST_DATE],
+  });
   await removeLastImport(services);
   expect(await loadDataset(services)).toEqual(datasetBefore);
 });
@@ -124,7 +134,9 @@ describe('the picked copy is deleted', () => {
   });
 
   test('when the user leaves a question', async () => {
-    const { flow, fileStore } = await pickFile(await createZip({ 'a.json': SAMPLE_FILES.flo }, { password: 'secret' }));
+    const { flow, fileStore } = await pickFile(
+      await createZip({ 'a.json': SAMPLE_FILES.flo }, { password: 'secret' }),
+    );
     expect(fileStore.listUris()).toHaveLength(1);
     await flow.reset();
     expect(fileStore.listUris()).toEqual([]);

@@ -4,7 +4,10 @@ import { addLocalDays } from '../../utils/localDate';
 export const START_DATES = ['2026-10-05', '2026-11-04', '2026-12-04', '2027-01-03'];
 
 const DAYS = START_DATES.flatMap((startDate) =>
-  (['Medium', 'Heavy', 'Light'] as const).map((flow, offset) => ({ date: addLocalDays(startDate, offset), flow })),
+  (['Medium', 'Heavy', 'Light'] as const).map((flow, offset) => ({
+    date: addLocalDays(startDate, offset),
+    flow,
+  })),
 );
 
 export const EXPECTED_CYCLE_DAYS = DAYS.map(({ date, flow }) => ({ date, bleeding: flow.toLowerCase() }));
@@ -30,7 +33,9 @@ export const formatAppleExport = (records: string[]): string =>
 export const SAMPLE_FILES = {
   drip: [
     'date,temperature.value,bleeding.value,bleeding.exclude,note.value,pain.cramps',
-    ...DAYS.map(({ date, flow }) => `${date},36.45,${DRIP_LEVELS[flow]},false,"Tea, then a walk",${flow === 'Heavy'}`),
+    ...DAYS.map(
+      ({ date, flow }) => `${date},36.45,${DRIP_LEVELS[flow]},false,"Tea, then a walk",${flow === 'Heavy'}`,
+    ),
   ].join('\n'),
   clue: JSON.stringify([
     ...DAYS.map(({ date, flow }) => ({ type: 'period', date, value: { option: flow.toLowerCase() } })),
@@ -53,7 +58,11 @@ export const SAMPLE_FILES = {
   }),
   appleHealth: formatAppleExport(
     DAYS.map(({ date, flow }) =>
-      formatAppleRecord('CategoryTypeIdentifierMenstrualFlow', `${date} 06:00:00 -0500`, `HKCategoryValueVaginalBleeding${flow}`),
+      formatAppleRecord(
+        'CategoryTypeIdentifierMenstrualFlow',
+        `${date} 06:00:00 -0500`,
+        `HKCategoryValueVaginalBleeding${flow}`,
+      ),
     ),
   ),
   spreadsheet: ['Date,Flow', ...DAYS.map(({ date, flow }) => `${date},${flow}`)].join('\n'),

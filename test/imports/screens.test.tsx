@@ -64,7 +64,10 @@ test('an unknown file is not recognized', async () => {
 });
 
 test('a wrong password can be corrected', async () => {
-  const zip = await createZip({ 'measurements.json': SAMPLE_FILES.clue }, { password: 'secret', zipCrypto: true, level: 0 });
+  const zip = await createZip(
+    { 'measurements.json': SAMPLE_FILES.clue },
+    { password: 'secret', zipCrypto: true, level: 0 },
+  );
   await openWithFile('Clue', zip);
   await typeText('File password', 'secre');
   await press('Open file');

@@ -28,7 +28,9 @@ test.each([
   '14 de marzo de 2026',
   '46095',
 ])('%s is 14 March 2026', async (date) => {
-  expect(getBleedingByDate(await parseHistory(`Date;Flow\n${date};heavy`))).toEqual({ '2026-03-14': 'heavy' });
+  expect(getBleedingByDate(await parseHistory(`Date;Flow\n${date};heavy`))).toEqual({
+    '2026-03-14': 'heavy',
+  });
 });
 
 describe('day and month', () => {
@@ -86,14 +88,22 @@ test.each([
   ['Date,Flow,Weight\n2026-03-14,,60', 'unsupported', 'Weight'],
   ['Start,End\n2026-03-14,2026-03-10', 'invalidRange', '2026-03-14'],
 ])('%j is skipped as %s', async (text, reason, value) => {
-  expect(await parseHistory(text)).toMatchObject({ cycleDays: [], skipped: [{ reason, examples: [{ value }] }] });
+  expect(await parseHistory(text)).toMatchObject({
+    cycleDays: [],
+    skipped: [{ reason, examples: [{ value }] }],
+  });
 });
 
 test('an unclosed quote is refused with its row', async () => {
   const text = 'Date,Flow,Note\n2026-03-14,heavy,"oops\n2026-03-15,light,';
-  await expect(parseHistory(text)).rejects.toMatchObject({ reason: 'unclosedQuote', example: { lineNumber: 2 } });
+  await expect(parseHistory(text)).rejects.toMatchObject({
+    reason: 'unclosedQuote',
+    example: { lineNumber: 2 },
+  });
 });
 
 test('two columns for one field are refused', async () => {
-  await expect(parseHistory('Date,Flow,Bleeding\n2026-03-14,heavy,')).rejects.toMatchObject({ reason: 'duplicateColumn' });
+  await expect(parseHistory('Date,Flow,Bleeding\n2026-03-14,heavy,')).rejects.toMatchObject({
+    reason: 'duplicateColumn',
+  });
 });

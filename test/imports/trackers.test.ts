@@ -30,7 +30,9 @@ describe('drip', () => {
   });
 
   test('an unquoted decimal comma is reported instead of shifting the columns', async () => {
-    const history = await parseHistory('date,temperature.value,temperature.exclude,note.value\n2026-05-01,36,55,,');
+    const history = await parseHistory(
+      'date,temperature.value,temperature.exclude,note.value\n2026-05-01,36,55,,',
+    );
     expect([history.entries, getSkipCounts(history)]).toEqual([[], { invalidValue: 1 }]);
   });
 
@@ -56,8 +58,16 @@ describe('drip', () => {
   });
 
   test('mood and pain become labels and never scores', async () => {
-    const entry = await parseEntry('pain.tenderBreasts,pain.ovulationPain,mood.sad,mood.happy', 'true,true,true,false');
-    expect(entry).toMatchObject({ mood: null, pain: null, bodySigns: ['tenderChest', 'Ovulation pain'], tags: ['Sad'] });
+    const entry = await parseEntry(
+      'pain.tenderBreasts,pain.ovulationPain,mood.sad,mood.happy',
+      'true,true,true,false',
+    );
+    expect(entry).toMatchObject({
+      mood: null,
+      pain: null,
+      bodySigns: ['tenderChest', 'Ovulation pain'],
+      tags: ['Sad'],
+    });
   });
 
   test.each([
@@ -70,11 +80,20 @@ describe('drip', () => {
 });
 
 describe('Clue', () => {
-  const parseMeasurement = (type: string, value: unknown) => parseJsonHistory([{ type, date: '2026-05-01', value }]);
+  const parseMeasurement = (type: string, value: unknown) =>
+    parseJsonHistory([{ type, date: '2026-05-01', value }]);
 
   test('a .cluedata day keeps its UTC date and all its values', async () => {
-    const day = { day: '2021-01-01T00:00:00Z', period: 'spotting', fluid: 'egg-white', pain: ['cramps'], mood: ['happy'] };
-    const history = await parseJsonHistory({ data: [{ ...day, sex: ['protected'], test: ['ovulation_test_pos'], tags: ['iPad'] }] });
+    const day = {
+      day: '2021-01-01T00:00:00Z',
+      period: 'spotting',
+      fluid: 'egg-white',
+      pain: ['cramps'],
+      mood: ['happy'],
+    };
+    const history = await parseJsonHistory({
+      data: [{ ...day, sex: ['protected'], test: ['ovulation_test_pos'], tags: ['iPad'] }],
+    });
     expect(getBleedingByDate(history)).toEqual({ '2021-01-01': 'spotting' });
     expect(history.entries).toMatchObject([
       { mucus: 'eggWhite', bodySigns: ['cramps'], tags: ['Happy', 'iPad'], sex: true, ovulationTest: 'pos' },
@@ -116,12 +135,17 @@ describe('Flo', () => {
   const parseCycles = (...cycles: object[]) => parseJsonHistory({ operationalData: { cycles } });
   const parseEvents = (...events: object[]) =>
     parseJsonHistory({
-      pointEventsManualData: { point_events_manual_v2: events.map((event) => ({ date: '2026-05-01', ...event })) },
+      pointEventsManualData: {
+        point_events_manual_v2: events.map((event) => ({ date: '2026-05-01', ...event })),
+      },
     });
   const TWO_DAYS = { period_start_date: '2026-05-01', period_end_date: '2026-05-02' };
 
   test('unsorted cycles come out in order, and an open one gives its first day', async () => {
-    const history = await parseCycles({ period_start_date: '2026-06-01 00:00:00.0', period_end_date: null }, TWO_DAYS);
+    const history = await parseCycles(
+      { period_start_date: '2026-06-01 00:00:00.0', period_end_date: null },
+      TWO_DAYS,
+    );
     expect(history.cycleDays.map(({ date }) => date)).toEqual(['2026-05-01', '2026-05-02', '2026-06-01']);
   });
 
@@ -130,10 +154,13 @@ describe('Flo', () => {
     expect([history.cycleDays.length, getSkipCounts(history)]).toEqual([1, { futureDate: 3 }]);
   });
 
-  test.each(['{"0": 3, "1": 1}', '{"1": 3, "2": 1}'])('intensity %s proves its first index', async (intensity) => {
-    const history = await parseCycles({ ...TWO_DAYS, period_intensity: intensity });
-    expect(Object.values(getBleedingByDate(history))).toEqual(['heavy', 'light']);
-  });
+  test.each(['{"0": 3, "1": 1}', '{"1": 3, "2": 1}'])(
+    'intensity %s proves its first index',
+    async (intensity) => {
+      const history = await parseCycles({ ...TWO_DAYS, period_intensity: intensity });
+      expect(Object.values(getBleedingByDate(history))).toEqual(['heavy', 'light']);
+    },
+  );
 
   test('an intensity whose index is unproven is not used', async () => {
     const { cycleDays } = await parseCycles({ ...TWO_DAYS, period_intensity: '{"1": 3}' });
@@ -141,11 +168,17 @@ describe('Flo', () => {
   });
 
   test('a pregnancy is excluded from the estimate', async () => {
-    expect((await parseCycles({ ...TWO_DAYS, pregnant: true })).excludedCycleStartDates).toEqual(['2026-05-01']);
+    expect((await parseCycles({ ...TWO_DAYS, pregnant: true })).excludedCycleStartDates).toEqual([
+      '2026-05-01',
+    ]);
   });
 
   test('local_date is preferred to date', async () => {
-    const { entries } = await parseEvents({ category: 'Fluid', subcategory: 'Eggwhite', local_date: '2026-04-30 23:00:00.0' });
+    const { entries } = await parseEvents({
+      category: 'Fluid',
+      subcategory: 'Eggwhite',
+      local_date: '2026-04-30 23:00:00.0',
+    });
     expect(entries).toMatchObject([{ date: '2026-04-30', mucus: 'eggWhite' }]);
   });
 
@@ -155,7 +188,9 @@ describe('Flo', () => {
       { category: 'OvulationTest', subcategory: 'Positive' },
       { category: 'Mood', subcategory: 'LowEnergy' },
     );
-    expect(entries).toMatchObject([{ basalTemp: { value: 36.7 }, ovulationTest: 'pos', tags: ['Low energy'], mood: null }]);
+    expect(entries).toMatchObject([
+      { basalTemp: { value: 36.7 }, ovulationTest: 'pos', tags: ['Low energy'], mood: null },
+    ]);
   });
 
   test.each([
@@ -166,7 +201,9 @@ describe('Flo', () => {
   });
 
   test('a note is kept', async () => {
-    const { entries } = await parseJsonHistory({ operationalData: { notes: [{ date: '2026-05-01', text: 'Calm' }] } });
+    const { entries } = await parseJsonHistory({
+      operationalData: { notes: [{ date: '2026-05-01', text: 'Calm' }] },
+    });
     expect(entries).toMatchObject([{ note: 'Calm' }]);
   });
 });
@@ -195,7 +232,9 @@ describe('Apple Health', () => {
     ['CervicalMucusQuality', 'CervicalMucusQualityWatery', [{ mucus: 'watery' }]],
     ['SexualActivity', 'NotApplicable', [{ sex: true }]],
   ])('%s with %s', async (type, value, expected) => {
-    expect((await parseRecord(`CategoryTypeIdentifier${type}`, `HKCategoryValue${value}`)).entries).toMatchObject(expected);
+    expect(
+      (await parseRecord(`CategoryTypeIdentifier${type}`, `HKCategoryValue${value}`)).entries,
+    ).toMatchObject(expected);
   });
 
   test('a temperature keeps its unit', async () => {
@@ -204,6 +243,8 @@ describe('Apple Health', () => {
   });
 
   test('a truncated export is refused', async () => {
-    await expect(parseHistory(SAMPLE_FILES.appleHealth.slice(0, -200))).rejects.toMatchObject({ reason: 'damaged' });
+    await expect(parseHistory(SAMPLE_FILES.appleHealth.slice(0, -200))).rejects.toMatchObject({
+      reason: 'damaged',
+    });
   });
 });

@@ -1,6 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { createZip } from '../../../test/imports/createZip';
-import { formatAppleExport, EARLIER_SPREADSHEET, formatAppleRecord, SAMPLE_FILES } from '../../../test/imports/sampleFiles';
+import {
+  formatAppleExport,
+  EARLIER_SPREADSHEET,
+  formatAppleRecord,
+  SAMPLE_FILES,
+} from '../../../test/imports/sampleFiles';
 import type { PreviewDriver } from '../../browser/openPreview';
 import type { Scene } from '../types';
 
@@ -17,7 +22,11 @@ const STEP_RECORD = formatAppleRecord('QuantityTypeIdentifierStepCount', '2026-0
 
 const chooseFile = async ({ page, press }: PreviewDriver, contents: string | Uint8Array) => {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose file')]);
-  await fileChooser.setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+  await fileChooser.setFiles({
+    name: 'file',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(contents),
+  });
 };
 
 export const IMPORTS_SCENES: Scene[] = [
@@ -32,7 +41,10 @@ export const IMPORTS_SCENES: Scene[] = [
       await chooseFile(driver, '{"a":1}');
       await waitForText(/not recognized/);
       await capture('refused');
-      await chooseFile(driver, await createZip({ 'measurements.json': SAMPLE_FILES.clue }, { password: 'secret' }));
+      await chooseFile(
+        driver,
+        await createZip({ 'measurements.json': SAMPLE_FILES.clue }, { password: 'secret' }),
+      );
       await driver.phone.getByLabel('File password').fill('wrong');
       await press('Open file');
       await waitForText(/doesn’t open/);

@@ -14,7 +14,11 @@ export const DateOrderStep = ({ frame, example, onSelect }: Props) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   return (
-    <StepScreen frame={frame} title={t('imports.dateOrder.title', { example })} message={t('imports.dateOrder.message')}>
+    <StepScreen
+      frame={frame}
+      title={t('imports.dateOrder.title', { example })}
+      message={t('imports.dateOrder.message')}
+    >
       {DATE_ORDERS.map((dateOrder) => {
         const date = parseDate(example, dateOrder);
         return (

@@ -44,7 +44,14 @@ const ImportCard = ({ id, source, importedAt, dayCount, entryCount }: ImportSumm
         days: t('common.dayCount', { count: dayCount }),
         entries: t('imports.preview.entryCount', { count: entryCount }),
       })}
-      trailing={<IconButton label={t('imports.history.remove', { name })} icon={Trash} color="bleeding" onPress={remove} />}
+      trailing={
+        <IconButton
+          label={t('imports.history.remove', { name })}
+          icon={Trash}
+          color="bleeding"
+          onPress={remove}
+        />
+      }
     />
   );
 };

@@ -7,7 +7,8 @@ import { ImportError } from '../../../domain/imports/ImportError';
 import { isStorageFullError } from '../../../services/isStorageFullError';
 
 const describeError = (error: unknown, t: TFunction): string => {
-  if (!(error instanceof ImportError)) return t(`imports.errors.${isStorageFullError(error) ? 'storageFull' : 'unknown'}`);
+  if (!(error instanceof ImportError))
+    return t(`imports.errors.${isStorageFullError(error) ? 'storageFull' : 'unknown'}`);
   const { reason, example } = error;
   switch (reason) {
     // These lead to a step or a notice of their own.
@@ -17,7 +18,10 @@ const describeError = (error: unknown, t: TFunction): string => {
     case 'cancelled':
       return t('imports.errors.unknown');
     default:
-      return t(`imports.errors.${reason}`, { lineNumber: example?.lineNumber ?? 0, value: example?.value ?? '' });
+      return t(`imports.errors.${reason}`, {
+        lineNumber: example?.lineNumber ?? 0,
+        value: example?.value ?? '',
+      });
   }
 };
 

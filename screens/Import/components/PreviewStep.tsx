@@ -33,7 +33,12 @@ export const PreviewStep = ({ frame, history, error, onConfirm }: Props) => {
   const assumedCount = history.cycleDays.filter((day) => day.isLevelAssumed).length;
   const excludedCount = history.excludedCycleStartDates.length;
   return (
-    <StepScreen frame={frame} title={title} message={span} footer={<Button label={t('imports.preview.confirm')} onPress={onConfirm} />}>
+    <StepScreen
+      frame={frame}
+      title={title}
+      message={span}
+      footer={<Button label={t('imports.preview.confirm')} onPress={onConfirm} />}
+    >
       <ImportErrorBanner error={error} />
       <HistoryCounts history={history} />
       {assumedCount > 0 && <Hint text={t('imports.preview.assumedFlow', { count: assumedCount })} />}

@@ -17,7 +17,10 @@ export const ProgressStep = ({ frame, task: { name, fraction, cancel } }: Props)
       footer={cancel && <Button label={t('common.cancel')} variant="tonal" onPress={cancel} />}
     >
       <Card>
-        <ProgressBar label={t('imports.percent', { percent: Math.round(fraction * 100) })} fraction={fraction} />
+        <ProgressBar
+          label={t('imports.percent', { percent: Math.round(fraction * 100) })}
+          fraction={fraction}
+        />
       </Card>
     </StepScreen>
   );

@@ -26,7 +26,10 @@ export const ReplaceStep = ({ frame, contents, error, onConfirm }: Props) => {
       footer={<Button label={t('imports.replace.confirm')} tone="bleeding" onPress={onConfirm} />}
     >
       <ImportErrorBanner error={error} />
-      <FactList tone="appointment" facts={[{ icon: FileBraces, title, message: describeDatasetCounts(contents.dataset, t) }]} />
+      <FactList
+        tone="appointment"
+        facts={[{ icon: FileBraces, title, message: describeDatasetCounts(contents.dataset, t) }]}
+      />
       <Banner icon={TriangleAlert} message={t('imports.replace.warning')} />
       <Hint text={t('imports.replace.doseAdvice')} />
     </StepScreen>
