@@ -4,6 +4,7 @@ import type { CyclicSchedule, IntervalSchedule, Phase, Schedule } from '../types
 import type { SourceType } from '../types/source';
 import type { Weekday } from '../types/time';
 import type { Formatter } from './createFormatter';
+import { joinParts } from './joinParts';
 import {
   getIntervalCounts,
   getRhythm,
@@ -12,8 +13,7 @@ import {
   listScheduleWeekdays,
 } from './scheduleShape';
 
-export const joinParts = (parts: readonly (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(' · ');
+export { joinParts };
 
 const sortWeekdays = (weekdays: readonly Weekday[], firstWeekday: Weekday): Weekday[] => {
   const getPosition = (weekday: Weekday) => (weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;

@@ -4,6 +4,7 @@ import { CloudStorage, CloudStorageProvider, CloudStorageScope } from 'react-nat
 import { BACKUP_MIME_TYPE, BACKUP_TIMEOUT_MILLISECONDS } from '../../constants/backup';
 import { BackupError } from '../../domain/backup/BackupError';
 import { assertFileByteLength } from '../../domain/backup/header';
+import { waitMilliseconds } from '../../utils/waitMilliseconds';
 import type { BackupDirectory } from './createBackupStore';
 
 const POLL_INTERVAL_MILLISECONDS = 500;
@@ -27,7 +28,7 @@ const waitForDownload = async (storage: CloudStorage, name: string): Promise<voi
   if (!(await storage.exists(toPlaceholderName(name)))) throw new BackupError('fileMissing', `name=${name}`);
   await storage.triggerSync(name);
   for (let elapsed = 0; elapsed < BACKUP_TIMEOUT_MILLISECONDS; elapsed += POLL_INTERVAL_MILLISECONDS) {
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MILLISECONDS));
+    await waitMilliseconds(POLL_INTERVAL_MILLISECONDS);
     if (await storage.exists(name)) return;
   }
   throw new BackupError('timeout', `name=${name}`);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { suggestLabTests } from '../../domain/care/suggestLabTests';
 import { SPACING } from '../../theme/tokens';
 import type { LabReportInput, LabRow, LabTest } from '../../types/care';
-import { joinParts } from '../../utils/describeSchedule';
+import { joinParts } from '../../utils/joinParts';
 import { Card } from '../Card';
 import { Chip, ChipGroup } from '../Chip';
 import { FieldRow } from '../FieldRow';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import type { Occurrence } from '../../types/dose';
 import { formatInstant, getActionLabel } from '../../utils/describeOccurrence';
-import { joinParts } from '../../utils/describeSchedule';
+import { joinParts } from '../../utils/joinParts';
 import { Badge } from '../Badge';
 import { IconTile } from '../IconTile';
 import { getSourceAppearance } from '../sources/sourceAppearance';

@@ -12,6 +12,7 @@ import { describeJournalValues } from '../../domain/journal/describeJournalValue
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Tone } from '../../theme/colors';
 import type { JournalEntry } from '../../types/journal';
+import { joinParts } from '../../utils/joinParts';
 import type { IconComponent } from '../Icon';
 import { ListCard } from '../ListCard';
 import { MOOD_ICONS } from './MoodPicker';
@@ -38,13 +39,13 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: JournalEntr
 
   const phrases = describeJournalValues(entry, t, formatter);
   const title =
-    phrases.slice(0, TITLE_PHRASE_COUNT).join(' · ') ||
+    joinParts(phrases.slice(0, TITLE_PHRASE_COUNT)) ||
     t(entry.note ? 'journal.note' : 'journal.summary.entry');
-  const details = [
+  const details = joinParts([
     formatter.formatTime(entry.time),
     ...phrases.slice(TITLE_PHRASE_COUNT),
     ...entry.tags.map((tag) => `#${tag}`),
-  ].join(' · ');
+  ]);
   const notePreview = entry.note.slice(0, NOTE_PREVIEW_LENGTH).replace(/\s+/g, ' ');
 
   return (

@@ -3,8 +3,8 @@ import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../../constants/time';
 import type { Appointment, CheckupSeriesKey, DoseGap, LabRow } from '../../types/care';
 import type { LocalDate, LocalDateTime } from '../../types/time';
 import type { Formatter } from '../../utils/createFormatter';
-import { joinParts } from '../../utils/describeSchedule';
 import { getRelativeDayName } from '../../utils/getRelativeDayName';
+import { joinParts } from '../../utils/joinParts';
 import { getDatePart, getTimePart } from '../../utils/localDate';
 import { getSourceName } from '../../utils/sourceName';
 

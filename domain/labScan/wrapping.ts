@@ -104,7 +104,7 @@ const collectRange = (block: RowBlock, columns: Column[], nameParts: WrappedPart
   });
 };
 
-const joinParts = (parts: WrappedPart[], getSeparator: (text: string) => string): string =>
+const joinWrappedText = (parts: WrappedPart[], getSeparator: (text: string) => string): string =>
   parts
     .map(({ text }) => text)
     .filter(Boolean)
@@ -144,10 +144,10 @@ export const joinWrappedRows = (table: Table, lines: TableLine[]): Omit<ScannedR
     const usedLines = [...nameParts, ...rangeParts].map(({ line }) => line);
     unusedLines = block.below.filter((line) => !usedLines.includes(line)).reverse();
 
-    const test = cleanTestName(joinParts(nameParts, getNameSeparator));
+    const test = cleanTestName(joinWrappedText(nameParts, getNameSeparator));
     if (test === '') return [];
     const { value, unit } = block.row;
-    const range = joinParts(rangeParts, getRangeSeparator);
+    const range = joinWrappedText(rangeParts, getRangeSeparator);
     return [{ test, value, unit, range, box: mergeBoxes(usedLines.map(({ box }) => box)) }];
   });
 };

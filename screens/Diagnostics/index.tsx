@@ -12,6 +12,7 @@ import { useServiceAction } from '../../hooks/useServiceAction';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useServices } from '../../hooks/useServices';
 import type { LogEntry } from '../../services/createLog';
+import { joinParts } from '../../utils/joinParts';
 import { getDatePart, getTimePart } from '../../utils/localDate';
 import { toLocalDateTime } from '../../utils/timeZone';
 
@@ -19,7 +20,7 @@ const LogEntryCard = ({ entry }: { entry: LogEntry }) => {
   const { formatDate, formatTime } = useFormatter();
   const dateTime = toLocalDateTime(entry.at, useServices().clock.getTimeZone());
   const details = [formatDate(getDatePart(dateTime)), formatTime(getTimePart(dateTime)), entry.errorName];
-  return <ListCard title={entry.eventName} subtitle={details.filter(Boolean).join(' · ')} />;
+  return <ListCard title={entry.eventName} subtitle={joinParts(details)} />;
 };
 
 export const DiagnosticsScreen = () => {

@@ -11,7 +11,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadLabTestResults } from '../../services/care/labs';
 import type { LabResult } from '../../types/care';
-import { joinParts } from '../../utils/describeSchedule';
+import { joinParts } from '../../utils/joinParts';
 
 const PAGE_SIZE = 20;
 

@@ -37,7 +37,7 @@ export const setQuestionAsked = async (services: Services, id: string, isAsked: 
   assertRowChanged(changedRowCount, 'questions', id);
 };
 
-const placeQuestion = async (sql: SqlExecutor, { id, appointmentId }: Question, index: number) => {
+const moveQuestionToIndex = async (sql: SqlExecutor, { id, appointmentId }: Question, index: number) => {
   const orderedIds = (await listQuestions(sql, appointmentId))
     .map((question) => question.id)
     .filter((otherId) => otherId !== id);
@@ -46,7 +46,7 @@ const placeQuestion = async (sql: SqlExecutor, { id, appointmentId }: Question, 
 };
 
 export const reorderQuestion = (services: Services, question: Question, index: number): Promise<void> =>
-  services.database.write((sql) => placeQuestion(sql, question, index));
+  services.database.write((sql) => moveQuestionToIndex(sql, question, index));
 
 export const deleteQuestion = async (services: Services, id: string): Promise<void> => {
   await services.database.write((sql) => deleteQuestionRow(sql, id));
@@ -56,7 +56,7 @@ export const deleteQuestion = async (services: Services, id: string): Promise<vo
 export const restoreQuestion = (services: Services, question: Question, index: number): Promise<void> =>
   services.database.write(async (sql) => {
     await appendQuestion(sql, question);
-    await placeQuestion(sql, question, index);
+    await moveQuestionToIndex(sql, question, index);
   });
 
 export const transferOpenQuestions = async (

@@ -3,6 +3,7 @@ import { isBeingConfirmed } from '../../domain/widgets/resolveWidgetView';
 import type { QueuedAction } from '../../types/reminder';
 import type { Instant } from '../../types/time';
 import type { WidgetPress, WidgetTap } from '../../types/widget';
+import { waitMilliseconds } from '../../utils/waitMilliseconds';
 import type { Services } from '../createServices';
 import { synchronize } from '../synchronize';
 import { redrawWidgets } from './redrawWidgets';
@@ -13,7 +14,7 @@ const getTapKey = (tap: WidgetTap | QueuedAction): string =>
 /** Draws a temporary view, and the regular one after `duration` milliseconds. */
 const drawTemporaryView = async (services: Services, duration: number): Promise<void> => {
   await redrawWidgets(services);
-  await new Promise<void>((resolve) => setTimeout(resolve, duration));
+  await waitMilliseconds(duration);
   await redrawWidgets(services);
 };
 

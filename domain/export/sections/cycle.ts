@@ -3,7 +3,7 @@ import { BLEEDING_LEVELS } from '../../../constants/journal';
 import type { Cycle, CycleDay } from '../../../types/cycle';
 import type { ReportCycles, ReportData } from '../../../types/export';
 import type { DateRange } from '../../../types/time';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { isDateInRange } from '../../../utils/localDate';
 import { getMean } from '../../../utils/statistics';
 import { groupDateRuns } from '../../cycle/deriveCycles';

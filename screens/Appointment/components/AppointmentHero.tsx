@@ -13,7 +13,7 @@ import { useServices } from '../../../hooks/useServices';
 import { SPACING } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useTheme';
 import type { Appointment } from '../../../types/care';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { getDatePart } from '../../../utils/localDate';
 import { toLocalDateTime } from '../../../utils/timeZone';
 

@@ -15,6 +15,7 @@ import { Text } from '../../../components/Text';
 import { describeDayStatus } from '../../../domain/calendar/describeCalendarDay';
 import type { DayRecords } from '../../../services/calendar/loadDay';
 import { SPACING } from '../../../theme/tokens';
+import { joinParts } from '../../../utils/joinParts';
 import { AddToDaySheet } from './AddToDaySheet';
 
 export const DayDetail = ({ records }: { records: DayRecords }) => {
@@ -25,10 +26,10 @@ export const DayDetail = ({ records }: { records: DayRecords }) => {
   const [openSheet, setOpenSheet] = useState<'add' | 'bleeding' | 'hotFlashes' | null>(null);
 
   const closeSheet = () => setOpenSheet(null);
-  const statusText = [
-    ...(cycleDayNumber === null ? [] : [t('cycle.dayNumber', { dayNumber: cycleDayNumber })]),
+  const statusText = joinParts([
+    cycleDayNumber !== null && t('cycle.dayNumber', { dayNumber: cycleDayNumber }),
     ...(calendarDay ? describeDayStatus(calendarDay, context) : []),
-  ].join(' · ');
+  ]);
   const isEmpty =
     !cycleDay && [occurrences, appointments, entries, hotFlashes].every((list) => list.length === 0);
 

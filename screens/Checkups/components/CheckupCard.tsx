@@ -12,7 +12,7 @@ import type { Tone } from '../../../theme/colors';
 import { SPACING } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useTheme';
 import type { CheckupSeries } from '../../../types/care';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 const ICON_TILE_SIZE = 48;
 

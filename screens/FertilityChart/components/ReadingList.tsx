@@ -7,6 +7,7 @@ import { EMPTY_JOURNAL_VALUES } from '../../../constants/journal';
 import type { FertilityChartDay } from '../../../domain/cycle/buildFertilityChart';
 import { describeJournalValues } from '../../../domain/journal/describeJournalValues';
 import type { TemperatureUnit } from '../../../types/preferences';
+import { joinParts } from '../../../utils/joinParts';
 
 type Props = { days: FertilityChartDay[]; unit: TemperatureUnit };
 
@@ -22,7 +23,7 @@ export const ReadingList = ({ days, unit }: Props) => {
         t,
         formatter,
       );
-      return { date, dayNumber, text: phrases.join(' · ') };
+      return { date, dayNumber, text: joinParts(phrases) };
     })
     .filter(({ text }) => text !== '')
     .reverse();

@@ -12,7 +12,7 @@ import { loadSiteHistory } from '../../../services/sites/loadSites';
 import type { Occurrence } from '../../../types/dose';
 import type { ScheduleContext } from '../../../types/schedule';
 import { formatInstant } from '../../../utils/describeOccurrence';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { getSourceName } from '../../../utils/sourceName';
 
 const PAGE_SIZE = 12;

@@ -4,7 +4,7 @@ import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { DoseChange } from '../../../types/insights';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { describeDoseChange } from '../describeDoseChange';
 
 /** Names the markers of the charts, newest first. */

@@ -10,7 +10,7 @@ import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { LabResult } from '../../../types/care';
 import type { DoseChange, LabPoint, LabSeries } from '../../../types/insights';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { ChartCard } from './ChartCard';
 
 type Props = { series: LabSeries; doseChanges: DoseChange[] };

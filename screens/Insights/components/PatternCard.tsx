@@ -10,7 +10,7 @@ import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../theme/tokens';
 import type { Pattern } from '../../../types/insights';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { getSourceName } from '../../../utils/sourceName';
 import { describePattern, describePatternDay, getSubjectLabel } from '../describePattern';
 

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { DoseChange, Trend, TrendPoint } from '../../../types/insights';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { addLocalDays, countDaysBetween, isDateInRange } from '../../../utils/localDate';
 import { describeDoseChange } from '../describeDoseChange';
 import { ChartCard } from './ChartCard';

@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/Touchable';
 import { RADIUS, SPACING } from '../../../theme/tokens';
 import { createStyleHook, useIsLargeText } from '../../../theme/useTheme';
 import type { LabReportInput } from '../../../types/care';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 type Props = { index: number; onPress: () => void };
 

@@ -11,7 +11,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/tokens';
 import { createStyleHook } from '../../../theme/useTheme';
 import type { LabReportDetail } from '../../../types/care';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 type Props = { report: LabReportDetail };
 

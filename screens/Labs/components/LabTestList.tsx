@@ -7,7 +7,7 @@ import { useToday } from '../../../hooks/useClock';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { loadLabTests } from '../../../services/care/labs';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 export const LabTestList = () => {
   const { t } = useTranslation();

@@ -9,7 +9,8 @@ import { getSourceAppearance } from '../../../components/sources/sourceAppearanc
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { SourceSummary } from '../../../types/dose';
 import type { LocalDate } from '../../../types/time';
-import { describePhase, joinParts } from '../../../utils/describeSchedule';
+import { describePhase } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { getSourceName } from '../../../utils/sourceName';
 
 type Props = { summary: SourceSummary; today: LocalDate };

@@ -9,7 +9,7 @@ import type { SourceDetail } from '../../../services/routine/loadSourceDetail';
 import { SPACING } from '../../../theme/tokens';
 import { useTextScale } from '../../../theme/useTheme';
 import { formatInstant, formatRelativeDate, getActionLabel } from '../../../utils/describeOccurrence';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 const MIN_COLUMN_WIDTH = 120;
 

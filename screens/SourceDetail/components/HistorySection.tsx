@@ -8,7 +8,7 @@ import { HistoryCard } from '../../../components/sources/HistoryCard';
 import { useServiceQuery } from '../../../hooks/useServiceQuery';
 import { loadHistoryPage } from '../../../services/routine/loadSourceDetail';
 import { loadDoseCounts } from '../../../services/sources/loadSources';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 const RECENT_RECORD_COUNT = 3;
 const OUTCOMES = ['done', 'skipped', 'missed'] as const;

@@ -9,7 +9,8 @@ import { DAYS_PER_WEEK } from '../../../constants/time';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/tokens';
 import { useIsLargeText } from '../../../theme/useTheme';
-import { describeSchedule, joinParts } from '../../../utils/describeSchedule';
+import { describeSchedule } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { countDaysBetween } from '../../../utils/localDate';
 import type { SummaryProps } from '../types';
 

@@ -7,7 +7,7 @@ import { SPACING } from '../../../theme/tokens';
 import type { Occurrence } from '../../../types/dose';
 import type { LocalDate } from '../../../types/time';
 import { getActionLabel } from '../../../utils/describeOccurrence';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 
 type Props = { occurrences: readonly Occurrence[]; today: LocalDate };
 

@@ -18,7 +18,7 @@ import type { ScheduleContext } from '../../../types/schedule';
 import type { Source } from '../../../types/source';
 import type { LocalDate } from '../../../types/time';
 import { formatRelativeDate, getActionLabel } from '../../../utils/describeOccurrence';
-import { joinParts } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { getSourceName } from '../../../utils/sourceName';
 
 const NextSiteBadge = ({ source }: { source: Source }) => {
