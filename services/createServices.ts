@@ -30,6 +30,7 @@ export const createServices = (dependencies: Dependencies) => {
     createId: (): string => bytesToHex(dependencies.getRandomBytes(ID_BYTE_LENGTH)),
     /** Restore and delete-all run on this queue, so that no synchronization overlaps them. */
     synchronizationQueue: createSerialQueue(),
+    startup: { isComplete: false },
     reminderRuntime: createReminderRuntime(),
     lockRuntime: createLockRuntime(),
     backupRuntime: createBackupRuntime(events),

@@ -1,5 +1,6 @@
 import { startBackup } from './backup/startBackup';
 import type { Services } from './createServices';
+import { applyLockSettings, readLockSettings } from './lock/lockSettings';
 import { startLock } from './lock/startLock';
 import { loadPreferences } from './preferences';
 import { startPremium } from './premium/startPremium';
@@ -16,7 +17,13 @@ export const startServices = async (services: Services): Promise<void> => {
 
   await loadPreferences(services).catch(logFailure('loadPreferences'));
   await services.database.open();
+  if (services.startup.isComplete) {
+    // Android mounts the app again when it recreates the activity. Only the new window needs protecting.
+    await applyLockSettings(services, await readLockSettings(services));
+    return;
+  }
   await startLock(services);
+  services.startup.isComplete = true;
 
   await services.fileStore.clearTemporaryFiles().catch(logFailure('clearTemporaryFiles'));
   for (const [stepName, start] of Object.entries({
