@@ -4,6 +4,7 @@ import type { BackupContents, BackupSettings } from '../../types/backup';
 import type { Services } from '../createServices';
 import { runSynchronizationSteps } from '../synchronize';
 import { writeBackupSettings } from './backupSettings';
+import { createInstallationId, readBackupSettings, readBackupStatus, writeBackupStatus } from './backupState';
 
 export type RestoreOptions = {
   /** When true, the local database cannot be opened, and a new one takes its place. */
@@ -29,6 +30,13 @@ const recreateDatabase = async ({ database, secretStore }: Services): Promise<vo
   }
 };
 
+/** The stored files may be the only copy of what a restore replaces. A new installation id keeps them from pruning. */
+const renewInstallationId = async (services: Services): Promise<void> => {
+  if (!(await readBackupSettings(services))) return;
+  const status = await readBackupStatus(services);
+  await writeBackupStatus(services, { ...status, installationId: createInstallationId(services) });
+};
+
 /** Replaces all local data in one transaction and replans the reminders. Queued actions and backups wait. */
 export const restoreBackup = (
   services: Services,
@@ -36,6 +44,7 @@ export const restoreBackup = (
   { isRecovery = false, backupSettings, onProgress }: RestoreOptions = {},
 ): Promise<void> =>
   services.synchronizationQueue(async () => {
+    await renewInstallationId(services);
     if (isRecovery) await recreateDatabase(services);
     await services.database.read((sql) => replaceDataset(sql, dataset, { onProgress }));
 

@@ -7,14 +7,30 @@ import { createBackupBytes } from './createBackupBytes';
 import { getBackupErrorReason } from './getBackupErrorReason';
 import { cancelScheduledBackup } from './runtime';
 
-/** Returns null without running `task` when backup was turned off, moved or erased since `settings` was read. */
-const runWhileCurrent = <Result>(services: Services, settings: BackupSettings, task: () => Promise<Result>) =>
-  services.synchronizationQueue(async () =>
-    JSON.stringify(await readBackupSettings(services)) === JSON.stringify(settings) ? task() : null,
-  );
+type BackupJob = { settings: BackupSettings; status: BackupStatus };
+
+/** Returns null while backup is off. It stores the status, which gives a missing one a lasting installation id. */
+const createBackupJob = (services: Services): Promise<BackupJob | null> =>
+  services.synchronizationQueue(async () => {
+    const settings = await readBackupSettings(services);
+    if (!settings) return null;
+    const status = await readBackupStatus(services);
+    await writeBackupStatus(services, status);
+    return { settings, status };
+  });
+
+/** Returns null without running `task` when backup was turned off or moved, or the data was erased or restored. */
+const runWhileCurrent = <Result>(services: Services, job: BackupJob, task: () => Promise<Result>) =>
+  services.synchronizationQueue(async () => {
+    const isCurrent =
+      JSON.stringify(await readBackupSettings(services)) === JSON.stringify(job.settings) &&
+      (await readBackupStatus(services)).installationId === job.status.installationId;
+    return isCurrent ? task() : null;
+  });
 
 /** Writes a new file, reads it back, records it, and only then deletes this installation's surplus files. */
-const uploadBackup = async (services: Services, settings: BackupSettings, status: BackupStatus) => {
+const uploadBackup = async (services: Services, job: BackupJob) => {
+  const { settings, status } = job;
   if (!settings.target) return;
   const { installationId } = status;
   const store = services.backupTargets.openStore(settings.target);
@@ -22,7 +38,7 @@ const uploadBackup = async (services: Services, settings: BackupSettings, status
   const storedTimes = ownFiles.map((file) => file.createdAt);
 
   // On the synchronization queue, the snapshot waits for a running restore or erase.
-  const snapshot = await runWhileCurrent(services, settings, async () => ({
+  const snapshot = await runWhileCurrent(services, job, async () => ({
     revision: (await recordDataChange(services)).revision,
     dataset: await services.database.read(readDataset),
   }));
@@ -40,7 +56,7 @@ const uploadBackup = async (services: Services, settings: BackupSettings, status
 
   const intactTimes = status.verifiedTimes.filter((time) => storedTimes.includes(time));
   const verifiedTimes = [...selectRetainedTimes(intactTimes, createdAt), createdAt];
-  const surplusFiles = await runWhileCurrent(services, settings, async () => {
+  const surplusFiles = await runWhileCurrent(services, job, async () => {
     const backedUpRevision = snapshot.revision;
     await writeBackupStatus(services, { installationId, verifiedTimes, backedUpRevision, failure: null });
     return ownFiles.filter((file) => !verifiedTimes.includes(file.createdAt));
@@ -51,18 +67,18 @@ const uploadBackup = async (services: Services, settings: BackupSettings, status
 };
 
 const attemptBackup = async (services: Services): Promise<BackupErrorReason | null> => {
-  const settings = await readBackupSettings(services);
-  if (!settings) return null;
-  const status = await readBackupStatus(services);
+  const job = await createBackupJob(services);
+  if (!job) return null;
+  const { status } = job;
   try {
-    await uploadBackup(services, settings, status);
+    await uploadBackup(services, job);
     return null;
   } catch (error) {
     const failure = {
       reason: getBackupErrorReason(error),
       since: status.failure?.since ?? services.clock.getNow(),
     };
-    await runWhileCurrent(services, settings, () => {
+    await runWhileCurrent(services, job, () => {
       services.log.record('backup.failed', error);
       return writeBackupStatus(services, { ...status, failure });
     });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { MAX_BACKUP_FILE_BYTE_LENGTH } from '../../constants/backup';
+import { MILLISECONDS_PER_DAY } from '../../constants/time';
 import { readDataset } from '../../database/dataset';
 import { MIGRATIONS, SCHEMA_VERSION } from '../../database/migrations';
 import { replaceDataset } from '../../database/replaceDataset';
@@ -330,6 +331,57 @@ describe('state outside the database', () => {
     await Promise.all([restoreBackup(services, contents), synchronize(services)]);
 
     expect(await loadOccurrences(services, TODAY)).toMatchObject([{ status: 'done' }]);
+  });
+});
+
+describe('the backups from before a restore', () => {
+  const backUpDaily = async (services, dayCount: number) => {
+    for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+      advanceClock(services, MILLISECONDS_PER_DAY);
+      await runBackup(services);
+    }
+  };
+
+  test('are kept, so that restoring the wrong one can be undone', async () => {
+    const services = await createChangedServices();
+    const oldBytes = await downloadNewestBackup(services);
+    await runBackup(services);
+    const [newestName] = services.backupTargets.listNames().sort().reverse();
+
+    await restoreBackup(services, (await openBackup(services, oldBytes, { syncCode: SYNC_CODE })).contents);
+    await runBackup(services);
+
+    expect(services.backupTargets.listNames()).toContain(newestName);
+  });
+
+  test('are kept when an upload was running during the restore', async () => {
+    const services = await createChangedServices();
+    const { contents } = await openBackup(services, await downloadNewestBackup(services), {
+      syncCode: SYNC_CODE,
+    });
+    const { directory } = services.backupTargets;
+    const { writeFile } = directory;
+    jest.spyOn(directory, 'writeFile').mockImplementationOnce(async (...parameters) => {
+      await restoreBackup(services, contents);
+      await writeFile(...parameters);
+    });
+    await runBackup(services);
+    const names = services.backupTargets.listNames();
+
+    await backUpDaily(services, 15);
+
+    expect(services.backupTargets.listNames()).toEqual(expect.arrayContaining(names));
+  });
+
+  test('are not replaced by backups of the empty database that a failed recovery leaves', async () => {
+    const services = await createChangedServices();
+    const names = services.backupTargets.listNames();
+    const contents = { createdAt: 0, dataset: { schemaVersion: SCHEMA_VERSION, tables: {} } };
+    await expect(restoreBackup(services, contents, { isRecovery: true })).rejects.toThrow();
+
+    await backUpDaily(services, 15);
+
+    expect(services.backupTargets.listNames()).toEqual(expect.arrayContaining(names));
   });
 });
 
