@@ -117,6 +117,6 @@ export type SourceUpdate = {
   change?: ScheduleChange;
   /** Fixes a typing mistake in the current phase, including its past. */
   correction?: ScheduleChange;
-  /** Replaces the list of phases. A phase with a known id is corrected in place. */
+  /** Replaces the list of phases. A known phase is corrected in place, but the running one changes from today. */
   phases?: PhaseInput[];
 };

@@ -1,12 +1,13 @@
 import type { SourceSummary } from '../../types/dose';
-import type { PhaseInput } from '../../types/schedule';
+import type { PhaseInput, Schedule } from '../../types/schedule';
 import type { Regimen, SourceInput, SourceUpdate, Supply } from '../../types/source';
 import type { Rhythm, SourceFormValues } from '../../types/sourceForm';
 import type { LocalDate } from '../../types/time';
 import { getDatePart, getEarlierDate, getLaterDate } from '../../utils/localDate';
 import { parseDecimal } from '../../utils/parseDecimal';
 import { getDayStart } from '../schedule/context';
-import type { SourceKind } from './buildSchedule';
+import { continuePack } from '../sources/continuePack';
+import { buildSchedule, type SourceKind } from './buildSchedule';
 import { getLastDoneChangeDate } from './cycleDates';
 import { getEditedPhase, isDeviceType, type FormSetup, type SourceEdit } from './formSetup';
 import { buildPhase, buildPhases, isPackRhythm } from './phaseValues';
@@ -15,6 +16,15 @@ export const getSourceKind = (values: SourceFormValues, { preset }: FormSetup): 
   type: preset.type,
   form: values.form,
 });
+
+/** The schedule of the form's first phase, with the day 1 that a change of the pack will give it. */
+export const buildDisplayedSchedule = (values: SourceFormValues, setup: FormSetup): Schedule | null => {
+  const schedule = buildSchedule(values.phases[0], getSourceKind(values, setup));
+  const { edit, context } = setup;
+  return schedule?.kind === 'cyclic' && edit !== null && !values.isCorrection
+    ? continuePack(edit.summary, schedule, context)
+    : schedule;
+};
 
 const getRegimen = (rhythm: Rhythm | null): Regimen => (isPackRhythm(rhythm) ? rhythm : 'n/a');
 

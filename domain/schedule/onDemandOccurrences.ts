@@ -1,7 +1,7 @@
 import type { DoseCourse, Occurrence, SourceHistory } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source } from '../../types/source';
-import type { DateRange, Instant } from '../../types/time';
+import type { DateRange, Instant, LocalDateTime } from '../../types/time';
 import { addLocalDays, joinDateTime } from '../../utils/localDate';
 import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
 import { getDayStartInstant } from './context';
@@ -29,6 +29,10 @@ export const createCourseOccurrence = (
   );
 };
 
+/** A pause ends the open doses of a course, and so does a switch to a regular schedule. */
+const isOnDemandAt = (source: Source, dateTime: LocalDateTime): boolean =>
+  !isPaused(source, dateTime) && getCurrentPhase(source, dateTime).schedule.kind === 'onDemand';
+
 /** `history.courses` is in order of start. A start ends the course before it. */
 export const listOnDemandOccurrences = (
   { source, courses }: SourceHistory,
@@ -44,7 +48,7 @@ export const listOnDemandOccurrences = (
       .map((dueAt, index) => ({ courseId: course.id, index, dueAt }))
       .filter(({ dueAt }) => dueAt >= startAt && dueAt < Math.min(endAt, replacedAt))
       .map((dose) => createCourseOccurrence(source, dose, context))
-      .filter(({ dueDate, dueTime }) => !isPaused(source, joinDateTime(dueDate, dueTime)));
+      .filter(({ dueDate, dueTime }) => isOnDemandAt(source, joinDateTime(dueDate, dueTime)));
   });
 };
 

@@ -56,3 +56,17 @@ export const continueInterval = (
   const firstDueDate = getLaterDate(addInterval(edited, previous.date, previousIndex), context.today);
   return { ...edited, firstDueDate, firstIntervalIndex: previousIndex + 1 };
 };
+
+/** When `edited` replaces another kind of schedule, a dose that was done today counts as its first one. */
+export const startInterval = (
+  { events }: SourceHistory,
+  edited: IntervalSchedule,
+  { today }: ScheduleContext,
+): IntervalSchedule => {
+  const isDoneToday = events.some(
+    ({ date, status, action }) => date === today && status === 'done' && action !== 'remove',
+  );
+  return isDoneToday && edited.firstDueDate === today
+    ? { ...edited, firstDueDate: addInterval(edited, today, 0), firstIntervalIndex: 1 }
+    : edited;
+};

@@ -7,7 +7,7 @@ import { assignStepIds } from './assignStepIds';
 const COMPARISON_DATE = '2000-01-01';
 
 /** Equal for schedules that produce the same occurrences, whichever day 1 is their anchor. */
-export const getScheduleKey = (schedule: Schedule): string => {
+const getScheduleKey = (schedule: Schedule): string => {
   switch (schedule.kind) {
     case 'cyclic': {
       const steps = schedule.steps.map((step) => [
@@ -59,15 +59,12 @@ export const mergePhases = (
   return merged;
 };
 
+export const isEqualPhase = (first: Phase, second: Phase): boolean =>
+  first.dose === second.dose && getScheduleKey(first.schedule) === getScheduleKey(second.schedule);
+
 /** Drops the edits and restarts that change nothing. */
 export const mergeEqualPhases = (phases: Phase[]): Phase[] =>
-  mergePhases(
-    phases,
-    (phase, previous) =>
-      phase.origin !== 'planned' &&
-      phase.dose === previous.dose &&
-      getScheduleKey(phase.schedule) === getScheduleKey(previous.schedule),
-  );
+  mergePhases(phases, (phase, previous) => phase.origin !== 'planned' && isEqualPhase(phase, previous));
 
 /** Makes a phase begin at `startsAt`, unless one already does or none contains it. */
 export const splitPhases = (

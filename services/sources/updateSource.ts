@@ -24,6 +24,7 @@ import { readCurrentHistory } from '../doses/readHistory';
 import { readWithContext, writeWithContext } from '../doses/readOccurrences';
 import { assertInSequence } from '../doses/writeOutcome';
 import { requireSource } from './requireSource';
+import { snoozeMovedDoses } from './snoozeMovedDoses';
 
 /** A mistyped dose was also copied into the events of its phase. */
 const correctRecordedDoses = async (sql: SqlExecutor, old: Source, corrected: Source): Promise<void> => {
@@ -65,22 +66,17 @@ const readLastDoneCorrection = async (
 const readUpdate = async (
   sql: SqlExecutor,
   services: Services,
-  old: Source,
+  history: SourceHistory,
   update: SourceUpdate,
   context: ScheduleContext,
 ) => {
-  const source = applySourceUpdate(
-    await readCurrentHistory(sql, old, context),
-    update,
-    context,
-    services.createId,
-  );
+  const source = applySourceUpdate(history, update, context, services.createId);
   return readLastDoneCorrection(sql, source, update.correction?.lastDoneDate, context);
 };
 
 export const updateSource = (services: Services, sourceId: string, update: SourceUpdate): Promise<void> =>
   writeWithContext(services, async (sql, context) => {
-    const old = await requireSource(sql, sourceId);
+    const old = await readCurrentHistory(sql, await requireSource(sql, sourceId), context);
     const { source, oldEvent, event } = await readUpdate(sql, services, old, update, context);
     await writeSource(sql, source);
     if (oldEvent) await deleteDoseEvent(sql, oldEvent.id);
@@ -88,7 +84,8 @@ export const updateSource = (services: Services, sourceId: string, update: Sourc
       await assertInSequence(sql, event);
       await insertDoseEvents(sql, [event]);
     }
-    if (update.correction || update.phases) await correctRecordedDoses(sql, old, source);
+    if (update.correction || update.phases) await correctRecordedDoses(sql, old.source, source);
+    if (update.change) await snoozeMovedDoses(sql, old, source, context);
   });
 
 const replaceEvent = (history: SourceHistory, { oldEvent, event }: LastDoneCorrection): SourceHistory => {
@@ -107,7 +104,8 @@ export const previewSourceUpdate = (
   count: number,
 ): Promise<Occurrence[]> =>
   readWithContext(services, async (sql, context) => {
-    const result = await readUpdate(sql, services, await requireSource(sql, sourceId), update, context);
+    const old = await readCurrentHistory(sql, await requireSource(sql, sourceId), context);
+    const result = await readUpdate(sql, services, old, update, context);
     const history = await readCurrentHistory(sql, result.source, context);
     return listUpcomingOccurrences(replaceEvent(history, result), count, context);
   }).catch(getEmptyListIfRefused);

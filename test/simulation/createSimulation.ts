@@ -164,7 +164,12 @@ export const createSimulation = (homeZone: string, seed: number) => {
       const times = pick(regimen.timeChoices);
       const { schedule } = regimen.createInput(getAnchorDay(model, today), times).phases[0];
       await updateSource(services, model.id, { change: { dose: `${getInteger(3)} mg`, schedule } });
+      const oldDoses = listOpenDoses(model, today, zone).filter(({ dueAt }) => dueAt > clock.getNow());
       model.times.push({ fromDay: today, times });
+      for (const { key, dueAt, expiresAt } of listOpenDoses(model, today, zone)) {
+        const fireAt = oldDoses.find((dose) => dose.key === key)?.dueAt;
+        if (fireAt && dueAt <= clock.getNow() && fireAt < expiresAt) model.snoozes.push({ key, fireAt });
+      }
     } else if (operation === 'pause' && !isPaused) {
       const untilDay = today + 1 + getInteger(9);
       await pauseSource(services, model.id, { restartDate: toDate(untilDay) });

@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 import { Hint } from '../../../components/Hint';
-import { buildSchedule } from '../../../domain/presets/buildSchedule';
+import { buildDisplayedSchedule } from '../../../domain/presets/buildSource';
 import { getNextBreak } from '../../../domain/presets/cycleDates';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { usePhaseValues } from '../useFormValues';
@@ -9,8 +9,8 @@ import { usePhaseValues } from '../useFormValues';
 export const BreakHint = () => {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { setup, kind, phase } = usePhaseValues();
-  const schedule = buildSchedule(phase, kind);
+  const { setup, values, phase } = usePhaseValues();
+  const schedule = buildDisplayedSchedule(values, setup);
   const isComplete = schedule?.kind === 'cyclic' && phase.activeDays > 0 && phase.breakDays > 0;
   const range = isComplete ? getNextBreak(schedule, setup.context.today) : null;
   if (range === null) return null;

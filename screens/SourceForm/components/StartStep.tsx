@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { OptionCard } from '../../../components/OptionCard';
-import { buildSchedule } from '../../../domain/presets/buildSchedule';
+import { buildDisplayedSchedule } from '../../../domain/presets/buildSource';
 import { supportsPhases } from '../../../domain/presets/formSetup';
 import { hasEditablePast } from '../../../domain/presets/formValues';
 import { isCourseRhythm, isPackRhythm } from '../../../domain/presets/phaseValues';
@@ -19,11 +19,11 @@ import { TimeZoneHint } from './TimeZoneHint';
 
 export const StartStep = () => {
   const { t } = useTranslation();
-  const { setup, values, kind, phase, updateValues, updatePhase } = usePhaseValues();
+  const { setup, values, phase, updateValues, updatePhase } = usePhaseValues();
   const preview = usePreview() ?? [];
   const { preset, edit, context } = setup;
   const { rhythm } = phase;
-  const schedule = buildSchedule(phase, kind);
+  const schedule = buildDisplayedSchedule(values, setup);
   const isStartEditable = edit === null || values.isCorrection;
   // After a change of its times, the current phase of a course no longer starts with the first dose.
   const showsCourseStart =
