@@ -1,22 +1,14 @@
 import type { Period } from '../../types/schedule';
 import type { Source } from '../../types/source';
 import type { DateRange, LocalDate } from '../../types/time';
-import {
-  addLocalDays,
-  addLocalMonths,
-  getDatePart,
-  getEarlierDate,
-  getTimePart,
-} from '../../utils/localDate';
+import { addLocalDays, addLocalMonths, getDatePart, getEarlierDate } from '../../utils/localDate';
+import { getLastDate } from '../presets/phaseValues';
 
 /** The last date that `period` touches, or null when it has no end. */
-export const getLastDate = ({ endsAt }: Period): LocalDate | null => {
-  if (!endsAt) return null;
-  return getTimePart(endsAt) === '00:00' ? addLocalDays(getDatePart(endsAt), -1) : getDatePart(endsAt);
-};
+export const findLastDate = ({ endsAt }: Period): LocalDate | null => endsAt && getLastDate(endsAt);
 
 export const isOverlapping = (period: Period, { startDate, endDate }: DateRange): boolean =>
-  getDatePart(period.startsAt) <= endDate && (getLastDate(period) ?? startDate) >= startDate;
+  getDatePart(period.startsAt) <= endDate && (findLastDate(period) ?? startDate) >= startDate;
 
 /** From the first phase to the final stop, or else to the end of the last phase. */
 export const getUsePeriod = ({ phases, pauses, trackedFromDate }: Source): Period => ({

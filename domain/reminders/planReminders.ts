@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { MILLISECONDS_PER_DAY } from '../../constants/time';
 import type { SourceHistory } from '../../types/dose';
 import type {
   NotificationStyle,
@@ -13,7 +14,6 @@ import type { ScheduleContext } from '../../types/schedule';
 import type { Instant } from '../../types/time';
 import { addLocalDays } from '../../utils/localDate';
 import { formatReminderId } from '../../utils/reminderId';
-import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
 import { createDraft, type ReminderDraft } from './occurrenceReminders';
 import { listSourceDrafts, type SourceDrafts } from './sourceReminders';
 
@@ -56,7 +56,7 @@ const listRequestDrafts = (requests: ReminderRequest[]): SourceDrafts => {
       }),
     ),
     // The journal reminder recurs daily after its last request.
-    cutoffAt: journalTimes.length > 0 ? Math.max(...journalTimes) + 24 * MILLISECONDS_PER_HOUR : Infinity,
+    cutoffAt: journalTimes.length > 0 ? Math.max(...journalTimes) + MILLISECONDS_PER_DAY : Infinity,
   };
 };
 

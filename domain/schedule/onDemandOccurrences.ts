@@ -1,14 +1,14 @@
+import { MILLISECONDS_PER_DAY } from '../../constants/time';
 import type { DoseCourse, Occurrence, SourceHistory } from '../../types/dose';
 import type { ScheduleContext } from '../../types/schedule';
 import type { Source } from '../../types/source';
 import type { DateRange, Instant, LocalDateTime } from '../../types/time';
 import { addLocalDays, joinDateTime } from '../../utils/localDate';
-import { MILLISECONDS_PER_HOUR } from '../../utils/timeZone';
 import { getDayStartInstant } from './context';
 import { createOccurrence, getDueFields } from './createOccurrence';
 import { getCurrentPhase, isPaused } from './phases';
 
-const DOSE_INTERVAL = 24 * MILLISECONDS_PER_HOUR;
+const DOSE_INTERVAL = MILLISECONDS_PER_DAY;
 
 const listDoseTimes = ({ startedAt, remindAt, additionalDoseCount }: DoseCourse): Instant[] => {
   if (startedAt === null) return remindAt === null ? [] : [remindAt];

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '../../constants/backup';
+import { MILLISECONDS_PER_DAY } from '../../constants/time';
 import type { BackupSettings, BackupStatus, DataChange } from '../../types/backup';
 import type { Instant } from '../../types/time';
 import type { Services } from '../createServices';

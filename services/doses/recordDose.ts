@@ -72,7 +72,7 @@ export const undoDose = (services: Services, occurrenceId: string): Promise<void
   });
 
 /** An absent field of `details` keeps its value. A dose that was not taken has only a note. */
-export const updateOccurrence = async (
+const updateOccurrence = async (
   sql: SqlExecutor,
   occurrence: Occurrence,
   details: CompletionDetails,

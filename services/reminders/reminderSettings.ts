@@ -2,6 +2,7 @@ import { readReminderSettings, updateReminderSettings } from '../../database/rem
 import { isIntegerInRange } from '../../domain/schedule/validatePhases';
 import type { NotificationStyle, ReminderSettings } from '../../types/reminder';
 import type { Services } from '../createServices';
+import { snoozeMovedDoses } from './snoozeMovedDoses';
 
 const MAX_SNOOZE_MINUTES = 240;
 
@@ -22,7 +23,9 @@ export const updateNotificationStyle = async (
 /** "Use 21:00 here": doses keep their times of day, now in the device's zone. */
 export const adoptDeviceTimeZone = ({ database, clock }: Services): Promise<void> =>
   database.write((sql) =>
-    updateReminderSettings(sql, { timeZone: clock.getTimeZone(), declinedTimeZone: null }),
+    snoozeMovedDoses(sql, { clock }, () =>
+      updateReminderSettings(sql, { timeZone: clock.getTimeZone(), declinedTimeZone: null }),
+    ),
   );
 
 /** "Keep Berlin time": the question returns in another zone, or on the next trip. */

@@ -23,8 +23,8 @@ import type { Services } from '../createServices';
 import { readCurrentHistory } from '../doses/readHistory';
 import { readWithContext, writeWithContext } from '../doses/readOccurrences';
 import { assertInSequence } from '../doses/writeOutcome';
+import { snoozeMovedDoses } from '../reminders/snoozeMovedDoses';
 import { requireSource } from './requireSource';
-import { snoozeMovedDoses } from './snoozeMovedDoses';
 
 /** A mistyped dose was also copied into the events of its phase. */
 const correctRecordedDoses = async (sql: SqlExecutor, old: Source, corrected: Source): Promise<void> => {
@@ -66,26 +66,30 @@ const readLastDoneCorrection = async (
 const readUpdate = async (
   sql: SqlExecutor,
   services: Services,
-  history: SourceHistory,
+  old: Source,
   update: SourceUpdate,
   context: ScheduleContext,
 ) => {
-  const source = applySourceUpdate(history, update, context, services.createId);
+  const source = applySourceUpdate(
+    await readCurrentHistory(sql, old, context),
+    update,
+    context,
+    services.createId,
+  );
   return readLastDoneCorrection(sql, source, update.correction?.lastDoneDate, context);
 };
 
 export const updateSource = (services: Services, sourceId: string, update: SourceUpdate): Promise<void> =>
   writeWithContext(services, async (sql, context) => {
-    const old = await readCurrentHistory(sql, await requireSource(sql, sourceId), context);
+    const old = await requireSource(sql, sourceId);
     const { source, oldEvent, event } = await readUpdate(sql, services, old, update, context);
-    await writeSource(sql, source);
+    await snoozeMovedDoses(sql, { clock: services.clock, sourceId }, () => writeSource(sql, source));
     if (oldEvent) await deleteDoseEvent(sql, oldEvent.id);
     if (event) {
       await assertInSequence(sql, event);
       await insertDoseEvents(sql, [event]);
     }
-    if (update.correction || update.phases) await correctRecordedDoses(sql, old.source, source);
-    if (update.change) await snoozeMovedDoses(sql, old, source, context);
+    if (update.correction || update.phases) await correctRecordedDoses(sql, old, source);
   });
 
 const replaceEvent = (history: SourceHistory, { oldEvent, event }: LastDoneCorrection): SourceHistory => {
@@ -104,8 +108,7 @@ export const previewSourceUpdate = (
   count: number,
 ): Promise<Occurrence[]> =>
   readWithContext(services, async (sql, context) => {
-    const old = await readCurrentHistory(sql, await requireSource(sql, sourceId), context);
-    const result = await readUpdate(sql, services, old, update, context);
+    const result = await readUpdate(sql, services, await requireSource(sql, sourceId), update, context);
     const history = await readCurrentHistory(sql, result.source, context);
     return listUpcomingOccurrences(replaceEvent(history, result), count, context);
   }).catch(getEmptyListIfRefused);

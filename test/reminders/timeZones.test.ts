@@ -70,6 +70,18 @@ describe('clock changes and travel', () => {
     expect(formatFireTimes(await syncPending(services), 'America/New_York')[0]).toBe('2027-01-04T21:00');
   });
 
+  test('"Use 21:00 here" after 21:00 local time still reminds of that day’s pill, at its old time', async () => {
+    const { services } = await setUpTrip('Asia/Tokyo');
+    services.clock.setLocalTime('2027-01-04T22:00');
+
+    await adoptDeviceTimeZone(services);
+
+    expect(formatFireTimes(await syncPending(services), 'Asia/Tokyo').slice(0, 2)).toEqual([
+      '2027-01-05T05:00',
+      '2027-01-05T21:00',
+    ]);
+  });
+
   test('"Keep Berlin time" holds for this trip only', async () => {
     const { services, getQuestion } = await setUpTrip();
 

@@ -150,6 +150,16 @@ export const createSimulation = (homeZone: string, seed: number) => {
     model.onDemandTimes = Array.from({ length }, (_, index) => now + (index + 1) * 24 * HOUR);
   };
 
+  /** A dose that `move` puts into the past is reminded at its old time, unless a later one is due by then. */
+  const moveDoses = (move: () => void) => {
+    const upcoming = listDoses().filter(({ dueAt }) => dueAt > clock.getNow());
+    move();
+    for (const { model, key, dueAt: fireAt } of upcoming) {
+      const latest = listOpenDoses(model, getToday(), zone).findLast(({ dueAt }) => dueAt <= fireAt);
+      if (latest?.key === key && latest.dueAt <= clock.getNow()) model.snoozes.push({ key, fireAt });
+    }
+  };
+
   const editSource = async ({ regimen, model }: SimulatedSource) => {
     const today = getToday();
     const operation = pick(regimen.operations);
@@ -164,12 +174,7 @@ export const createSimulation = (homeZone: string, seed: number) => {
       const times = pick(regimen.timeChoices);
       const { schedule } = regimen.createInput(getAnchorDay(model, today), times).phases[0];
       await updateSource(services, model.id, { change: { dose: `${getInteger(3)} mg`, schedule } });
-      const oldDoses = listOpenDoses(model, today, zone).filter(({ dueAt }) => dueAt > clock.getNow());
-      model.times.push({ fromDay: today, times });
-      for (const { key, dueAt, expiresAt } of listOpenDoses(model, today, zone)) {
-        const fireAt = oldDoses.find((dose) => dose.key === key)?.dueAt;
-        if (fireAt && dueAt <= clock.getNow() && fireAt < expiresAt) model.snoozes.push({ key, fireAt });
-      }
+      moveDoses(() => model.times.push({ fromDay: today, times }));
     } else if (operation === 'pause' && !isPaused) {
       const untilDay = today + 1 + getInteger(9);
       await pauseSource(services, model.id, { restartDate: toDate(untilDay) });
@@ -186,7 +191,7 @@ export const createSimulation = (homeZone: string, seed: number) => {
     clock.setTimeZone(pick(ZONES));
     if (hasChance(0.5)) return keepReminderTimeZone(services);
     await adoptDeviceTimeZone(services);
-    zone = clock.getTimeZone();
+    moveDoses(() => (zone = clock.getTimeZone()));
     lastZoneChangeAt = clock.getNow();
   };
 

@@ -15,7 +15,7 @@ import {
   type ReportContext,
 } from '../elements';
 import { html, type Content, type Markup } from '../html';
-import { getLastDate, isOverlapping } from '../periods';
+import { findLastDate, isOverlapping } from '../periods';
 import { countByStatus } from '../statistics';
 
 const MAX_PERIOD_COUNT = 8;
@@ -52,7 +52,7 @@ const listPeriods = (
 
 const describePeriodDates = (period: Period, context: ReportContext): string => {
   const startDate = getDatePart(period.startsAt);
-  const lastDate = getLastDate(period);
+  const lastDate = findLastDate(period);
   return lastDate
     ? describeRange({ startDate, endDate: getLaterDate(startDate, lastDate) }, context)
     : context.t('report.routine.since', { date: context.formatter.formatDate(startDate) });
@@ -65,7 +65,7 @@ const renderSchedule = (
   context: ReportContext,
 ): Content => {
   const periods = listPeriods(reportSource, context)
-    .filter((period) => isOverlapping(period, range) || (getLastDate(period) ?? today) >= today)
+    .filter((period) => isOverlapping(period, range) || (findLastDate(period) ?? today) >= today)
     .reverse();
   return [
     periods
