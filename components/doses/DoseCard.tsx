@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { getStepPosition } from '../../domain/schedule/pack';
 import { usesSite } from '../../domain/sites/siteKind';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { useRetainedState } from '../../hooks/useRetainedState';
 import { useServiceAction } from '../../hooks/useServiceAction';
 import { completeDose } from '../../services/doses/recordDose';
@@ -20,6 +22,9 @@ import { DoseStatusIcon } from './DoseStatusIcon';
 import { useDoseConfirmation } from './useDoseConfirmation';
 import { useDoseText } from './useDoseText';
 
+/** In a narrower card, the Done button omits its icon so that a long name does not break mid-word. */
+const MIN_WIDTH_FOR_ICON = 320;
+
 type Props = {
   occurrence: Occurrence;
   context: ScheduleContext;
@@ -34,6 +39,7 @@ export const DoseCard = ({ occurrence, context, position }: Props) => {
   const confirmOutcome = useDoseConfirmation();
   const [isSheetOpen, setIsSheetOpen] = useRetainedState(`doseSheet/${occurrence.id}`, false);
   const [wasDonePressed, setWasDonePressed] = useState(false);
+  const { width, onLayout } = useMeasuredWidth(MIN_WIDTH_FOR_ICON);
 
   const { id, source, event } = occurrence;
   const name = getSourceName(source, t);
@@ -53,7 +59,7 @@ export const DoseCard = ({ occurrence, context, position }: Props) => {
     return (
       <Button
         isCompact
-        icon={Check}
+        icon={width < MIN_WIDTH_FOR_ICON ? undefined : Check}
         label={t('doses.done')}
         accessibilityLabel={accessibilityLabel}
         onPress={markDone}
@@ -69,15 +75,17 @@ export const DoseCard = ({ occurrence, context, position }: Props) => {
 
   return (
     <>
-      <ListCard
-        {...getSourceAppearance(source)}
-        title={name}
-        subtitle={describeOccurrence(occurrence, context.today, shownPosition, textContext)}
-        trailing={renderTrailing()}
-        onPress={openSheet}
-      >
-        {renderFooter()}
-      </ListCard>
+      <View onLayout={onLayout}>
+        <ListCard
+          {...getSourceAppearance(source)}
+          title={name}
+          subtitle={describeOccurrence(occurrence, context.today, shownPosition, textContext)}
+          trailing={renderTrailing()}
+          onPress={openSheet}
+        >
+          {renderFooter()}
+        </ListCard>
+      </View>
       {isSheetOpen && (
         <DoseSheet occurrence={occurrence} context={context} onClose={() => setIsSheetOpen(false)} />
       )}

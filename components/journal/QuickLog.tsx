@@ -70,7 +70,7 @@ export const QuickLog = () => {
   const [isExpanded, setIsExpanded] = useState(false);
 
   const labels: Record<QuickLogItem, string> = {
-    mood: t('journal.mood'),
+    mood: t('journal.quickLog.mood'),
     pain: t('journal.pain'),
     bleeding: term,
     libido: t('journal.libido'),

@@ -12,7 +12,7 @@ export const createTranslatedScenes = (language: string): Scene[] => {
       fixture: 'cycle,today-pill,today-sites',
       prepare: async ({ press }, capture) => {
         await capture('today');
-        await press(t('journal.mood'));
+        await press(t('journal.quickLog.mood'));
         await capture('mood');
         await press(t('common.close'), t('profile.bleedingTerms.period'));
         await capture('bleeding');

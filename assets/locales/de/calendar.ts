@@ -9,13 +9,7 @@ export const calendar: Translation<typeof english> = {
   chooseMonth: 'Monat wählen',
   chooseMonthLabel: '{{month}}, anderen Monat wählen',
   goToToday: 'Zu heute',
-  markers: {
-    use: 'Anwendung',
-    therapy: 'Therapie',
-    change: 'Wechsel',
-    appointment: 'Termin',
-    entry: 'Eintrag',
-  },
+  markers: { use: 'Dosis', therapy: 'Therapie', change: 'Wechsel', appointment: 'Termin', entry: 'Eintrag' },
   legend: {
     estimated: 'Geschätzt',
     window: 'Fruchtbare Tage',

@@ -182,7 +182,7 @@ export const care: Translation<typeof english> = {
   },
   export: {
     title: 'PDF für die Praxis',
-    hint: 'Mit deinen Fragen ganz oben',
+    hint: 'Deine Fragen ganz oben',
     dates: 'Zeitraum',
     lastMonths_one: '{{count}} Monat',
     lastMonths_other: '{{count}} Monate',

@@ -30,7 +30,7 @@ export const cycle: Translation<typeof english> = {
     around: '{{term}} geschätzt um den {{date}}',
     withRange: '{{term}} geschätzt am {{date}}, wahrscheinlich {{range}}',
     passed: 'Geschätzt war der {{date}}',
-    needsStart: 'Für eine Schätzung {{term}} eintragen',
+    needsStart: 'Zum Schätzen {{term}} eintragen',
     paused: 'Schätzungen sind ausgesetzt',
     pause: 'Schätzungen aussetzen',
     pauseHint: 'Bei Schwangerschaft, Testosteron oder einer Langzeitmethode. Eintragen kannst du weiterhin.',

@@ -36,7 +36,7 @@ export const imports: Translation<typeof english> = {
       name: 'Tabelle',
       hint: 'Deine eigene Tabelle, als CSV gespeichert',
       firstStep:
-        'Nenne zwei Spalten „Date“ und „Flow“ (spotting, light, medium oder heavy) oder „Start“ und „End“.',
+        'Nenne zwei Spalten „Datum“ und „Stärke“ (Spuren, leicht, mittel oder stark) oder „Beginn“ und „Ende“.',
       secondStep: 'Speichere sie als CSV (UTF-8) und wähle sie hier.',
     },
     rondel: {
@@ -138,7 +138,7 @@ export const imports: Translation<typeof english> = {
   errors: {
     title: 'Nichts wurde importiert',
     notRecognized:
-      'Diese Datei wird nicht erkannt. Wähle einen Export aus Clue, Flo, drip, Apple Health oder Rondel oder eine CSV-Datei mit „Date“ und „Flow“ oder „Start“ und „End“ über den Spalten.',
+      'Diese Datei wird nicht erkannt. Wähle einen Export aus Clue, Flo, drip, Apple Health oder Rondel oder eine CSV-Datei mit „Datum“ und „Stärke“ oder „Beginn“ und „Ende“ über den Spalten.',
     empty: 'Diese Datei ist leer. Speichere oder lade sie erneut.',
     tooLarge: 'Diese Datei enthält mehr als 50 MB. Nur ein Export aus Apple Health darf größer sein.',
     notUtf8: 'Diese Datei ist kein UTF-8-Text. Wenn es eine Tabelle ist, speichere sie als „CSV UTF-8“.',

@@ -80,6 +80,7 @@ export const journal: Translation<typeof english> = {
   },
   quickLog: {
     title: 'Schnell eintragen',
+    mood: 'Laune',
     body: 'Körper',
     sweats: 'Schweiß',
     more: 'Mehr',

@@ -138,7 +138,7 @@ export const routine: Translation<typeof english> = {
     },
     stop: {
       title: 'Beenden',
-      message: 'Die Erinnerungen enden jetzt. Dein Verlauf bleibt, und du kannst später fortsetzen.',
+      message: 'Ab diesem Tag ist nichts mehr fällig. Dein Verlauf bleibt, und du kannst später fortsetzen.',
       confirm: 'Erinnerungen beenden',
     },
     restartDate: 'Neustart am',

@@ -4,8 +4,8 @@ import type { Translation } from '../types';
 export const sites: Translation<typeof english> = {
   titles: { injection: 'Spritzstellen', patch: 'Klebestellen' },
   names: {
-    leftThigh: 'Oberschenkel links',
-    rightThigh: 'Oberschenkel rechts',
+    leftThigh: 'Schenkel links',
+    rightThigh: 'Schenkel rechts',
     leftBelly: 'Bauch links',
     rightBelly: 'Bauch rechts',
     leftGlute: 'Gesäß links',

@@ -65,6 +65,7 @@ export const journal = {
   },
   quickLog: {
     title: 'Quick log',
+    mood: 'Mood',
     body: 'Body',
     sweats: 'Sweats',
     more: 'More',

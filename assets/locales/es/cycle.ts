@@ -29,7 +29,7 @@ export const cycle: Translation<typeof english> = {
     around: '{{term}}: estimación hacia el {{date}}',
     withRange: '{{term}}: estimación el {{date}}, probable {{range}}',
     passed: 'La fecha estimada era el {{date}}',
-    needsStart: '{{term}}: anota un día para tener una estimación',
+    needsStart: 'Anota {{term}} para estimar',
     paused: 'Estimaciones en pausa',
     pause: 'Pausar estimaciones',
     pauseHint: 'Para un embarazo, testosterona o un método de larga duración. Puedes seguir anotando.',

@@ -33,7 +33,8 @@ export const imports: Translation<typeof english> = {
     spreadsheet: {
       name: 'Hoja de cálculo',
       hint: 'Tu propia tabla, guardada como CSV',
-      firstStep: 'Llama a dos columnas «Date» y «Flow» (spotting, light, medium o heavy), o «Start» y «End».',
+      firstStep:
+        'Llama a dos columnas «Fecha» y «Flujo» (manchado, ligero, medio o abundante), o «Inicio» y «Fin».',
       secondStep: 'Guárdala como CSV (UTF-8) y elígela aquí.',
     },
     rondel: {
@@ -134,7 +135,7 @@ export const imports: Translation<typeof english> = {
   errors: {
     title: 'No se ha importado nada',
     notRecognized:
-      'No se reconoce este archivo. Elige una exportación de Clue, Flo, drip, Salud de Apple o Rondel, o un CSV con «Date» y «Flow», o «Start» y «End», sobre sus columnas.',
+      'No se reconoce este archivo. Elige una exportación de Clue, Flo, drip, Salud de Apple o Rondel, o un CSV con «Fecha» y «Flujo», o «Inicio» y «Fin», sobre sus columnas.',
     empty: 'Este archivo está vacío. Guárdalo o descárgalo de nuevo.',
     tooLarge: 'Este archivo contiene más de 50 MB. Solo una exportación de Salud de Apple puede ser mayor.',
     notUtf8: 'Este archivo no es texto UTF-8. Si es una hoja de cálculo, guárdala como «CSV UTF-8».',

@@ -80,6 +80,7 @@ export const journal: Translation<typeof english> = {
   },
   quickLog: {
     title: 'Registro rápido',
+    mood: 'Ánimo',
     body: 'Cuerpo',
     sweats: 'Sudores',
     more: 'Más',

@@ -135,7 +135,7 @@ export const routine: Translation<typeof english> = {
     },
     stop: {
       title: 'Suspender',
-      message: 'Los recordatorios terminan ahora. Tu historial se conserva y puedes retomar más adelante.',
+      message: 'Desde ese día no hay nada pendiente. Tu historial se conserva y puedes retomar más adelante.',
       confirm: 'Detener recordatorios',
     },
     restartDate: 'Retomar el',
