@@ -3,7 +3,10 @@ import { NewerSchemaError } from './errors';
 import { MIGRATIONS } from './migrations';
 import { runTransaction } from './runTransaction';
 
-/** Applies each pending migration in its own transaction, together with its version number. */
+/**
+ * Applies each pending migration in its own transaction, together with its version number.
+ * After a migration, foreign keys are off until the caller turns them on.
+ */
 export const migrateDatabase = async (
   sql: SqlExecutor,
   migrations: readonly string[] = MIGRATIONS,
@@ -14,6 +17,8 @@ export const migrateDatabase = async (
 
   for (const [index, script] of migrations.entries()) {
     if (index < storedVersion) continue;
+    // Rebuilding a table would otherwise cascade. The default differs between builds of SQLite.
+    await sql.executeScript('PRAGMA foreign_keys = OFF');
     await runTransaction(sql, () => sql.executeScript(`${script}\nPRAGMA user_version = ${index + 1};`));
   }
 };
