@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { loadDay } from '../../services/calendar/loadDay';
 import { addJournalEntry } from '../../services/journal/journalEntries';
 import { addPill, logCycles } from '../cycle/cycleFixtures';
+import { setFreePageCount } from '../durability/setFreePageCount';
 import {
   advanceTimers,
   flushUpdates,
@@ -135,6 +136,18 @@ describe('editor', () => {
 
     await press('°F', 'Save');
     expect(getControl(/^97.8 °F, 09:41\sSlept badly/)).toBeOnTheScreen();
+  });
+
+  test('a save on a full disk names the cause and keeps the form', async () => {
+    const services = await openEditor();
+    const note = 'Keep me. '.repeat(500).trim();
+    await typeText('Note', note);
+    await setFreePageCount(services, 0);
+
+    await press('Save');
+
+    expect(screen.getByText(/^This phone is out of storage/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue(note)).toBeOnTheScreen();
   });
 
   test('a failed save keeps the form', async () => {
