@@ -2,12 +2,16 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { Parser } from 'htmlparser2';
 import { BYTES_PER_MEGABYTE } from '../../constants/backup';
 import type { ChunkStream, ImportedHistory, ParseOptions } from '../../types/imports';
+import type { LocalDate } from '../../types/time';
+import { addLocalDays, countDaysBetween } from '../../utils/localDate';
+import { parseDate } from './dates';
 import type { DayRecorder } from './dayRecorder';
 import { createHistoryBuilder } from './historyBuilder';
 import { ImportError } from './ImportError';
 
 type Attributes = Record<string, string | undefined>;
 
+const FLOW_TYPE = 'HKCategoryTypeIdentifierMenstrualFlow';
 const TAG_START_BYTE = '<'.charCodeAt(0);
 /** Bounds the DTD before the root element, and any single tag. */
 const MAX_MARKUP_BYTE_LENGTH = BYTES_PER_MEGABYTE;
@@ -16,8 +20,19 @@ const VALUE_PREFIX_PATTERN =
 
 const readCategory = ({ value = '' }: Attributes): string => value.trim().replace(VALUE_PREFIX_PATTERN, '');
 
+/**
+ * One flow record can cover a whole bleeding. Null for a record of one day, which can end on the following date.
+ * An end at midnight belongs to the day before.
+ */
+const getLastFlowDate = ({ type, startDate = '', endDate = '' }: Attributes): LocalDate | null => {
+  const firstDate = parseDate(startDate);
+  const lastDate = parseDate(endDate);
+  if (type !== FLOW_TYPE || !firstDate || !lastDate || countDaysBetween(firstDate, lastDate) < 2) return null;
+  return endDate.includes(' 00:00:00') ? addLocalDays(lastDate, -1) : lastDate;
+};
+
 const RECORD_READERS = new Map<string, (day: DayRecorder, record: Attributes) => void>([
-  ['HKCategoryTypeIdentifierMenstrualFlow', (day, record) => day.addFlow(readCategory(record))],
+  [FLOW_TYPE, (day, record) => day.addFlow(readCategory(record))],
   ['HKCategoryTypeIdentifierIntermenstrualBleeding', (day) => day.addFlow('spotting')],
   [
     'HKQuantityTypeIdentifierBasalBodyTemperature',
@@ -48,8 +63,11 @@ export const parseAppleHealth = async (
 
   const onopentag = (name: string, record: Attributes) => {
     const readRecord = name === 'Record' ? RECORD_READERS.get(record.type ?? '') : undefined;
-    const day = readRecord && builder.openDay(record.startDate);
-    if (day) readRecord(day, record);
+    if (!readRecord) return;
+    for (const date of builder.listRangeDates(record.startDate, getLastFlowDate(record))) {
+      const day = builder.openDay(date);
+      if (day) readRecord(day, record);
+    }
   };
 
   /** Nearly all of an export is steps and heart rates, so only a block that names a cycle record is tokenized. */

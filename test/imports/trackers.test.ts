@@ -237,6 +237,16 @@ describe('Apple Health', () => {
     ).toMatchObject(expected);
   });
 
+  test.each([
+    ['2026-04-13 00:59:59', 1],
+    ['2026-04-15 00:00:00', 3],
+    ['2026-04-15 23:59:59', 4],
+  ])('a flow record from 12 April until %s covers %d days', async (endDate, dayCount) => {
+    const record = formatAppleRecord('CategoryTypeIdentifierMenstrualFlow', START_DATE, 'HKCategoryValueMenstrualFlowLight');
+    const { cycleDays } = await parseHistory(formatAppleExport([record.replace('/>', ` endDate="${endDate} -0500"/>`)]));
+    expect(cycleDays).toHaveLength(dayCount);
+  });
+
   test('a temperature keeps its unit', async () => {
     const { entries } = await parseRecord('QuantityTypeIdentifierBasalBodyTemperature', '97.8', 'degF');
     expect(entries).toMatchObject([{ basalTemp: { value: 97.8, unit: 'fahrenheit' }, time: '23:30' }]);

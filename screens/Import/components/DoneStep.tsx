@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
 import { Button } from '../../../components/Button';
+import { CycleNotices } from '../../../components/cycle/CycleNotices';
 import { Hint } from '../../../components/Hint';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useProfile } from '../../../hooks/useProfile';
@@ -32,6 +33,7 @@ export const DoneStep = ({ frame, history }: Props) => {
   return (
     <StepScreen frame={frame} title={t('imports.done.title')} message={span ?? ''} footer={footer}>
       <HistoryCounts history={history} />
+{isOnboarded && history.cycleDays.length > 0 && <CycleNotices />}
       <Hint text={t('imports.done.hint')} />
     </StepScreen>
   );

@@ -5,6 +5,7 @@ import { Hint } from '../../../components/Hint';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { ImportedHistory } from '../../../types/imports';
 import { useHistorySpan } from '../useHistorySpan';
+import { BleedingTimeline } from './BleedingTimeline';
 import { HistoryCounts } from './HistoryCounts';
 import { ImportErrorBanner } from './ImportErrorBanner';
 import { SkippedList } from './SkippedList';
@@ -41,6 +42,7 @@ export const PreviewStep = ({ frame, history, error, onConfirm }: Props) => {
     >
       <ImportErrorBanner error={error} />
       <HistoryCounts history={history} />
+<BleedingTimeline days={history.cycleDays} />
       {assumedCount > 0 && <Hint text={t('imports.preview.assumedFlow', { count: assumedCount })} />}
       {excludedCount > 0 && <Hint text={t('imports.preview.excludedCycles', { count: excludedCount })} />}
       <SkippedList groups={history.skipped} />

@@ -9,12 +9,14 @@ import { SPACING } from '../../../theme/tokens';
 import type { SkipExample, SkipGroup } from '../../../types/imports';
 import { isLocalDate } from '../../../utils/localDate';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const SkippedRow = ({ reason, count, examples, hasMoreExamples }: SkipGroup) => {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
 
   const describeExample = ({ value, lineNumber }: SkipExample) => {
-    const text = isLocalDate(value) ? formatDate(value) : value || '–';
+    const text = isLocalDate(value) ? formatDate(value).replaceAll(' ', NO_BREAK_SPACE) : value || '–';
     return lineNumber === undefined ? text : t('imports.skipped.line', { lineNumber, value: text });
   };
   const examplesText = examples.map(describeExample).join(' · ');
