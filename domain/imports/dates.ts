@@ -44,8 +44,8 @@ const buildDate = (yearText = '', monthText = '', dayText = ''): LocalDate | nul
 
 /** Returns the date under each order. The two are equal when the text states its own order. */
 const readDate = (text: string): Record<DateOrder, LocalDate | null> => {
-  const useForBoth = (date: LocalDate | null) => ({ dayFirst: date, monthFirst: date });
-  if (text.length > MAX_DATE_TEXT_LENGTH) return useForBoth(null);
+  const toBothOrders = (date: LocalDate | null) => ({ dayFirst: date, monthFirst: date });
+  if (text.length > MAX_DATE_TEXT_LENGTH) return toBothOrders(null);
   const normalizedText = normalizeSearchText(text);
   const timeIndex = normalizedText.search(TIME_PATTERN);
   const dateText = timeIndex === -1 ? normalizedText : normalizedText.slice(0, timeIndex);
@@ -53,21 +53,21 @@ const readDate = (text: string): Record<DateOrder, LocalDate | null> => {
   const [first = '', second = '', third = ''] = numbers;
 
   if (/^\d{8}$/.test(dateText))
-    return useForBoth(buildDate(first.slice(0, 4), first.slice(4, 6), first.slice(6)));
+    return toBothOrders(buildDate(first.slice(0, 4), first.slice(4, 6), first.slice(6)));
   if (/^\d{5}([.,]\d+)?$/.test(dateText)) {
     const date = addLocalDays(SPREADSHEET_EPOCH, Number(first));
-    return useForBoth(date >= MIN_IMPORT_DATE ? date : null);
+    return toBothOrders(date >= MIN_IMPORT_DATE ? date : null);
   }
   if (numbers.length === 2) {
     // The last word decides, because the Spanish "mar." before a date is Tuesday.
     const month = (dateText.match(/[a-z]{3,}/g) ?? []).map(findMonthNumber).filter(Boolean).at(-1) ?? 0;
     const [year, day] = first.length === 4 ? [first, second] : [second, first];
-    return useForBoth(buildDate(year, String(month), day));
+    return toBothOrders(buildDate(year, String(month), day));
   }
-  if (numbers.length !== 3) return useForBoth(null);
-  if (first.length === 4) return useForBoth(buildDate(first, second, third));
+  if (numbers.length !== 3) return toBothOrders(null);
+  if (first.length === 4) return toBothOrders(buildDate(first, second, third));
   // In 26-01-05, the year could be at either end.
-  if (third.length === 2 && dateText.includes('-')) return useForBoth(null);
+  if (third.length === 2 && dateText.includes('-')) return toBothOrders(null);
   return { dayFirst: buildDate(third, second, first), monthFirst: buildDate(third, first, second) };
 };
 

@@ -95,10 +95,16 @@ export const createDayRecorder = (draft: DayDraft, skip: Skip) => {
       else if (option === 'sex') entry.sex = true;
       else if (option !== 'noSex') entry.libido = option === 'highLibido' ? 3 : 1;
     },
-    addSex: (): void => void (entry.sex = true),
-    setLibido: (level: number): void => void (entry.libido = level),
+    addSex: (): void => {
+      entry.sex = true;
+    },
+    setLibido: (level: number): void => {
+      entry.libido = level;
+    },
     /** Excludes the cycle that starts on this date from the estimate. */
-    excludeCycle: (): void => void (draft.isCycleExcluded = true),
+    excludeCycle: (): void => {
+      draft.isCycleExcluded = true;
+    },
   };
 };
 

@@ -32,10 +32,12 @@ export const parseSpreadsheetCsv = (text: string, options: ParseOptions): Import
   const builder = createHistoryBuilder('spreadsheet', { ...options, dateOrder }, skipList);
   // 1 means "yes" in a column of 0 and 1. On a longer scale it could be spotting or light, so it is not read.
   const isFlowBinary = rows.every(({ cells }) => /^[01]?$/.test(cells.get('flow') ?? ''));
+  const flowByDigit = new Map([['0', 'none']]);
+  if (isFlowBinary) flowByDigit.set('1', 'unspecified');
 
   for (const { cells, lineNumber } of rows) {
     const flowText = cells.get('flow') ?? (isDaily ? 'none' : 'unspecified');
-    const flow = flowText === '0' ? 'none' : isFlowBinary && flowText === '1' ? 'unspecified' : flowText;
+    const flow = flowByDigit.get(flowText) ?? flowText;
     const dates = isDaily
       ? [cells.get('date')]
       : builder.listRangeDates(cells.get('start'), cells.get('end'), lineNumber);

@@ -242,8 +242,14 @@ describe('Apple Health', () => {
     ['2026-04-15 00:00:00', 3],
     ['2026-04-15 23:59:59', 4],
   ])('a flow record from 12 April until %s covers %d days', async (endDate, dayCount) => {
-    const record = formatAppleRecord('CategoryTypeIdentifierMenstrualFlow', START_DATE, 'HKCategoryValueMenstrualFlowLight');
-    const { cycleDays } = await parseHistory(formatAppleExport([record.replace('/>', ` endDate="${endDate} -0500"/>`)]));
+    const record = formatAppleRecord(
+      'CategoryTypeIdentifierMenstrualFlow',
+      START_DATE,
+      'HKCategoryValueMenstrualFlowLight',
+    );
+    const { cycleDays } = await parseHistory(
+      formatAppleExport([record.replace('/>', ` endDate="${endDate} -0500"/>`)]),
+    );
     expect(cycleDays).toHaveLength(dayCount);
   });
 

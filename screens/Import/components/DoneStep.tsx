@@ -33,7 +33,7 @@ export const DoneStep = ({ frame, history }: Props) => {
   return (
     <StepScreen frame={frame} title={t('imports.done.title')} message={span ?? ''} footer={footer}>
       <HistoryCounts history={history} />
-{isOnboarded && history.cycleDays.length > 0 && <CycleNotices />}
+      {isOnboarded && history.cycleDays.length > 0 && <CycleNotices />}
       <Hint text={t('imports.done.hint')} />
     </StepScreen>
   );

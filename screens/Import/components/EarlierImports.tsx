@@ -23,7 +23,7 @@ const ImportCard = ({ id, source, importedAt, dayCount, entryCount }: ImportSumm
     date: formatInstant(importedAt),
   });
 
-  const remove = () =>
+  const confirmRemoval = () =>
     runAction(async (services) => {
       const isConfirmed = await requestConfirmation({
         title: t('imports.history.removeTitle'),
@@ -49,7 +49,7 @@ const ImportCard = ({ id, source, importedAt, dayCount, entryCount }: ImportSumm
           label={t('imports.history.remove', { name })}
           icon={Trash}
           color="bleeding"
-          onPress={remove}
+          onPress={confirmRemoval}
         />
       }
     />

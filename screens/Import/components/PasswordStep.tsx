@@ -11,13 +11,15 @@ type Props = { frame: StepFrame; wrongPassword?: string; onSubmit: (password: st
 export const PasswordStep = ({ frame, wrongPassword, onSubmit }: Props) => {
   const { t } = useTranslation();
   const [password, setPassword] = useRetainedState('password', wrongPassword ?? '');
-  const submit = () => password !== '' && onSubmit(password);
+  const submitPassword = () => password !== '' && onSubmit(password);
   return (
     <StepScreen
       frame={frame}
       title={t('imports.password.title')}
       message={t('imports.password.message')}
-      footer={<Button label={t('imports.password.open')} isDisabled={password === ''} onPress={submit} />}
+      footer={
+        <Button label={t('imports.password.open')} isDisabled={password === ''} onPress={submitPassword} />
+      }
     >
       <Card>
         <TextField
@@ -27,7 +29,7 @@ export const PasswordStep = ({ frame, wrongPassword, onSubmit }: Props) => {
           icon={KeyRound}
           value={password}
           onChangeText={setPassword}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitPassword}
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus

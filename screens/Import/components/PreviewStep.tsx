@@ -42,7 +42,7 @@ export const PreviewStep = ({ frame, history, error, onConfirm }: Props) => {
     >
       <ImportErrorBanner error={error} />
       <HistoryCounts history={history} />
-<BleedingTimeline days={history.cycleDays} />
+      <BleedingTimeline days={history.cycleDays} />
       {assumedCount > 0 && <Hint text={t('imports.preview.assumedFlow', { count: assumedCount })} />}
       {excludedCount > 0 && <Hint text={t('imports.preview.excludedCycles', { count: excludedCount })} />}
       <SkippedList groups={history.skipped} />
