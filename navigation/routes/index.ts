@@ -29,7 +29,7 @@ export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
 
 /** The screen component of each route in `Routes`. */
 export type ScreenMap<Routes> = {
-  [Name in keyof Routes & keyof RootRoutes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>>;
 };
 
 declare global {
