@@ -71,7 +71,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.panel,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.choiceOutline,
     backgroundColor: colors.card,
   },
 }));

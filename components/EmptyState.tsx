@@ -30,6 +30,6 @@ export const EmptyState = ({ icon, tone, title, message, children }: Props) => (
 );
 
 const styles = StyleSheet.create({
-  text: { gap: 6, padding: SPACING.xs },
+  text: { alignSelf: 'center', maxWidth: 300, gap: 6, padding: SPACING.xs, paddingBottom: SPACING.sm },
   icon: { alignItems: 'center', paddingVertical: SPACING.sm },
 });

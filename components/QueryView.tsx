@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Query } from '../hooks/useServiceQuery';
 import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
@@ -27,6 +28,7 @@ export const LoadingIndicator = () => {
 
 export const LoadError = ({ onRetry }: { onRetry: () => void }) => {
   const { t } = useTranslation();
+  useAnnouncement(t('common.errors.loadTitle'));
   return (
     <EmptyState
       icon={CircleAlert}

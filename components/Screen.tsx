@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
 
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
@@ -56,6 +57,9 @@ export const Screen = ({
   const bottomInset = useBottomInset();
   const contentStyle = useListContentStyle(Boolean(floatingButton));
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
   const heroView = hero ? <View style={styles.hero}>{hero}</View> : null;
 
   return (
@@ -66,6 +70,9 @@ export const Screen = ({
           ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.scrollContent}
           style={styles.fill}
         >
@@ -84,7 +91,7 @@ export const Screen = ({
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
+            style={[styles.footer, isOverflowing && styles.footerOverContent, { paddingBottom: bottomInset + SPACING.md }]}
           >
             {footer}
           </View>
@@ -114,7 +121,10 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.panel,
     backgroundColor: colors.panel,
   },
+  footerOverContent: { borderTopColor: colors.divider },
   floatingButton: { position: 'absolute', right: SPACING.xl },
 }));

@@ -59,6 +59,8 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.tile - 2,
+    borderWidth: 1,
+    borderColor: colors.panel,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { borderColor: colors.choiceOutline, backgroundColor: colors.card },
 }));

@@ -8,10 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useDiscardConfirmation } from '../hooks/useDiscardGuard';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { useSheetStack } from '../hooks/useSheetStack';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
 import { IconButton } from './IconButton';
+import { KEYBOARD_DISMISS_MODE } from './keyboardDismissMode';
 import { Text } from './Text';
 
 export const SHEET_HOST_NAME = 'sheets';
@@ -35,6 +37,7 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
   const confirmDiscard = useDiscardConfirmation();
 
   const { isTopmost, titleRef } = useSheetStack();
+  const { scrollRef, contentRef } = useScrollToFocusedInput(isTopmost);
 
   const requestClose = async () => {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -65,13 +68,15 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
         style={styles.sheet}
       >
         <BottomSheetScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         >
+<View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
           <View>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <View ref={titleRef} accessible role="heading" tabIndex={-1} style={styles.title}>
+              <View ref={titleRef} accessible role="heading" aria-label={title} tabIndex={-1} style={styles.title}>
                 <Text variant="stackTitle" maxScale={1.5}>
                   {title}
                 </Text>
@@ -81,6 +86,7 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
             </View>
           </View>
           {children}
+</View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
@@ -116,7 +122,7 @@ const useStyles = createStyleHook((colors) => ({
     height: 4,
     marginVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.choiceOutline,
   },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md, marginBottom: -SPACING.xs },
   title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },

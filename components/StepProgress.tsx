@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
 
@@ -8,11 +9,14 @@ type Props = { stepNumber: number; stepCount: number };
 export const StepProgress = ({ stepNumber, stepCount }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const label = t('common.stepProgress', { stepNumber, stepCount });
+  // A step replaces the content without a navigation, which a screen reader would otherwise not mention.
+  useAnnouncement(label);
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t('common.stepProgress', { stepNumber, stepCount })}
+      aria-label={label}
       style={styles.row}
     >
       {Array.from({ length: stepCount }, (_, index) => (

@@ -43,6 +43,7 @@ const Pages = ({ rings, renderAction }: Props) => {
         ref={scrollRef}
         horizontal
         pagingEnabled
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MILLISECONDS}
         onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}

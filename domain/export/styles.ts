@@ -39,8 +39,10 @@ li > bdi { min-width: 0; }
 .timeline thead tr > :first-child { font-weight: bold; color: black; }
 @media screen {
   body { padding: 12pt; }
+  tbody th { overflow-wrap: break-word; }
+  table { table-layout: auto; }
   .timeline { overflow-x: auto; }
-  .timeline table { min-width: 500pt; }
+  .timeline table { min-width: 500pt; table-layout: fixed; }
 }`;
 
 /** An engine without page margin boxes ignores this. */

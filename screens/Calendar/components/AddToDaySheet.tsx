@@ -68,4 +68,4 @@ export const AddToDaySheet = ({ date, onAddBleeding, onAddHotFlash, onClose }: P
   );
 };
 
-const useStyles = createStyleHook((colors) => ({ choice: { borderWidth: 1, borderColor: colors.divider } }));
+const useStyles = createStyleHook((colors) => ({ choice: { borderWidth: 1, borderColor: colors.choiceOutline } }));

@@ -36,7 +36,8 @@ export const DayCell = ({ date, day, isSelected, joinsPrevious, joinsNext, onPre
   return (
     <Touchable
       label={describeCalendarDay(date, day, context)}
-      aria-selected={isSelected}
+      // Both phones speak a selected button. ARIA does not allow aria-selected on that role.
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={styles.cell}
     >
@@ -72,5 +73,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   bandStart: { left: 2, borderTopLeftRadius: BAND_RADIUS, borderBottomLeftRadius: BAND_RADIUS },
   bandEnd: { right: 2, borderTopRightRadius: BAND_RADIUS, borderBottomRightRadius: BAND_RADIUS },
-  markers: { height: 14, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  // Markers lie closer to their own day than to the day below.
+  markers: { height: 12, marginBottom: 5, flexDirection: 'row', alignItems: 'center', gap: 1 },
 }));
