@@ -35,4 +35,17 @@ export const SETTINGS_SCENES: Scene[] = [
       await press('Close', 'Back', 'Back');
     },
   },
+  {
+    name: 'load-error',
+    fixture: 'premium,missingTables',
+    prepare: async ({ press }, capture) => {
+      for (const tab of ['Today', 'Routine', 'Calendar', 'Journal', 'Care']) {
+        await press(tab);
+        await capture(tab.toLowerCase());
+      }
+      await press('Settings', /^Widgets and watch/);
+      await capture('widgets');
+      await press('Back', /^About/, /^Problem log/);
+    },
+  },
 ];
