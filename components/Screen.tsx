@@ -91,7 +91,11 @@ export const Screen = ({
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, isOverflowing && styles.footerOverContent, { paddingBottom: bottomInset + SPACING.md }]}
+            style={[
+              styles.footer,
+              isOverflowing && styles.footerOverContent,
+              { paddingBottom: bottomInset + SPACING.md },
+            ]}
           >
             {footer}
           </View>

@@ -72,21 +72,32 @@ const SheetLayer = ({ title, onClose, isDirty = false, isDraggable = true, trail
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         >
-<View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          <View>
-            <View style={styles.handle} />
-            <View style={styles.header}>
-              <View ref={titleRef} accessible role="heading" aria-label={title} tabIndex={-1} style={styles.title}>
-                <Text variant="stackTitle" maxScale={1.5}>
-                  {title}
-                </Text>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            <View>
+              <View style={styles.handle} />
+              <View style={styles.header}>
+                <View
+                  ref={titleRef}
+                  accessible
+                  role="heading"
+                  aria-label={title}
+                  tabIndex={-1}
+                  style={styles.title}
+                >
+                  <Text variant="stackTitle" maxScale={1.5}>
+                    {title}
+                  </Text>
+                </View>
+                {trailing}
+                <IconButton label={t('common.close')} icon={X} color="secondaryText" onPress={requestClose} />
               </View>
-              {trailing}
-              <IconButton label={t('common.close')} icon={X} color="secondaryText" onPress={requestClose} />
             </View>
+            {children}
           </View>
-          {children}
-</View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>

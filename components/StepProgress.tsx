@@ -13,12 +13,7 @@ export const StepProgress = ({ stepNumber, stepCount }: Props) => {
   // A step replaces the content without a navigation, which a screen reader would otherwise not mention.
   useAnnouncement(label);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      style={styles.row}
-    >
+    <View accessible role="progressbar" aria-label={label} style={styles.row}>
       {Array.from({ length: stepCount }, (_, index) => (
         <View key={index} style={[styles.segment, index < stepNumber && styles.reached]} />
       ))}

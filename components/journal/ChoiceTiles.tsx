@@ -53,7 +53,12 @@ export const ChoiceTiles = <Value,>({ label, choices, value, onSelect, tone = 'a
 const useStyles = createStyleHook((colors) => ({
   group: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  tile: { alignItems: 'center', borderRadius: RADIUS.card, borderWidth: 1, borderColor: colors.choiceOutline },
+  tile: {
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.choiceOutline,
+  },
   narrowTile: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
   wideTile: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
 }));

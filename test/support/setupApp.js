@@ -15,7 +15,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 require('react-native-reanimated').setUpTests();
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] }));
+const installFakeTimers = () =>
+  void jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+
+// A test file may start the app in its own beforeAll.
+beforeAll(installFakeTimers);
+beforeEach(installFakeTimers);
 afterEach(() => jest.clearAllTimers());
 
 // React's development build captures a stack for each element, and Jest raises the limit to 100 frames.

@@ -68,4 +68,6 @@ export const AddToDaySheet = ({ date, onAddBleeding, onAddHotFlash, onClose }: P
   );
 };
 
-const useStyles = createStyleHook((colors) => ({ choice: { borderWidth: 1, borderColor: colors.choiceOutline } }));
+const useStyles = createStyleHook((colors) => ({
+  choice: { borderWidth: 1, borderColor: colors.choiceOutline },
+}));
