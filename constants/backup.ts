@@ -4,4 +4,3 @@ export const MAX_BACKUP_JSON_BYTE_LENGTH = 100 * BYTES_PER_MEGABYTE;
 export const BACKUP_MIME_TYPE = 'application/octet-stream';
 export const BACKUP_DEBOUNCE_MILLISECONDS = 10_000;
 export const BACKUP_TIMEOUT_MILLISECONDS = 45_000;
-export { MILLISECONDS_PER_DAY } from './time';
