@@ -48,6 +48,7 @@ export const createSimulation = (homeZone: string, seed: number) => {
   const { clock, reminderScheduler: scheduler } = services;
   const sources: SimulatedSource[] = [];
   const addedRegimens = new Set<string>();
+  const movedKeys = new Set<string>();
   let zone = homeZone;
   let firedCount = 0;
   let addedCount = seed;
@@ -62,6 +63,14 @@ export const createSimulation = (homeZone: string, seed: number) => {
   const describeItem = (sourceId: string | null, ...parts: string[]) =>
     [sources.find(({ model }) => model.id === sourceId)?.regimen.name, ...parts].join(' ');
 
+  /** The snooze of a moved dose has the id of its old reminder, so the pending one can be of either kind. */
+  const describeReminder = (sourceId: string | null, kind: string, fireAt: number) =>
+    describeItem(
+      sourceId,
+      movedKeys.has(`${sourceId} ${fireAt}`) ? 'moved' : kind,
+      getMinuteAt(fireAt, zone),
+    );
+
   const recordDose = ({ model, key, day, dueAt }: Dose, status: 'done' | 'skipped') => {
     model.recordedDueTimes.set(key, dueAt);
     if (model.rolling)
@@ -70,14 +79,14 @@ export const createSimulation = (homeZone: string, seed: number) => {
 
   const advanceTo = (instant: number) => {
     const expected = listReminders(instant).map(({ dose, kind, fireAt }) =>
-      describeItem(dose.model.id, kind, getMinuteAt(fireAt, zone)),
+      describeReminder(dose.model.id, kind, fireAt),
     );
     clock.setNow(instant);
     const fired = scheduler.getFired().slice(firedCount);
     firedCount += fired.length;
     const actual = fired
       .filter(({ kind }) => kind !== 'keepAlive')
-      .map(({ sourceId, kind, fireAt }) => describeItem(sourceId, kind, getMinuteAt(fireAt, zone)));
+      .map(({ sourceId, kind, fireAt }) => describeReminder(sourceId, kind, fireAt));
     expect(actual.sort()).toEqual(expected.sort());
     return fired;
   };
@@ -156,7 +165,9 @@ export const createSimulation = (homeZone: string, seed: number) => {
     move();
     for (const { model, key, dueAt: fireAt } of upcoming) {
       const latest = listOpenDoses(model, getToday(), zone).findLast(({ dueAt }) => dueAt <= fireAt);
-      if (latest?.key === key && latest.dueAt <= clock.getNow()) model.snoozes.push({ key, fireAt });
+      if (latest?.key !== key || latest.dueAt > clock.getNow()) continue;
+      model.snoozes.push({ key, fireAt });
+      movedKeys.add(`${model.id} ${fireAt}`);
     }
   };
 
