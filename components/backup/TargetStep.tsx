@@ -6,8 +6,8 @@ import type { BackupTarget } from '../../types/backup';
 import type { IconComponent } from '../Icon';
 import { ListCard } from '../ListCard';
 import { LoadingIndicator } from '../QueryView';
-import { BackupErrorBanner } from './BackupErrorBanner';
-import { StepScreen, type StepFrame } from './StepScreen';
+import { ErrorBanner } from '../ErrorBanner';
+import { StepScreen, type StepFrame } from '../StepScreen';
 import { TARGET_ICONS } from './targetAppearance';
 import { useBackupAction } from './useBackupAction';
 import { WebDavStep } from './WebDavStep';
@@ -76,7 +76,7 @@ export const TargetStep = ({
 
   return (
     <StepScreen frame={frame} title={title} message={message} isFirstStep>
-      <BackupErrorBanner message={errorMessage} />
+      <ErrorBanner message={errorMessage} />
       {firstOption && renderOption(firstOption)}
       {renderTarget(platformKind, connectPlatformTarget)}
       {renderTarget('webDav', () => setIsWebDavChosen(true))}

@@ -16,8 +16,8 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
-import { BackupErrorBanner } from './BackupErrorBanner';
-import { StepScreen, type StepFrame } from './StepScreen';
+import { ErrorBanner } from '../ErrorBanner';
+import { StepScreen, type StepFrame } from '../StepScreen';
 import { useBackupAction } from './useBackupAction';
 
 type Values = Omit<WebDavTarget, 'kind'>;
@@ -87,7 +87,7 @@ export const WebDavStep = ({ frame, initialTarget, onConnect }: Props) => {
       message={t('backup.webDav.message')}
       footer={<Button label={t('backup.webDav.connect')} isBusy={isRunning} onPress={connectServer} />}
     >
-      <BackupErrorBanner message={errorMessage} />
+      <ErrorBanner message={errorMessage} />
       <Card>
         {renderField('url', { keyboardType: 'url', hint: t('backup.webDav.urlHint') })}
         {renderField('username', { autoComplete: 'username' })}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { loadBackupOverview } from '../../services/backup/loadBackupOverview';
-import { useInstantFormat } from './useInstantFormat';
+import { useInstantFormat } from '../../hooks/useInstantFormat';
 
 /** One line about the backup, such as "Last backup: 12 Jan, 09:41". Undefined while it loads. */
 export const useBackupSummary = (): string | undefined => {

@@ -3,13 +3,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackupErrorBanner } from '../../components/backup/BackupErrorBanner';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { getTargetName } from '../../components/backup/targetAppearance';
 import { useBackupAction } from '../../components/backup/useBackupAction';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Hint } from '../../components/Hint';
-import { FactList } from '../../components/lock/FactList';
+import { FactList } from '../../components/FactList';
 import { useEraseConfirmation } from '../../components/lock/useEraseConfirmation';
 import { PageTitle } from '../../components/PageTitle';
 import { Screen } from '../../components/Screen';
@@ -43,7 +43,7 @@ export const DeleteDataScreen = () => {
         <Button label={t('lock.erase.title')} tone="bleeding" isBusy={isRunning} onPress={deleteData} />
       }
     >
-      <BackupErrorBanner title={t('lock.erase.failed')} message={errorMessage} />
+      <ErrorBanner title={t('lock.erase.failed')} message={errorMessage} />
       <FactList
         tone="bleeding"
         facts={[

@@ -2,7 +2,7 @@ import { encryptBackup } from '../../domain/backup/format';
 import { SALT_BYTE_LENGTH } from '../../domain/backup/header';
 import type { BackupContents } from '../../types/backup';
 import type { Services } from '../createServices';
-import { yieldToUi } from './yieldToUi';
+import { yieldToUi } from '../yieldToUi';
 
 export const createBackupBytes = (
   services: Services,

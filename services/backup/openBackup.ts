@@ -10,7 +10,7 @@ import type { Services } from '../createServices';
 import { isStorageFullError } from '../isStorageFullError';
 import { runWithoutAutoLock } from '../lock/runWithoutAutoLock';
 import { readBackupStatus, readDataChange } from './backupState';
-import { yieldToUi } from './yieldToUi';
+import { yieldToUi } from '../yieldToUi';
 
 export type OpenedBackup = { contents: BackupContents; localChangedAt: Instant | null };
 

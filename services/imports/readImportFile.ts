@@ -5,7 +5,7 @@ import { parseImportFile } from '../../domain/imports/parseImportFile';
 import type { Dataset } from '../../types/backup';
 import type { StoredFile } from '../../types/files';
 import type { ImportAnswers, ParsedImport } from '../../types/imports';
-import { yieldToUi } from '../backup/yieldToUi';
+import { yieldToUi } from '../yieldToUi';
 import type { Services } from '../createServices';
 import { getLocalToday } from '../getLocalNow';
 import { isStorageFullError } from '../isStorageFullError';

@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { FactList } from '../../../components/lock/FactList';
+import { FactList } from '../../../components/FactList';
 import { PageTitle } from '../../../components/PageTitle';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/StackHeader';

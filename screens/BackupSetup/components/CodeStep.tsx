@@ -1,9 +1,9 @@
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { SyncCodeView } from '../../../components/backup/SyncCodeView';
-import { useInstantFormat } from '../../../components/backup/useInstantFormat';
+import { useInstantFormat } from '../../../hooks/useInstantFormat';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Hint } from '../../../components/Hint';

@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import type { StepFrame } from '../../../components/backup/StepScreen';
+import type { StepFrame } from '../../../components/StepScreen';
 import { TargetStep } from '../../../components/backup/TargetStep';
 import { useServices } from '../../../hooks/useServices';
 import type { BackupTarget } from '../../../types/backup';

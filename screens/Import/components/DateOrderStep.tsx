@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { ListCard } from '../../../components/ListCard';
 import { parseDate } from '../../../domain/imports/dates';
 import { useFormatter } from '../../../hooks/useFormatter';

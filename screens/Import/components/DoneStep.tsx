@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { Button } from '../../../components/Button';
 import { CycleNotices } from '../../../components/cycle/CycleNotices';
 import { Hint } from '../../../components/Hint';

@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useInstantFormat } from '../../../components/backup/useInstantFormat';
+import { useInstantFormat } from '../../../hooks/useInstantFormat';
 import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { QueryView } from '../../../components/QueryView';

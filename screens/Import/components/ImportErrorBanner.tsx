@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { BackupErrorBanner } from '../../../components/backup/BackupErrorBanner';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Banner } from '../../../components/Banner';
 import { ImportError } from '../../../domain/imports/ImportError';
 import { isStorageFullError } from '../../../services/isStorageFullError';
@@ -31,5 +31,5 @@ export const ImportErrorBanner = ({ error }: { error: unknown }) => {
   if (error instanceof ImportError && error.reason === 'cancelled') {
     return <Banner icon={Info} tone="appointment" message={t('imports.cancelled')} />;
   }
-  return <BackupErrorBanner title={t('imports.errors.title')} message={describeError(error, t)} />;
+  return <ErrorBanner title={t('imports.errors.title')} message={describeError(error, t)} />;
 };

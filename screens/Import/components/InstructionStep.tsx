@@ -1,6 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Hint';
 import { StepList } from '../../../components/StepList';

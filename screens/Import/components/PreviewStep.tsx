@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Hint';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';

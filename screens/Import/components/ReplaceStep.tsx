@@ -2,12 +2,12 @@ import FileBraces from 'lucide-react-native/icons/file-braces';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { describeDatasetCounts } from '../../../components/backup/describeDatasetCounts';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
-import { useInstantFormat } from '../../../components/backup/useInstantFormat';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
+import { useInstantFormat } from '../../../hooks/useInstantFormat';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Hint';
-import { FactList } from '../../../components/lock/FactList';
+import { FactList } from '../../../components/FactList';
 import type { BackupContents } from '../../../types/backup';
 import { ImportErrorBanner } from './ImportErrorBanner';
 

@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/tokens';
 import type { SkipExample, SkipGroup } from '../../../types/imports';
+import { joinParts } from '../../../utils/joinParts';
 import { isLocalDate } from '../../../utils/localDate';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -19,7 +20,7 @@ const SkippedRow = ({ reason, count, examples, hasMoreExamples }: SkipGroup) => 
     const text = isLocalDate(value) ? formatDate(value).replaceAll(' ', NO_BREAK_SPACE) : value || '–';
     return lineNumber === undefined ? text : t('imports.skipped.line', { lineNumber, value: text });
   };
-  const examplesText = examples.map(describeExample).join(' · ');
+  const examplesText = joinParts(examples.map(describeExample));
 
   return (
     <View accessible style={styles.row}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { ListCard } from '../../../components/ListCard';
 import { SOURCE_APPEARANCE, type SourceOption } from '../sourceAppearance';
 import { EarlierImports } from './EarlierImports';

@@ -1,11 +1,11 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { BackupErrorBanner } from '../../../components/backup/BackupErrorBanner';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { getTargetName } from '../../../components/backup/targetAppearance';
 import { useBackupAction } from '../../../components/backup/useBackupAction';
-import { useInstantFormat } from '../../../components/backup/useInstantFormat';
+import { useInstantFormat } from '../../../hooks/useInstantFormat';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCard } from '../../../components/ListCard';
@@ -29,7 +29,7 @@ export const BackupListStep = ({ frame, target, files, onReload, onDownload }: P
 
   return (
     <StepScreen frame={frame} title={t('backup.restore.listTitle')} message={getTargetName(target, t)}>
-      <BackupErrorBanner message={errorMessage} />
+      <ErrorBanner message={errorMessage} />
       {isRunning && <LoadingIndicator />}
       {files.length === 0 && (
         <EmptyState

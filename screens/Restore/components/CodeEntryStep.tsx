@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { useBackupAction } from '../../../components/backup/useBackupAction';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

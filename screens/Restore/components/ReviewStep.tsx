@@ -3,17 +3,17 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackupErrorBanner } from '../../../components/backup/BackupErrorBanner';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { describeDatasetCounts } from '../../../components/backup/describeDatasetCounts';
-import { StepScreen, type StepFrame } from '../../../components/backup/StepScreen';
+import { StepScreen, type StepFrame } from '../../../components/StepScreen';
 import { getTargetName } from '../../../components/backup/targetAppearance';
 import { useBackupAction } from '../../../components/backup/useBackupAction';
-import { useInstantFormat } from '../../../components/backup/useInstantFormat';
+import { useInstantFormat } from '../../../hooks/useInstantFormat';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Hint } from '../../../components/Hint';
-import { FactList } from '../../../components/lock/FactList';
+import { FactList } from '../../../components/FactList';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { usePinConfirmation } from '../../../hooks/usePinConfirmation';
@@ -83,7 +83,7 @@ export const ReviewStep = ({ frame, backup, localDataState, offeredSettings, onR
         )
       }
     >
-      <BackupErrorBanner title={t('backup.restore.failed')} message={errorMessage} />
+      <ErrorBanner title={t('backup.restore.failed')} message={errorMessage} />
       <FactList
         facts={[
           {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import type { Tone } from '../../theme/colors';
-import { SPACING } from '../../theme/tokens';
-import { useIsLargeText } from '../../theme/useTheme';
-import { Card } from '../Card';
-import type { IconComponent } from '../Icon';
-import { IconTile } from '../IconTile';
-import { Text } from '../Text';
+import type { Tone } from '../theme/colors';
+import { SPACING } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useTheme';
+import { Card } from './Card';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 type Props = { facts: { icon: IconComponent; title: string; message: string }[]; tone?: Tone };
 

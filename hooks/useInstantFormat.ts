@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useClock';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import type { Instant } from '../../types/time';
-import { getDatePart, getTimePart } from '../../utils/localDate';
-import { toLocalDateTime } from '../../utils/timeZone';
+import { useToday } from './useClock';
+import { useFormatter } from './useFormatter';
+import { useServices } from './useServices';
+import type { Instant } from '../types/time';
+import { getDatePart, getTimePart } from '../utils/localDate';
+import { toLocalDateTime } from '../utils/timeZone';
 
 /** Returns a function that formats an instant in the device's zone, such as "12 Jan, 09:41". */
 export const useInstantFormat = (): ((instant: Instant) => string) => {

@@ -1,10 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { PageTitle } from '../PageTitle';
-import { Screen } from '../Screen';
-import { StackHeader } from '../StackHeader';
-import { StepProgress } from '../StepProgress';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { PageTitle } from './PageTitle';
+import { Screen } from './Screen';
+import { StackHeader } from './StackHeader';
+import { StepProgress } from './StepProgress';
 
 /** What a flow tells each of its steps. */
 export type StepFrame = {
