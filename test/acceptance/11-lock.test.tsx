@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setPin, updateLockOptions } from '../../services/lock/lockSettings';
 import { loadProfile } from '../../services/profile';
-import { addDailyMedication, advanceClock, createFirstBackup, PIN, WRONG_PIN } from '../security/support';
+import { addDailyMedication, createFirstBackup, PIN, WRONG_PIN } from '../security/support';
+import { advanceClock } from '../support/advanceClock';
 import {
   advanceTimers,
   getControl,

@@ -6,7 +6,6 @@ import { setPin } from '../../services/lock/lockSettings';
 import { updateProfile } from '../../services/profile';
 import {
   addDailyMedication,
-  advanceClock,
   ANOTHER_SYNC_CODE,
   createFirstBackup,
   downloadNewestBackup,
@@ -14,6 +13,7 @@ import {
   PIN,
   SYNC_CODE,
 } from '../security/support';
+import { advanceClock } from '../support/advanceClock';
 import { createTestServices } from '../support/createTestServices';
 import { getControl, press, renderApp, restartApp, runInApp, typeText } from '../support/renderApp';
 

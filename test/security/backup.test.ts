@@ -7,14 +7,9 @@ import { updateProfile } from '../../services/profile';
 import { startServices } from '../../services/startServices';
 import { synchronize } from '../../services/synchronize';
 import { synchronizeHeadless } from '../../services/synchronizeHeadless';
+import { advanceClock } from '../support/advanceClock';
 import { restartServices, waitForSynchronization } from '../support/createTestServices';
-import {
-  addDailyMedication,
-  advanceClock,
-  createBackedUpServices,
-  downloadNewestBackup,
-  dumpDatabase,
-} from './support';
+import { addDailyMedication, createBackedUpServices, downloadNewestBackup, dumpDatabase } from './support';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
 afterEach(() => jest.clearAllTimers());

@@ -5,9 +5,9 @@ import { loadBackupOverview } from '../../services/backup/loadBackupOverview';
 import { listBackups, openBackup } from '../../services/backup/openBackup';
 import { runBackup } from '../../services/backup/runBackup';
 import { shareBackupFile } from '../../services/backup/shareBackupFile';
+import { advanceClock } from '../support/advanceClock';
 import { createTestServices } from '../support/createTestServices';
 import {
-  advanceClock,
   ANOTHER_SYNC_CODE,
   createBackedUpServices,
   createFirstBackup,

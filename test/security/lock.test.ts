@@ -10,8 +10,9 @@ import { unlockApp, unlockWithBiometrics } from '../../services/lock/unlock';
 import { loadPinStatus, verifyPin } from '../../services/lock/verifyPin';
 import { synchronize } from '../../services/synchronize';
 import { synchronizeHeadless } from '../../services/synchronizeHeadless';
+import { advanceClock } from '../support/advanceClock';
 import { createTestServices, restartServices } from '../support/createTestServices';
-import { addDailyMedication, advanceClock, dumpDatabase, PIN, WRONG_PIN } from './support';
+import { addDailyMedication, dumpDatabase, PIN, WRONG_PIN } from './support';
 
 const createLockedServices = async (options = {}) => {
   const services = createTestServices();

@@ -6,11 +6,11 @@ import { runBackup } from '../../services/backup/runBackup';
 import type { Services } from '../../services/createServices';
 import { updateProfile } from '../../services/profile';
 import { addSource } from '../../services/sources/addSource';
+import { synchronize } from '../../services/synchronize';
 import type { SqlExecutor } from '../../types/sql';
+import { advanceClock } from '../support/advanceClock';
 import { createTestServices } from '../support/createTestServices';
 import { createMedication } from '../support/sourceInputs';
-
-export { advanceClock } from '../support/advanceClock';
 
 export const PIN = '135790';
 export const WRONG_PIN = '000000';
@@ -35,6 +35,20 @@ export const createBackedUpServices = async (options = {}) => {
   await createFirstBackup(services);
   return services;
 };
+
+/** A phone whose data has changed since its backup. */
+export const createChangedServices = async () => {
+  const services = createTestServices();
+  await updateProfile(services, { isOnboarded: true, pronouns: 'before' });
+  await addDailyMedication(services);
+  await createFirstBackup(services);
+  advanceClock(services, 60_000);
+  await updateProfile(services, { pronouns: 'after' });
+  await synchronize(services);
+  return services;
+};
+
+export const createNewPhone = ({ backupTargets }) => createTestServices({ overrides: { backupTargets } });
 
 export const downloadNewestBackup = async (services: Services) =>
   downloadBackup(services, TARGET, (await listBackups(services, TARGET))[0]);

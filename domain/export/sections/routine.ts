@@ -1,6 +1,7 @@
 import type { ReportData, ReportSource } from '../../../types/export';
 import type { Period } from '../../../types/schedule';
-import { describeSchedule, joinParts } from '../../../utils/describeSchedule';
+import { describeSchedule } from '../../../utils/describeSchedule';
+import { joinParts } from '../../../utils/joinParts';
 import { getDatePart, getLaterDate } from '../../../utils/localDate';
 import { getSourceName } from '../../../utils/sourceName';
 import {

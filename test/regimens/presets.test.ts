@@ -1,25 +1,25 @@
 import fc from 'fast-check';
-import { MEDICATION_NAMES } from '../../../constants/medicationNames';
-import { PRESET_GROUPS, PRESETS, type PresetId } from '../../../constants/presets';
-import { buildCalendarEntry } from '../../../domain/presets/buildCalendarEntry';
-import { buildSourceInput, buildSourceUpdate } from '../../../domain/presets/buildSource';
-import { findPreset } from '../../../domain/presets/formSetup';
-import { createFormValues } from '../../../domain/presets/formValues';
+import { MEDICATION_NAMES } from '../../constants/medicationNames';
+import { PRESET_GROUPS, PRESETS, type PresetId } from '../../constants/presets';
+import { buildCalendarEntry } from '../../domain/presets/buildCalendarEntry';
+import { buildSourceInput, buildSourceUpdate } from '../../domain/presets/buildSource';
+import { findPreset } from '../../domain/presets/formSetup';
+import { createFormValues } from '../../domain/presets/formValues';
 import {
   applyPhaseChanges,
   createNextPhaseValues,
   createPhaseValues,
-} from '../../../domain/presets/phaseValues';
-import { searchMedicationNames } from '../../../domain/presets/searchMedicationNames';
-import { summarizeSource } from '../../../domain/doses/summarizeSource';
-import { createScheduleContext } from '../../../domain/schedule/context';
-import { listOccurrences } from '../../../domain/schedule/listOccurrences';
-import { previewOccurrences } from '../../../domain/schedule/previewOccurrences';
-import { applySourceUpdate } from '../../../domain/sources/applySourceUpdate';
-import { createSource } from '../../../domain/sources/createSource';
-import type { PhaseValues } from '../../../types/sourceForm';
-import { addLocalDays } from '../../../utils/localDate';
-import { toInstant } from '../../../utils/timeZone';
+} from '../../domain/presets/phaseValues';
+import { searchMedicationNames } from '../../domain/presets/searchMedicationNames';
+import { summarizeSource } from '../../domain/doses/summarizeSource';
+import { createScheduleContext } from '../../domain/schedule/context';
+import { listOccurrences } from '../../domain/schedule/listOccurrences';
+import { previewOccurrences } from '../../domain/schedule/previewOccurrences';
+import { applySourceUpdate } from '../../domain/sources/applySourceUpdate';
+import { createSource } from '../../domain/sources/createSource';
+import type { PhaseValues } from '../../types/sourceForm';
+import { addLocalDays } from '../../utils/localDate';
+import { toInstant } from '../../utils/timeZone';
 
 const TIME_ZONE = 'Europe/Berlin';
 const TODAY = '2027-03-31';
