@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -6,10 +5,9 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Query } from '../hooks/useServiceQuery';
 import { SPACING } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 
-const SPINNER_DELAY_MS = 300;
+const SPINNER_DELAY_MILLISECONDS = 300;
 
 /** Appears after a delay, so a fast load does not flash it. */
 export const LoadingIndicator = () => {
@@ -18,7 +16,7 @@ export const LoadingIndicator = () => {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MILLISECONDS);
     return () => clearTimeout(timer);
   }, []);
 
@@ -30,14 +28,11 @@ export const LoadError = ({ onRetry }: { onRetry: () => void }) => {
   const { t } = useTranslation();
   useAnnouncement(t('common.errors.loadTitle'));
   return (
-    <EmptyState
-      icon={CircleAlert}
-      tone="change"
+    <ErrorState
       title={t('common.errors.loadTitle')}
       message={t('common.errors.loadMessage')}
-    >
-      <Button label={t('common.retry')} onPress={onRetry} />
-    </EmptyState>
+      onRetry={onRetry}
+    />
   );
 };
 
