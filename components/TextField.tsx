@@ -56,7 +56,14 @@ export const TextField = ({
   return (
     <View style={[fieldStyles.field, style]}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
-      <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, !!error && fieldStyles.invalidBox]}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          !!error && fieldStyles.invalidBox,
+          isFocused && !!error && fieldStyles.focusedInvalidBox,
+        ]}
+      >
         {icon && (
           <View style={fieldStyles.leadingIcon}>
             <Icon icon={icon} color="secondaryText" size="medium" />

@@ -15,6 +15,7 @@ export const useFieldStyles = createStyleHook((colors) => ({
   },
   focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalidBox: { borderColor: colors.bleeding },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.bleeding}` },
   content: { flex: 1, minWidth: 0, padding: SPACING.md },
   leadingIcon: { paddingLeft: SPACING.md },
 }));

@@ -50,7 +50,9 @@ describe('with cycle features and an unusual word for bleeding', () => {
   });
 
   test('every screen and sheet has a control', () => {
-    expect(contents.filter(({ controls }) => controls.length === 0)).toEqual([]);
+    expect(
+      contents.filter(({ controls }) => controls.length === 0).map(({ routeName }) => routeName),
+    ).toEqual([]);
   });
 
   test('every control has a role', () => {

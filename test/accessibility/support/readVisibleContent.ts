@@ -5,6 +5,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 const IMPLICIT_ROLES = { TextInput: 'textbox', RNCSlider: 'slider' };
 
 export type Control = {
+  element: ReactTestInstance;
   role: string | undefined;
   name: string | undefined;
   state: { checked?: boolean; selected?: boolean };
@@ -42,7 +43,7 @@ export const readVisibleContent = (): VisibleContent => {
     content.texts.push(...[text, name, props.accessibilityHint, props.placeholder].filter(Boolean));
     if (role === 'dialog') content.sheetTitle = name;
     if (props.onClick || props.onPress || type in IMPLICIT_ROLES)
-      content.controls.push({ role, name, state: props.accessibilityState ?? {}, isNested });
+      content.controls.push({ element, role, name, state: props.accessibilityState ?? {}, isNested });
   };
 
   const visitNode = (node: ReactTestInstance | string, isNested: boolean) => {

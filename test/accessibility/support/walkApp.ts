@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { CARE_FIXTURES } from '../../../dev/fixtures/care';
 import { CYCLE_FIXTURES } from '../../../dev/fixtures/cycle';
 import { SAMPLE_PIN } from '../../../dev/fixtures/securityValues';
@@ -8,7 +8,7 @@ import type { Profile } from '../../../types/profile';
 import { createFirstBackup } from '../../security/support';
 import { activatePremium } from '../../support/activatePremium';
 import type { TestServices } from '../../support/createTestServices';
-import { press, renderApp, restartApp } from '../../support/renderApp';
+import { flushUpdates, renderApp, restartApp } from '../../support/renderApp';
 import { readVisibleContent, type VisibleContent } from './readVisibleContent';
 
 type ControlName = string | RegExp;
@@ -77,6 +77,7 @@ const LOCK_PRESSES = ['Forgot your PIN?'];
 
 const addRecords = async (services: TestServices) => {
   await activatePremium(services);
+  // A backup of many rows would wait for a fake timer, so it precedes the records.
   await createFirstBackup(services);
   const now = services.clock.getNow();
   const fixtures = [
@@ -91,13 +92,23 @@ const addRecords = async (services: TestServices) => {
   }
 };
 
+/** Searches what was already read, which is much faster than a query over all mounted screens. */
+const getControlElement = ({ routeName, controls }: VisibleContent, name: ControlName) => {
+  const control = controls.find((candidate) =>
+    typeof name === 'string' ? candidate.name === name : name.test(candidate.name),
+  );
+  if (!control) throw new Error(`No control with name=${name} on routeName=${routeName}`);
+  return control.element;
+};
+
 /** Opens every route and the main sheets through their controls. Returns the content after each press. */
 export const walkApp = async (profile: Partial<Profile>): Promise<VisibleContent[]> => {
   const contents: VisibleContent[] = [];
   const pressAndRead = async (names: ControlName[]) => {
     contents.push(readVisibleContent());
     for (const name of names) {
-      await press(name);
+      fireEvent.press(getControlElement(contents.at(-1), name));
+      await flushUpdates();
       contents.push(readVisibleContent());
     }
   };
