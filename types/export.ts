@@ -25,6 +25,8 @@ export type ExportOptions = DateRange & {
   includeSex: boolean;
   excludedSections: ExportSection[];
   excludedSourceIds: string[];
+  /** Sources taken around sex that the user chose to name although `includeSex` is false. */
+  disclosedSourceIds: string[];
   /** The visit whose questions come first. Null selects the next one. */
   appointmentId: string | null;
 };

@@ -18,6 +18,7 @@ export const createDefaultExportOptions = (
   includeSex: false,
   excludedSections: [],
   excludedSourceIds: [],
+  disclosedSourceIds: [],
   appointmentId,
 });
 

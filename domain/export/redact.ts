@@ -9,8 +9,14 @@ import type { LocalDate } from '../../types/time';
 export const isSectionIncluded = (options: ExportOptions, section: ExportSection): boolean =>
   !options.excludedSections.includes(section);
 
+/** 2-1-1 PrEP and Doxy-PEP are taken around sex, so their names and dates reveal it. */
+export const isTakenAroundSex = ({ type, purpose, phases }: Source): boolean =>
+  (type === 'prep' || type === 'doxypep' || purpose === 'prevention') &&
+  phases.some(({ schedule }) => schedule.kind === 'onDemand');
+
 export const isSourceIncluded = (options: ExportOptions, source: Source): boolean =>
-  isSectionIncluded(options, 'routine') && !options.excludedSourceIds.includes(source.id);
+  isSectionIncluded(options, 'routine') && !options.excludedSourceIds.includes(source.id) &&
+ (options.includeSex || !isTakenAroundSex(source) || options.disclosedSourceIds.includes(source.id));
 
 /** Copies only the fields that `options` allow, so a field that the journal gains later is left out. */
 export const redactEntry = (entry: JournalEntry, options: ExportOptions): JournalEntry => {
@@ -33,11 +39,6 @@ export const redactAppointment = (appointment: Appointment, options: ExportOptio
   questions: isSectionIncluded(options, 'questions') ? appointment.questions : [],
   discussed: options.includeNotes ? appointment.discussed : '',
 });
-
-/** 2-1-1 PrEP and Doxy-PEP are taken around sex, so their dates reveal it. */
-const isTakenAroundSex = ({ type, purpose, phases }: Source): boolean =>
-  (type === 'prep' || type === 'doxypep' || purpose === 'prevention') &&
-  phases.some(({ schedule }) => schedule.kind === 'onDemand');
 
 /** Placebo tablets are no medication, and a dose that is still due today is not yet unrecorded. */
 const isReportable = ({ action, status, date, isProjected }: Occurrence, today: LocalDate): boolean =>

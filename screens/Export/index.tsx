@@ -7,6 +7,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { createDefaultExportOptions, isRangeOrdered } from '../../domain/export/options';
+import { isSectionIncluded } from '../../domain/export/redact';
 import { useToday } from '../../hooks/useClock';
 import { useBleedingTerm } from '../../hooks/useProfile';
 import { useRetainedState } from '../../hooks/useRetainedState';
@@ -14,9 +15,10 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadExportSetup } from '../../services/export/loadExportSetup';
 import { EXPORT_SECTIONS, type ExportOptions } from '../../types/export';
-import { getSourceName } from '../../utils/sourceName';
+import { setMembership } from '../../utils/setMembership';
 import { InclusionCard } from './components/InclusionCard';
 import { PeriodCard } from './components/PeriodCard';
+import { SourcesCard } from './components/SourcesCard';
 
 export const ExportScreen = ({ navigation, route }: ScreenProps<'Export'>) => {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ export const ExportScreen = ({ navigation, route }: ScreenProps<'Export'>) => {
 
   const openPreview = () => {
     navigation.navigate('ExportPreview', options);
-    update({ includeNotes: false, includeSex: false });
+    update({ includeNotes: false, includeSex: false, disclosedSourceIds: [] });
   };
 
   return (
@@ -70,17 +72,11 @@ export const ExportScreen = ({ navigation, route }: ScreenProps<'Export'>) => {
                 value,
                 label: t(`report.sections.${value}`, { term }),
               }))}
-              excludedValues={options.excludedSections}
-              onChange={(excludedSections) => update({ excludedSections })}
+              isIncluded={(section) => isSectionIncluded(options, section)}
+              onChange={(section, isIncluded) => update({ excludedSections: setMembership(options.excludedSections, section, !isIncluded) })}
             />
             {sources.length > 0 && !options.excludedSections.includes('routine') && (
-              <InclusionCard
-                title={t('care.export.sources')}
-                hint={t('care.export.sourcesHint')}
-                choices={sources.map((source) => ({ value: source.id, label: getSourceName(source, t) }))}
-                excludedValues={options.excludedSourceIds}
-                onChange={(excludedSourceIds) => update({ excludedSourceIds })}
-              />
+              <SourcesCard sources={sources} options={options} onChange={update} />
             )}
           </>
         )}

@@ -42,7 +42,7 @@ export const JournalScreen = () => {
   // A tag that has been renamed or deleted no longer filters.
   const filter = { ...chosenFilter, tag: tags.find(({ name }) => name === chosenFilter.tag)?.name ?? null };
   const appliedFilter = { ...filter, query: useDebouncedValue(filter.query, SEARCH_DELAY_MS) };
-  const { query, days, loadNextPage } = useJournalDays(appliedFilter);
+  const { query, days, moveWindow } = useJournalDays(appliedFilter);
 
   const isFiltered = isFilterActive(appliedFilter);
   const openEditor = () => navigation.navigate('JournalEditor');
@@ -111,7 +111,7 @@ export const JournalScreen = () => {
         keyExtractor={(day) => day.date}
         renderItem={({ item }) => <JournalDaySection day={item} onOpenSheet={setDaySheet} />}
         ListEmptyComponent={<QueryView query={query}>{() => !query.isStale && emptyState}</QueryView>}
-        onEndReached={loadNextPage}
+        onViewableItemsChanged={moveWindow}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
         windowSize={9}

@@ -1,40 +1,46 @@
-import { useState } from 'react';
-import { useServiceAction } from '../../hooks/useServiceAction';
+import { useCallback, useState } from 'react';
+import type { ViewToken } from 'react-native';
+import { MAX_DATE } from '../../constants/cycle';
+import { mergeJournalPage } from '../../domain/journal/mergeJournalPage';
 import { useServiceQuery, type Query } from '../../hooks/useServiceQuery';
-import { JOURNAL_PAGE_DAY_COUNT, loadJournalPage } from '../../services/journal/loadJournalPage';
+import { loadJournalPage } from '../../services/journal/loadJournalPage';
 import type { JournalDay, JournalFilter, JournalPage } from '../../types/journal';
 
-const NO_DAYS: JournalDay[] = [];
+/** The window moves in steps, and starts one to two steps above the first visible day. */
+const STEP_DAY_COUNT = 10;
+const WINDOW_DAY_COUNT = 4 * STEP_DAY_COUNT;
 
-type JournalDays = { query: Query<JournalPage>; days: JournalDay[]; loadNextPage: () => void };
+type JournalDays = {
+  query: Query<JournalPage>;
+  days: JournalDay[];
+  /** The list's `onViewableItemsChanged`. */
+  moveWindow: (event: { viewableItems: ViewToken[] }) => void;
+};
 
-/** The pages after the first. They hold only while `firstPage` is the query's current result. */
-type Extension = JournalPage & { firstPage: JournalPage };
+type LoadedDays = { filterKey: string; days: JournalDay[]; mergedPage?: JournalPage };
 
-/** Appends one page at a time. A reload reads as many days as are shown, so the scroll position stays. */
+/**
+ * Queries only a window around the visible days, so a reload costs the same at any scroll position.
+ * Days outside the window stay in the list and are read again before they become visible.
+ */
 export const useJournalDays = (filter: JournalFilter): JournalDays => {
-  const { runAction } = useServiceAction();
-  const [extension, setExtension] = useState<Extension | null>(null);
-  const [shown, setShown] = useState({ filterKey: '', dayCount: 0 });
   const filterKey = JSON.stringify(filter);
-  const dayCount = shown.filterKey === filterKey ? shown.dayCount : JOURNAL_PAGE_DAY_COUNT;
-  const query = useServiceQuery(
-    (services, current) => loadJournalPage(services, current, { dayCount }),
-    filter,
-  );
-  const firstPage = query.data;
-  const page = extension && extension.firstPage === firstPage ? extension : firstPage;
+  const [loaded, setLoaded] = useState<LoadedDays>({ filterKey, days: [] });
+  const [windowStartIndex, setWindowStartIndex] = useState(0);
+  const matchingDays = loaded.filterKey === filterKey ? loaded.days : [];
+  const beforeDate = matchingDays[windowStartIndex - 1]?.date ?? MAX_DATE;
+  const query = useServiceQuery(loadJournalPage, filter, { beforeDate, dayCount: WINDOW_DAY_COUNT });
 
-  const loadNextPage = () => {
-    const beforeDate = page?.nextCursor;
-    if (!firstPage || !page || !beforeDate || query.isStale) return;
-    runAction(async (services) => {
-      const nextPage = await loadJournalPage(services, filter, { beforeDate });
-      const days = [...page.days, ...nextPage.days];
-      setExtension({ firstPage, days, nextCursor: nextPage.nextCursor });
-      setShown({ filterKey, dayCount: days.length });
-    });
-  };
+  const page = query.data;
+  if (page && !query.isStale && page !== loaded.mergedPage) {
+    setLoaded({ filterKey, days: mergeJournalPage(matchingDays, page, beforeDate), mergedPage: page });
+  }
 
-  return { query, days: page?.days ?? NO_DAYS, loadNextPage };
+  const moveWindow = useCallback<JournalDays['moveWindow']>(({ viewableItems }) => {
+    const firstIndex = viewableItems[0]?.index;
+    if (typeof firstIndex !== 'number') return;
+    setWindowStartIndex(Math.max(0, Math.floor(firstIndex / STEP_DAY_COUNT) - 1) * STEP_DAY_COUNT);
+  }, []);
+
+  return { query, days: loaded.days, moveWindow };
 };

@@ -1,6 +1,11 @@
+import { REVIEW_TOLERANCE_DAYS } from '../../constants/cycle';
 import { deleteCycleDays, insertCycleDays, listCycleDays, readCycleDay } from '../../database/cycleDays';
-import type { BleedingLevel, CompletedCycle, CycleDay } from '../../types/cycle';
+import { deleteCycleStartOverride, listCycleStartOverrides, writeCycleStartOverride } from '../../database/cycleStartOverrides';
+import { listObsoleteOverrides } from '../../domain/cycle/listObsoleteOverrides';
+import type { BleedingLevel, CompletedCycle, CycleDay, CycleStartOverride } from '../../types/cycle';
+import type { SqlExecutor } from '../../types/sql';
 import type { DateRange, LocalDate } from '../../types/time';
+import { addLocalDays } from '../../utils/localDate';
 import type { Services } from '../createServices';
 import { getLocalToday } from '../getLocalNow';
 import { assertLoggableDate } from '../journal/errors';
@@ -12,6 +17,7 @@ export type BleedingEdit = { date: LocalDate; bleeding: BleedingLevel | null; is
 export type BleedingChange = {
   dates: LocalDate[];
   previousDays: CycleDay[];
+  deletedOverrides: CycleStartOverride[];
   /** The cycle to ask about, when this change raised the question. */
   newGap: CompletedCycle | null;
 };
@@ -21,6 +27,25 @@ export const loadCycleDay = (services: Services, date: LocalDate): Promise<Cycle
 
 export const loadCycleDays = (services: Services, range: DateRange): Promise<CycleDay[]> =>
   services.database.read((sql) => listCycleDays(sql, range));
+
+/** Replaces `dates` with `days`. Deletes and returns the corrected starts that lose their bleeding. */
+const replaceCycleDays = async (sql: SqlExecutor, dates: LocalDate[], days: CycleDay[]): Promise<CycleStartOverride[]> => {
+  const sortedDates = [...dates].sort();
+  const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)];
+  if (firstDate === undefined || lastDate === undefined) return [];
+  const getRange = (marginDays: number) => ({
+    startDate: addLocalDays(firstDate, -marginDays),
+    endDate: addLocalDays(lastDate, marginDays),
+  });
+  const overrides = await listCycleStartOverrides(sql, getRange(REVIEW_TOLERANCE_DAYS));
+  const dayRange = getRange(2 * REVIEW_TOLERANCE_DAYS);
+  const daysBeforeEdit = await listCycleDays(sql, dayRange);
+  await deleteCycleDays(sql, dates);
+  await insertCycleDays(sql, days);
+  const obsoleteOverrides = listObsoleteOverrides(overrides, daysBeforeEdit, await listCycleDays(sql, dayRange));
+  for (const { date } of obsoleteOverrides) await deleteCycleStartOverride(sql, date);
+  return obsoleteOverrides;
+};
 
 /** Applies all edits in one transaction. `undoBleedingChange` reverses the result. */
 export const saveBleeding = (services: Services, edits: BleedingEdit[]): Promise<BleedingChange> =>
@@ -43,14 +68,14 @@ export const saveBleeding = (services: Services, edits: BleedingEdit[]): Promise
       });
     }
     const dates = edits.map((edit) => edit.date);
-    await deleteCycleDays(sql, dates);
-    await insertCycleDays(sql, days);
+    const deletedOverrides = await replaceCycleDays(sql, dates, days);
     const gap = (await readCycleOverview(sql, today)).suspectedGap;
-    return { dates, previousDays, newGap: gap?.startDate === previousGap?.startDate ? null : gap };
+    return { dates, previousDays, deletedOverrides, newGap: gap?.startDate === previousGap?.startDate ? null : gap };
   });
 
 export const undoBleedingChange = (services: Services, change: BleedingChange): Promise<void> =>
   services.database.write(async (sql) => {
     await deleteCycleDays(sql, change.dates);
     await insertCycleDays(sql, change.previousDays);
+    for (const override of change.deletedOverrides) await writeCycleStartOverride(sql, override);
   });

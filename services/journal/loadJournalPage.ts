@@ -9,7 +9,7 @@ import { groupByDate } from '../../utils/groupByDate';
 import type { Services } from '../createServices';
 import { listBodySignOptions, listTagOptions } from './labels';
 
-export const JOURNAL_PAGE_DAY_COUNT = 20;
+const JOURNAL_PAGE_DAY_COUNT = 20;
 
 type PageOptions = { beforeDate?: LocalDate; dayCount?: number };
 

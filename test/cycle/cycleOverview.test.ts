@@ -215,6 +215,37 @@ describe('corrections', () => {
     expect(cycles[1]).toMatchObject({ startDate: '2026-12-13', reviewStatus: 'excluded' });
   });
 
+  test('a moved start is deleted with its bleeding', async () => {
+    await moveCycleStart(services, '2027-01-01', '2026-12-30');
+    await logBleeding(services, '2027-01-01', 4, null);
+    expect(await loadLengths()).toEqual([null, 28]);
+  });
+
+  test('a moved start stays while part of its bleeding does', async () => {
+    await moveCycleStart(services, '2027-01-01', '2027-01-02');
+    await logBleeding(services, '2027-01-01', 2, null);
+    expect(await loadLengths()).toEqual([null, 29, 28]);
+  });
+
+  test('Undo of the deleted bleeding restores the moved start', async () => {
+    await moveCycleStart(services, '2027-01-01', '2027-01-02');
+    await undoBleedingChange(services, await logBleeding(services, '2027-01-01', 4, null));
+    expect(await loadLengths()).toEqual([null, 29, 28]);
+  });
+
+  test('a start that was added without bleeding survives an edit beside it', async () => {
+    await forceCycleStart(services, '2026-12-18');
+    await logBleeding(services, '2026-12-19', 1, 'spotting');
+    expect(await loadLengths()).toEqual([null, 14, 14, 28]);
+  });
+
+  test('bleeding that is deleted and logged again starts a cycle despite an earlier removed start', async () => {
+    await removeCycleStart(services, '2027-01-01');
+    await logBleeding(services, '2027-01-01', 4, null);
+    await logBleeding(services, '2027-01-01', 4);
+    expect(await loadLengths()).toEqual([null, 28, 28]);
+  });
+
   test('a removed start keeps its bleeding', async () => {
     await removeCycleStart(services, '2026-12-04');
     expect(await loadLengths()).toEqual([null, 56]);

@@ -193,6 +193,8 @@ export const care = {
     sectionsHint: 'Sections with nothing in them are left out.',
     sources: 'From your routine',
     sourcesHint: 'What you leave out is named nowhere, unless your own text names it.',
+    privateSourcesHint:
+      '2-1-1 PrEP and Doxy-PEP say something about sex, so they start left out. Choose one to list it without its dates.',
     preview: 'Preview',
     previewLabel: 'Preview of the PDF',
     preparing: 'Preparing your summary',

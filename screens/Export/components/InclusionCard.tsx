@@ -7,28 +7,20 @@ type Props<Value> = {
   title: string;
   hint: string;
   choices: Choice<Value>[];
-  excludedValues: Value[];
-  onChange: (excludedValues: Value[]) => void;
+  isIncluded: (value: Value) => boolean;
+  onChange: (value: Value, isIncluded: boolean) => void;
 };
 
-/** Checkboxes that are all on until the user leaves one out. */
 export const InclusionCard = <Value extends string>({
   title,
   hint,
   choices,
-  excludedValues,
+  isIncluded,
   onChange,
 }: Props<Value>) => (
   <Card title={title}>
     <ChipGroup>
-      {choices.map(({ value, label }) => {
-        const isIncluded = !excludedValues.includes(value);
-        const toggle = () =>
-          onChange(
-            isIncluded ? [...excludedValues, value] : excludedValues.filter((other) => other !== value),
-          );
-        return <Chip key={value} role="checkbox" label={label} isSelected={isIncluded} onPress={toggle} />;
-      })}
+      {choices.map(({ value, label }) => (<Chip key={value} role="checkbox" label={label} isSelected={isIncluded(value)} onPress={() => onChange(value, !isIncluded(value))} />))}
     </ChipGroup>
     <Text variant="secondary">{hint}</Text>
   </Card>
