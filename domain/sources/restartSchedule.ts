@@ -85,7 +85,17 @@ const shiftAnchor = (schedule: Schedule, dayCount: number): Schedule =>
     ? setAnchorDate(schedule, addLocalDays(schedule.anchorDate, dayCount))
     : schedule;
 
-/** Moves the cycle by the delay of `event`, so that its step falls on the date on which it was done. */
+/**
+ * The days by which "Start again" moves the cycle, so that the step of `event` falls on the date it was done.
+ * Before a break, a late change becomes day 1 instead: the days without a patch must not count as weeks worn.
+ */
+const getRestartShiftDays = (schedule: Schedule, { stepId, dueDate, date }: DoseEvent): number => {
+  const delayDays = countDaysBetween(dueDate, date);
+  if (schedule.kind !== 'cyclic' || schedule.breakStartDay === undefined || delayDays <= 0) return delayDays;
+  const step = schedule.steps.find(({ id }) => id === stepId);
+  return delayDays + (step ? step.firstDayNumber - 1 : 0);
+};
+
 export const restartFromChange = (
   source: Source,
   event: DoseEvent,
@@ -95,7 +105,7 @@ export const restartFromChange = (
   const restart = {
     startsAt: getDayStart(event.date),
     updateSchedule: (schedule: Schedule) =>
-      shiftAnchor(schedule, countDaysBetween(event.dueDate, event.date)),
+      shiftAnchor(schedule, getRestartShiftDays(schedule, event)),
     occurrenceId: event.id,
   };
   return planRestartAfterPause(
@@ -133,7 +143,7 @@ const revertRestart = (phases: Phase[], event: DoseEvent): Phase[] => {
     if (laterRestart && phase.startsAt >= laterRestart.startsAt) return phase;
     const schedule = shiftAnchor(
       setDueDate(phase.schedule, event.dueDate),
-      countDaysBetween(event.date, event.dueDate),
+      -getRestartShiftDays(phase.schedule, event),
     );
     return { ...phase, schedule, occurrenceId: null };
   });

@@ -89,6 +89,35 @@ describe('ring and patch', () => {
     });
   });
 
+  const restartAfterLateSecondPatch = async () => {
+    const setup = await setUpSource(NOW, createPatch(START));
+    await setup.completeAt('2027-01-04T20:00');
+    const { phases } = (await setup.getSummary()).source;
+    const id = await setup.completeAt('2027-01-15T12:00');
+    await answerAnchorQuestion(setup.services, id, 'restart');
+    return { ...setup, id, phases };
+  };
+
+  test('starting again after a late second patch gives three full weeks before the break', async () => {
+    const { listBetween } = await restartAfterLateSecondPatch();
+
+    expect(await listBetween('2027-01-15', '2027-02-12')).toMatchObject([
+      { date: '2027-01-15', status: 'done' },
+      { date: '2027-01-22', action: 'replace' },
+      { date: '2027-01-29', action: 'replace' },
+      { date: '2027-02-05', action: 'remove' },
+      { date: '2027-02-12', action: 'apply' },
+    ]);
+  });
+
+  test('Undo of a late second patch restores the earlier cycle', async () => {
+    const { services, id, phases, getSummary } = await restartAfterLateSecondPatch();
+
+    await undoDose(services, id);
+
+    expect((await getSummary()).source.phases).toEqual(phases);
+  });
+
   test('Undo restores a re-anchored schedule', async () => {
     const { services, completeAt, getSummary } = await setUpSource(NOW, createPatch(START));
     const { phases } = (await getSummary()).source;
