@@ -58,6 +58,13 @@ describe('Up next', () => {
     expect(screen.getByText(LATE_HINT)).toBeOnTheScreen();
   });
 
+  test('the first dose of a method added after its time is not called late', async () => {
+    await renderToday([samples.createPill('2027-01-12', { time: '06:00' })]);
+
+    expect(getControl('Done, Pill')).toBeOnTheScreen();
+    expect(screen.queryByText(LATE_HINT)).toBeNull();
+  });
+
   test('an expired dose opens its day in the calendar', async () => {
     const services = await renderPill();
     await setAppTime(services, '2027-01-13T09:00');
