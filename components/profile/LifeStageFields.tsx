@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LIFE_STAGES } from '../../types/profile';
+import { LIFE_STAGES, type LifeStage } from '../../types/profile';
 import { Card } from '../Card';
 import { OptionCard } from '../OptionCard';
 import { SwitchRow } from '../SwitchRow';
@@ -7,6 +7,12 @@ import type { ProfileFieldsProps } from './WordFields';
 
 export const LifeStageFields = ({ profile, onChange }: ProfileFieldsProps) => {
   const { t } = useTranslation();
+
+  // The switch follows a new choice, and can then be set either way.
+  const selectLifeStage = (lifeStage: LifeStage) => {
+    if (lifeStage !== profile.lifeStage) onChange({ lifeStage, cycleFeatures: lifeStage !== 'none' });
+  };
+
   return (
     <>
       {LIFE_STAGES.map((lifeStage) => (
@@ -15,7 +21,7 @@ export const LifeStageFields = ({ profile, onChange }: ProfileFieldsProps) => {
           title={t(`profile.lifeStages.${lifeStage}.title`)}
           subtitle={t(`profile.lifeStages.${lifeStage}.hint`)}
           isSelected={profile.lifeStage === lifeStage}
-          onPress={() => onChange({ lifeStage })}
+          onPress={() => selectLifeStage(lifeStage)}
         />
       ))}
       <Card>

@@ -15,7 +15,7 @@ describe('onboarding', () => {
 
     await press('Get started', 'they/them', 'Your own word');
     await typeText('Your own word', ' Shark week ');
-    await press('Next', 'None of these', 'Cycle features', 'Next', 'Skip', 'Not now');
+    await press('Next', 'None of these', 'Next', 'Skip', 'Not now');
 
     expect(await loadProfile(services)).toMatchObject({
       pronouns: 'they/them',
