@@ -5,7 +5,7 @@ import { MILLISECONDS_PER_HOUR } from '../../../utils/timeZone';
 
 export const BILLING_STATES = ['free', 'active', 'cancelled', 'lapsed', 'pending', 'failing'] as const;
 
-/** `cancelled` is paid for but will not renew. `failing` is an unreachable store. */
+/** `active` renews when its period ends. `cancelled` is paid for but will not renew. `failing` is an unreachable store. */
 export type BillingState = (typeof BILLING_STATES)[number];
 
 /** What happens in the store's purchase sheet. */
@@ -34,6 +34,7 @@ export const createFakeBilling = (clock: Clock, onStateChange?: (state: BillingS
 
   const getStatus = async (): Promise<StorePurchase[]> => {
     assertReachable();
+    while (state === 'active' && expiresAt <= clock.getNow()) expiresAt += PERIOD_MILLISECONDS;
     const purchase = { expiresAt, gracePeriodEndsAt: null, willRenew: state === 'active' };
     if (state === 'pending') return [{ ...purchase, state: 'pending' }];
     return state === 'active' || state === 'cancelled' ? [{ ...purchase, state: 'purchased' }] : [];
