@@ -74,12 +74,11 @@ export const describeDueTime = (
   today: LocalDate,
   context: DoseTextContext,
 ): string => {
-  const time = formatInstantTime(occurrence.dueAt, context);
   const count = countDaysBetween(occurrence.dueDate, today);
-  if (count <= 0) return time;
+  if (count <= 0) return formatInstantTime(occurrence.dueAt, context);
   return occurrence.cadence === 'change'
     ? context.t('doses.wasDue', { count })
-    : `${formatRelativeDate(occurrence.dueDate, today, context)}, ${time}`;
+    : formatInstant(occurrence.dueAt, context);
 };
 
 /** The second line of a dose card. `today` is in the reminder zone; `position` is such as "17 of 21". */

@@ -1,12 +1,13 @@
 import { EXTRA_STEP_PREFIX, GRACE_HOURS, STEP_IDS } from '../../constants/schedule';
 import type { CurrentOccurrence, Occurrence, SourceHistory } from '../../types/dose';
 import type { Period, Phase, ScheduleContext } from '../../types/schedule';
-import type { Instant, LocalDate } from '../../types/time';
+import type { Instant, LocalDate, TimeZone } from '../../types/time';
 import { addLocalDays, getEarlierDate, joinDateTime } from '../../utils/localDate';
 import { MILLISECONDS_PER_HOUR, toInstant } from '../../utils/timeZone';
 import { getDayStartInstant } from '../schedule/context';
 import { findNextOccurrences, findPreviousOccurrence } from '../schedule/findOccurrences';
 import { listTimeline } from '../schedule/listOccurrences';
+import { getOfferedAt, wasDueOnDeviceToday } from './deviceDay';
 
 /** Yesterday, or the earlier due date of the last change, which can still be overdue. */
 export const getCurrentStartDate = (history: SourceHistory, context: ScheduleContext): LocalDate => {
@@ -88,9 +89,10 @@ export const isCurrent = (occurrence: CurrentOccurrence, context: ScheduleContex
   !occurrence.isProjected && occurrence.dueDate <= context.today && !isExpired(occurrence, context.now);
 
 /** A dose recorded today keeps its card, so that a second tap cannot reach another one. */
-export const isTodaysItem = (occurrence: CurrentOccurrence, context: ScheduleContext): boolean => {
+export const isTodaysItem = (occurrence: CurrentOccurrence, context: ScheduleContext, deviceTimeZone: TimeZone): boolean => {
   const { event } = occurrence;
-  if (!event) return isCurrent(occurrence, context);
+  if (!event) return isCurrent(occurrence, context) && getOfferedAt(occurrence, deviceTimeZone) <= context.now;
+  if (wasDueOnDeviceToday(occurrence, context, deviceTimeZone)) return true;
   const isRecordedToday = event.updatedAt >= getDayStartInstant(context.today, context);
   return event.date === context.today || (isRecordedToday && isCurrent(occurrence, context));
 };

@@ -9,6 +9,7 @@ import { joinParts } from '../../utils/describeSchedule';
 import { addLocalDays, getEarlierDate, listDates } from '../../utils/localDate';
 import { getSourceName } from '../../utils/sourceName';
 import { isExpired } from '../doses/currentOccurrences';
+import { getOfferedAt } from '../doses/deviceDay';
 import { listRings, type RingInput } from '../ring/listRings';
 import { getDayStartInstant } from '../schedule/context';
 import { createSnapshotRing, selectRing } from './createSnapshotRing';
@@ -89,7 +90,7 @@ const describeFinishedDay = (
   };
 };
 
-/** One snapshot from the start of `date`, and another whenever an item expires during it. */
+/** One snapshot from the start of `date`, and another whenever an item is first offered or expires during it. */
 const listDaySnapshots = (
   input: SnapshotInput,
   date: LocalDate,
@@ -105,8 +106,9 @@ const listDaySnapshots = (
       (occurrence) => !occurrence.isProjected && !isExpired(occurrence, Math.max(dayStart, schedule.now)),
     )
     .map((occurrence) => ({
+      offeredAt: getOfferedAt(occurrence, context.deviceTimeZone),
       expiresAt: occurrence.expiresAt ?? Infinity,
-      item: createItem(occurrence, date, context),
+      item: createItem(occurrence, date, { ...context, now: Math.max(dayStart, schedule.now) }),
     }));
 
   const ring = selectRing(listRings(ringInput, dayOffset), dayOffset === 0, context);
@@ -115,12 +117,18 @@ const listDaySnapshots = (
     ...describeFinishedDay(input, date, ring, context),
     acceptsInput: true,
   };
-  const expiryInstants = dueItems.map(({ expiresAt }) => expiresAt).filter((expiresAt) => expiresAt < dayEnd);
-  return [...new Set([dayStart, ...expiryInstants])]
+  const waitingContent = { ...content, title: context.t('widgets.surface.nothingMoreDue'), showsCheckmark: false };
+  const changeInstants = dueItems
+    .flatMap(({ offeredAt, expiresAt }) => [offeredAt, expiresAt])
+    .filter((instant) => instant > dayStart && instant < dayEnd);
+  return [...new Set([dayStart, ...changeInstants])]
     .sort((first, second) => first - second)
     .map((startsAt) => {
-      const items = dueItems.filter(({ expiresAt }) => expiresAt > startsAt).map(({ item }) => item);
-      return { startsAt, items: addFollowingCounts(items, context), ...content };
+      const items = dueItems
+        .filter(({ offeredAt, expiresAt }) => offeredAt <= startsAt && startsAt < expiresAt)
+        .map(({ item }) => item);
+      const isWaiting = dueItems.some(({ offeredAt }) => offeredAt > startsAt);
+      return { startsAt, items: addFollowingCounts(items, context), ...(isWaiting ? waitingContent : content) };
     });
 };
 

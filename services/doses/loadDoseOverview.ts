@@ -66,7 +66,7 @@ export const readDoseOverview = async (sql: SqlExecutor, clock: Clock): Promise<
     today: context.today,
     timeZone: context.timeZone,
     summaries,
-    upNext: current.filter((occurrence) => isTodaysItem(occurrence, context)),
+    upNext: current.filter((occurrence) => isTodaysItem(occurrence, context, clock.getTimeZone())),
     unrecorded: current.filter((occurrence) => isUnrecorded(occurrence, context)),
     anchorQuestions: current.filter((occurrence) => needsAnchorAnswer(occurrence, context)),
     deviceQuestions: current.filter((occurrence) => needsDeviceAnswer(occurrence, context)),

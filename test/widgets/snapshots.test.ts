@@ -155,8 +155,10 @@ describe('privacy', () => {
 });
 
 describe('timeline', () => {
-  test('the items of any instant are those that Today lists as due then', async () => {
+  test.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in %s, the items of any instant are those that Today lists as due then', async (timeZone) => {
     const services = await setUpWidgets({ sources: ALL_SOURCES });
+    services.clock.setTimeZone(timeZone);
+    await synchronize(services);
     const timeline = services.widgetHost.getTimeline();
     const instants = fc.integer({
       min: services.clock.getNow(),

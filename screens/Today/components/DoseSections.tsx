@@ -44,7 +44,7 @@ export const DoseSections = ({ doses, context }: Props) => {
       {doses.deviceQuestions.map((occurrence) => (
         <DeviceQuestionCard key={occurrence.id} occurrence={occurrence} />
       ))}
-      <UnrecordedCards occurrences={doses.unrecorded} today={today} />
+      <UnrecordedCards occurrences={doses.unrecorded} context={context} />
       {summaries
         .filter(({ status, isSupplyLow }) => status === 'active' && isSupplyLow)
         .map((summary) => (
