@@ -20,7 +20,7 @@ import { RecordActions } from './components/RecordActions';
 import { SettingsSection } from './components/SettingsSection';
 import { SourceHero } from './components/SourceHero';
 
-const DetailContent = ({ summary, context }: SourceDetail) => {
+const DetailContent = ({ summary, context, opensStopSheet }: SourceDetail & { opensStopSheet: boolean }) => {
   const { source, status, phase, nextChange } = summary;
   const { today } = context;
   const isRunningOnDemand = status === 'active' && phase.schedule.kind === 'onDemand';
@@ -37,14 +37,15 @@ const DetailContent = ({ summary, context }: SourceDetail) => {
       <PhaseTimeline source={source} context={context} />
       <SettingsSection summary={summary} />
       <HistorySection sourceId={source.id} />
-      <EndActions summary={summary} today={today} />
+      <EndActions summary={summary} today={today} opensStopSheet={opensStopSheet} />
     </>
   );
 };
 
 export const SourceDetailScreen = ({ route }: ScreenProps<'SourceDetail'>) => {
   const { t } = useTranslation();
-  const query = useServiceQuery(loadSourceDetail, route.params.sourceId);
+  const { sourceId, opensStopSheet = false } = route.params;
+  const query = useServiceQuery(loadSourceDetail, sourceId);
   const { data } = query;
   return (
     <Screen
@@ -52,7 +53,7 @@ export const SourceDetailScreen = ({ route }: ScreenProps<'SourceDetail'>) => {
       hero={data && <SourceHero summary={data.summary} today={data.context.today} />}
     >
       <QueryView query={query}>
-        {(detail) => (detail ? <DetailContent {...detail} /> : <MissingSource />)}
+        {(detail) => (detail ? <DetailContent {...detail} opensStopSheet={opensStopSheet} /> : <MissingSource />)}
       </QueryView>
     </Screen>
   );

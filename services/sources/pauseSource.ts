@@ -49,8 +49,8 @@ export const startFlexibleBreak = (
 export const stopSource = (
   services: Services,
   sourceId: string,
-  { removalDate }: Pick<PauseOptions, 'removalDate'> = {},
-): Promise<void> => interruptSource(services, sourceId, 'stop', { removalDate });
+  options: Pick<PauseOptions, 'startDate' | 'removalDate'> = {},
+): Promise<void> => interruptSource(services, sourceId, 'stop', options);
 
 /** Ends a pause, a flexible break or a stop, today or on `options.restartDate`. */
 export const resumeSource = (

@@ -257,6 +257,33 @@ describe('interruptions', () => {
     ]);
   });
 
+  const addPatchBesidePill = async () => {
+    const services = await renderPill('continuous', '2027-01-12');
+    await press('Back');
+    await openPreset('Birth control', 'Patch');
+    await press('With a break', 'Next', 'Next', 'Save');
+    return services;
+  };
+
+  test('adding another contraceptive offers to stop the earlier one on a chosen day', async () => {
+    const services = await addPatchBesidePill();
+
+    await press('Choose when it ends');
+    await pickDateTime('Stop from', '2027-01-14');
+    await press('Stop reminders');
+
+    expect(await listDueDates(services, '2027-01-13', '2027-01-20')).toEqual(['2027-01-13 dose', '2027-01-19 replace']);
+    expect(screen.getByText('A stop is planned')).toBeOnTheScreen();
+  });
+
+  test('keeping both contraceptives stops neither', async () => {
+    const services = await addPatchBesidePill();
+
+    await press('Keep both for now');
+
+    expect(await listDueDates(services, '2027-01-19', '2027-01-19')).toHaveLength(2);
+  });
+
   test('deleting asks first and then removes the source with its reminders', async () => {
     const services = await renderPill('extended', '2027-01-12');
 

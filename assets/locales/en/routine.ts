@@ -136,7 +136,8 @@ export const routine = {
     },
     stop: {
       title: 'Stop',
-      message: 'Reminders end now. Your history stays, and you can resume later.',
+      message: 'Nothing is due from this day on. Your history stays, and you can resume later.',
+      startDate: 'Stop from',
       confirm: 'Stop reminders',
     },
     restartDate: 'Start again on',
@@ -144,7 +145,7 @@ export const routine = {
     ringRemoval: 'Ring out on',
     patchRemoval: 'Patch off on',
     removalHint: 'A date still to come gets a reminder.',
-    planned: { pause: 'A pause is planned', break: 'A break is planned' },
+    planned: { pause: 'A pause is planned', break: 'A break is planned', stop: 'A stop is planned' },
     cancelPlan: 'Cancel the plan',
     restartsOn: 'You start again on {{date}}.',
     changeRestart: 'Change the date',
@@ -153,6 +154,12 @@ export const routine = {
       restartBeforeStart: 'That is too early. Choose a later date.',
       removalAfterRestart: 'Choose a date before you start again.',
     },
+  },
+  methodSwitch: {
+    title: 'Are you switching from {{name}}?',
+    message: 'Its reminders carry on until you end them. Your leaflet or clinician can tell you when to stop.',
+    confirm: 'Choose when it ends',
+    keepBoth: 'Keep both for now',
   },
   resume: {
     title: 'Resume',

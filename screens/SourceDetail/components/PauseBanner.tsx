@@ -24,7 +24,7 @@ export const PauseBanner = ({ summary, today }: SummaryProps) => {
     return (
       <Banner
         icon={Pause}
-        title={t(`routine.pause.planned.${pause.kind === 'break' ? 'break' : 'pause'}`)}
+        title={t(`routine.pause.planned.${pause.kind}`)}
         message={describePeriod(pause, today, t, formatter)}
       >
         <Button

@@ -35,7 +35,7 @@ export const PauseSheet = ({
   const removalDate = isWorn(summary) ? (pickedRemovalDate ?? startDate) : undefined;
 
   const savePause = (services: Services) => {
-    if (kind === 'stop') return stopSource(services, id, { removalDate });
+    if (kind === 'stop') return stopSource(services, id, { startDate, removalDate });
     if (kind === 'break' && restartDate)
       return startFlexibleBreak(services, id, { startDate, restartDate, removalDate });
     return pauseSource(services, id, { startDate, restartDate: restartDate ?? undefined, removalDate });
@@ -49,14 +49,13 @@ export const PauseSheet = ({
   return (
     <Sheet title={t(`routine.pause.${kind}.title`)} onClose={onClose}>
       <Text color="secondaryText">{t(`routine.pause.${kind}.message`)}</Text>
-      {kind !== 'stop' && (
-        <>
-          <DateTimeField
+<DateTimeField
             mode="date"
             label={t(`routine.pause.${kind}.startDate`)}
             value={startDate}
             onChange={setStartDate}
           />
+      {kind !== 'stop' && (
           <DateTimeField
             mode="date"
             label={t(kind === 'break' ? 'routine.pause.restartDate' : 'routine.pause.optionalRestartDate')}
@@ -70,7 +69,6 @@ export const PauseSheet = ({
                 : getError('restartBeforeStart')
             }
           />
-        </>
       )}
       {removalDate !== undefined && (
         <DateTimeField

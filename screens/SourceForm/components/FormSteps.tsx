@@ -19,6 +19,7 @@ import { saveSourceForm } from '../../../services/routine/sourceForm';
 import type { FormStep, SourceFormValues } from '../../../types/sourceForm';
 import { getStepQuestion } from '../formText';
 import { FormSetupContext } from '../useFormValues';
+import { useMethodSwitch } from '../useMethodSwitch';
 import { DetailsStep } from './DetailsStep';
 import { FormHeader } from './FormHeader';
 import { PhasesStep } from './PhasesStep';
@@ -46,6 +47,7 @@ export const FormSteps = ({ title, setup: currentSetup, onLeaveFirstStep }: Prop
   const navigation = useNavigation();
   const showToast = useToast();
   const confirmDiscard = useDiscardConfirmation();
+  const offerMethodSwitch = useMethodSwitch();
   const { runAction, isRunning } = useServiceAction();
   // The saved source is read once, so that a reload cannot change what the typed values are compared with.
   const [{ edit, initialValues }] = useState(() => ({
@@ -79,10 +81,11 @@ export const FormSteps = ({ title, setup: currentSetup, onLeaveFirstStep }: Prop
 
   const saveValues = (values: SourceFormValues) =>
     runAction(async (services) => {
-      await saveSourceForm(services, values, setup);
+      const sourceId = await saveSourceForm(services, values, setup);
       releaseGuard();
       navigation.goBack();
       showToast({ message: t('common.saved') });
+      if (edit === null) await offerMethodSwitch(services, sourceId);
     });
 
   const submitStep = form.handleSubmit((values) =>
