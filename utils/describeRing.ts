@@ -12,7 +12,7 @@ import type {
 } from '../types/ring';
 import type { LocalDate } from '../types/time';
 import type { Formatter } from './createFormatter';
-import { addLocalDays, countDaysBetween } from './localDate';
+import { addLocalDays, countDaysBetween, getDatePart } from './localDate';
 import { getSourceName } from './sourceName';
 
 /** The three lines inside the ring. `isPhrase` marks a value that is too long for the large type. */
@@ -41,16 +41,25 @@ const describePack = (ring: PackRing, context: RingTextContext): RingText => {
   const isPill = source.type === 'pill';
   const caption = isPill && !source.name ? t('today.ring.pillPack') : getSourceName(source, t);
   const value = t('today.ring.day', { dayNumber });
-  const formatDay = (number: number) => formatComingDate(getDate(ring, number), ring.date, context);
+  const stop = source.pauses.find(({ kind, endsAt }) => kind === 'stop' && endsAt === null);
+  const stopDate = stop && getDatePart(stop.startsAt);
+
+  /** A planned stop replaces the event that it prevents. */
+  const describeNextEvent = (key: 'breakStarts' | 'newPack' | 'restarts', eventDayNumber: number) => {
+    const eventDate = getDate(ring, eventDayNumber);
+    return stopDate && stopDate <= eventDate
+      ? t('today.ring.stops', { day: formatComingDate(stopDate, ring.date, context) })
+      : t(`today.ring.${key}`, { day: formatComingDate(eventDate, ring.date, context) });
+  };
 
   if (breakStartDay === null) return { caption, value, detail: t('today.ring.ofDays', { count: dayCount }) };
   if (dayNumber < breakStartDay) {
-    return { caption, value, detail: t('today.ring.breakStarts', { day: formatDay(breakStartDay) }) };
+    return { caption, value, detail: describeNextEvent('breakStarts', breakStartDay) };
   }
   return {
     caption,
     value: t('today.ring.breakDay', { dayNumber: dayNumber - breakStartDay + 1 }),
-    detail: t(isPill ? 'today.ring.newPack' : 'today.ring.restarts', { day: formatDay(dayCount + 1) }),
+    detail: describeNextEvent(isPill ? 'newPack' : 'restarts', dayCount + 1),
     isPhrase: true,
   };
 };

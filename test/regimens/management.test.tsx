@@ -276,6 +276,16 @@ describe('interruptions', () => {
     expect(screen.getByText('A stop is planned')).toBeOnTheScreen();
   });
 
+  test('the ring announces a planned stop instead of the next pack', async () => {
+    await renderPill('break', '2026-12-20');
+    await press('Stop');
+    await pickDateTime('Stop from', '2027-01-17');
+
+    await press('Stop reminders', 'Back', 'Today');
+
+    expect(screen.getByLabelText(/Break day 3, Ends Sunday/)).toBeOnTheScreen();
+  });
+
   test('keeping both contraceptives stops neither', async () => {
     const services = await addPatchBesidePill();
 

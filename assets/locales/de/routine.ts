@@ -139,6 +139,7 @@ export const routine: Translation<typeof english> = {
     stop: {
       title: 'Beenden',
       message: 'Ab diesem Tag ist nichts mehr fällig. Dein Verlauf bleibt, und du kannst später fortsetzen.',
+      startDate: 'Beenden ab',
       confirm: 'Erinnerungen beenden',
     },
     restartDate: 'Neustart am',
@@ -146,7 +147,7 @@ export const routine: Translation<typeof english> = {
     ringRemoval: 'Ring entfernen am',
     patchRemoval: 'Pflaster abnehmen am',
     removalHint: 'An ein künftiges Datum wirst du erinnert.',
-    planned: { pause: 'Aussetzen ist geplant', break: 'Eine Pause ist geplant' },
+    planned: { pause: 'Aussetzen ist geplant', break: 'Eine Pause ist geplant', stop: 'Das Ende ist geplant' },
     cancelPlan: 'Plan verwerfen',
     restartsOn: 'Am {{date}} beginnst du wieder.',
     changeRestart: 'Datum ändern',
@@ -155,6 +156,12 @@ export const routine: Translation<typeof english> = {
       restartBeforeStart: 'Das ist zu früh. Wähle ein späteres Datum.',
       removalAfterRestart: 'Wähle ein Datum vor dem Neustart.',
     },
+  },
+  methodSwitch: {
+    title: 'Wechselst du von „{{name}}“?',
+    message: 'Die bisherigen Erinnerungen laufen weiter, bis du sie beendest. Wann du aufhörst, sagt dir die Packungsbeilage oder deine Praxis.',
+    confirm: 'Ende festlegen',
+    keepBoth: 'Vorerst beide behalten',
   },
   resume: {
     title: 'Fortsetzen',

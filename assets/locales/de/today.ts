@@ -26,6 +26,7 @@ export const today: Translation<typeof english> = {
     ofDays_other: 'von {{count}}',
     breakStarts: 'Pause ab {{day}}',
     newPack: 'Neue Packung ab {{day}}',
+    stops: 'Ende: {{day}}',
     restarts: 'Weiter ab {{day}}',
     inFertileWindow: 'In deinen geschätzten fruchtbaren Tagen',
     estimatedLength_one: 'von etwa {{count}} Tag',

@@ -23,6 +23,7 @@ export const today = {
     ofDays_other: 'of {{count}}',
     breakStarts: 'Break starts {{day}}',
     newPack: 'New pack {{day}}',
+    stops: 'Ends {{day}}',
     restarts: 'Starts again {{day}}',
     inFertileWindow: 'In your estimated fertile window',
     estimatedLength_one: 'of about {{count}} day',

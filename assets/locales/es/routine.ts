@@ -136,6 +136,7 @@ export const routine: Translation<typeof english> = {
     stop: {
       title: 'Suspender',
       message: 'Desde ese día no hay nada pendiente. Tu historial se conserva y puedes retomar más adelante.',
+      startDate: 'Suspender desde',
       confirm: 'Detener recordatorios',
     },
     restartDate: 'Retomar el',
@@ -143,7 +144,7 @@ export const routine: Translation<typeof english> = {
     ringRemoval: 'Retirada del anillo',
     patchRemoval: 'Retirada del parche',
     removalHint: 'Si la fecha es futura, tendrás un recordatorio.',
-    planned: { pause: 'Hay una pausa prevista', break: 'Hay un descanso previsto' },
+    planned: { pause: 'Hay una pausa prevista', break: 'Hay un descanso previsto', stop: 'Hay una suspensión prevista' },
     cancelPlan: 'Cancelar el plan',
     restartsOn: 'Retomas el {{date}}.',
     changeRestart: 'Cambiar la fecha',
@@ -152,6 +153,12 @@ export const routine: Translation<typeof english> = {
       restartBeforeStart: 'Es demasiado pronto. Elige una fecha posterior.',
       removalAfterRestart: 'Elige una fecha anterior al día en que retomas.',
     },
+  },
+  methodSwitch: {
+    title: '¿Vas a dejar «{{name}}»?',
+    message: 'Sus recordatorios siguen hasta que los detengas. El prospecto o tu centro de salud pueden decirte cuándo parar.',
+    confirm: 'Elegir cuándo termina',
+    keepBoth: 'Mantener ambos por ahora',
   },
   resume: {
     title: 'Retomar',

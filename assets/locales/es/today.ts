@@ -26,6 +26,7 @@ export const today: Translation<typeof english> = {
     ofDays_other: 'de {{count}}',
     breakStarts: 'Descanso: {{day}}',
     newPack: 'Nuevo envase: {{day}}',
+    stops: 'Fin: {{day}}',
     restarts: 'Se retoma: {{day}}',
     inFertileWindow: 'En tu ventana fértil estimada',
     estimatedLength_one: 'de {{count}} día, aprox.',
