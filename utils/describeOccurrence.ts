@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { DayCount, DoseEvent, Occurrence } from '../types/dose';
 import type { Instant, LocalDate, TimeZone } from '../types/time';
 import type { Formatter } from './createFormatter';
-import { joinParts } from './describeSchedule';
+import { joinParts } from './joinParts';
 import { getRelativeDayName } from './getRelativeDayName';
 import { countDaysBetween, getTimePart } from './localDate';
 import { toLocalDate, toLocalDateTime } from './timeZone';

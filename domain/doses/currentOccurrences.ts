@@ -89,9 +89,14 @@ export const isCurrent = (occurrence: CurrentOccurrence, context: ScheduleContex
   !occurrence.isProjected && occurrence.dueDate <= context.today && !isExpired(occurrence, context.now);
 
 /** A dose recorded today keeps its card, so that a second tap cannot reach another one. */
-export const isTodaysItem = (occurrence: CurrentOccurrence, context: ScheduleContext, deviceTimeZone: TimeZone): boolean => {
+export const isTodaysItem = (
+  occurrence: CurrentOccurrence,
+  context: ScheduleContext,
+  deviceTimeZone: TimeZone,
+): boolean => {
   const { event } = occurrence;
-  if (!event) return isCurrent(occurrence, context) && getOfferedAt(occurrence, deviceTimeZone) <= context.now;
+  if (!event)
+    return isCurrent(occurrence, context) && getOfferedAt(occurrence, deviceTimeZone) <= context.now;
   if (wasDueOnDeviceToday(occurrence, context, deviceTimeZone)) return true;
   const isRecordedToday = event.updatedAt >= getDayStartInstant(context.today, context);
   return event.date === context.today || (isRecordedToday && isCurrent(occurrence, context));

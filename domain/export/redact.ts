@@ -15,8 +15,9 @@ export const isTakenAroundSex = ({ type, purpose, phases }: Source): boolean =>
   phases.some(({ schedule }) => schedule.kind === 'onDemand');
 
 export const isSourceIncluded = (options: ExportOptions, source: Source): boolean =>
-  isSectionIncluded(options, 'routine') && !options.excludedSourceIds.includes(source.id) &&
- (options.includeSex || !isTakenAroundSex(source) || options.disclosedSourceIds.includes(source.id));
+  isSectionIncluded(options, 'routine') &&
+  !options.excludedSourceIds.includes(source.id) &&
+  (options.includeSex || !isTakenAroundSex(source) || options.disclosedSourceIds.includes(source.id));
 
 /** Copies only the fields that `options` allow, so a field that the journal gains later is left out. */
 export const redactEntry = (entry: JournalEntry, options: ExportOptions): JournalEntry => {

@@ -18,12 +18,14 @@ export const omitCoveredOccurrences = (open: Occurrence[], events: DoseEvent[]):
   const changes = events.filter(coversItsDate);
   if (changes.length === 0) return open;
   const unusedKeys = new Set(changes.map(getCoverageKey));
-  const replacementDates = new Set(changes.filter(({ action }) => action === 'replace').map(({ date }) => date));
+  const replacementDates = new Set(
+    changes.filter(({ action }) => action === 'replace').map(({ date }) => date),
+  );
   const uncovered: Occurrence[] = [];
   for (const occurrence of open) {
     const { date, cadence, action } = occurrence;
     const isCovered =
- (action === 'apply' && replacementDates.has(date)) ||
+      (action === 'apply' && replacementDates.has(date)) ||
       (cadence === 'change' && unusedKeys.delete(getCoverageKey(occurrence))) ||
       (cadence !== 'onDemand' && action !== 'remove' && unusedKeys.delete(`${date}.${STEP_IDS.interval}`));
     if (!isCovered) uncovered.push(occurrence);

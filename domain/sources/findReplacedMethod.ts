@@ -8,5 +8,7 @@ const hasRemindersAhead = ({ status, pause, startDate }: SourceSummary): boolean
 export const findReplacedMethod = (summaries: SourceSummary[], addedSourceId: string): Source | null => {
   const methods = summaries.filter(({ source }) => source.purpose === 'contraception');
   if (!methods.some(({ source }) => source.id === addedSourceId)) return null;
-  return methods.find((method) => method.source.id !== addedSourceId && hasRemindersAhead(method))?.source ?? null;
+  return (
+    methods.find((method) => method.source.id !== addedSourceId && hasRemindersAhead(method))?.source ?? null
+  );
 };

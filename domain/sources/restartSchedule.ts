@@ -104,8 +104,7 @@ export const restartFromChange = (
 ): Source => {
   const restart = {
     startsAt: getDayStart(event.date),
-    updateSchedule: (schedule: Schedule) =>
-      shiftAnchor(schedule, getRestartShiftDays(schedule, event)),
+    updateSchedule: (schedule: Schedule) => shiftAnchor(schedule, getRestartShiftDays(schedule, event)),
     occurrenceId: event.id,
   };
   return planRestartAfterPause(

@@ -5,7 +5,7 @@ import type { Snapshot, SnapshotItem, SnapshotTimeline } from '../../types/snaps
 import type { Instant, LocalDate } from '../../types/time';
 import { describeDueTime, describeOccurrence } from '../../utils/describeOccurrence';
 import { describeRing } from '../../utils/describeRing';
-import { joinParts } from '../../utils/describeSchedule';
+import { joinParts } from '../../utils/joinParts';
 import { addLocalDays, getEarlierDate, listDates } from '../../utils/localDate';
 import { getSourceName } from '../../utils/sourceName';
 import { isExpired } from '../doses/currentOccurrences';
@@ -117,7 +117,11 @@ const listDaySnapshots = (
     ...describeFinishedDay(input, date, ring, context),
     acceptsInput: true,
   };
-  const waitingContent = { ...content, title: context.t('widgets.surface.nothingMoreDue'), showsCheckmark: false };
+  const waitingContent = {
+    ...content,
+    title: context.t('widgets.surface.nothingMoreDue'),
+    showsCheckmark: false,
+  };
   const changeInstants = dueItems
     .flatMap(({ offeredAt, expiresAt }) => [offeredAt, expiresAt])
     .filter((instant) => instant > dayStart && instant < dayEnd);
@@ -128,7 +132,11 @@ const listDaySnapshots = (
         .filter(({ offeredAt, expiresAt }) => offeredAt <= startsAt && startsAt < expiresAt)
         .map(({ item }) => item);
       const isWaiting = dueItems.some(({ offeredAt }) => offeredAt > startsAt);
-      return { startsAt, items: addFollowingCounts(items, context), ...(isWaiting ? waitingContent : content) };
+      return {
+        startsAt,
+        items: addFollowingCounts(items, context),
+        ...(isWaiting ? waitingContent : content),
+      };
     });
 };
 

@@ -73,7 +73,9 @@ export const ExportScreen = ({ navigation, route }: ScreenProps<'Export'>) => {
                 label: t(`report.sections.${value}`, { term }),
               }))}
               isIncluded={(section) => isSectionIncluded(options, section)}
-              onChange={(section, isIncluded) => update({ excludedSections: setMembership(options.excludedSections, section, !isIncluded) })}
+              onChange={(section, isIncluded) =>
+                update({ excludedSections: setMembership(options.excludedSections, section, !isIncluded) })
+              }
             />
             {sources.length > 0 && !options.excludedSections.includes('routine') && (
               <SourcesCard sources={sources} options={options} onChange={update} />

@@ -28,7 +28,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 import { useJournalDays } from './useJournalDays';
 
 /** A search without a match reads every note, so it waits for a pause in typing. */
-const SEARCH_DELAY_MS = 200;
+const SEARCH_DELAY_MILLISECONDS = 200;
 const NO_FILTER: JournalFilter = { query: '', tag: null };
 
 export const JournalScreen = () => {
@@ -41,7 +41,7 @@ export const JournalScreen = () => {
   const { data: tags = [] } = useServiceQuery(loadTagOptions);
   // A tag that has been renamed or deleted no longer filters.
   const filter = { ...chosenFilter, tag: tags.find(({ name }) => name === chosenFilter.tag)?.name ?? null };
-  const appliedFilter = { ...filter, query: useDebouncedValue(filter.query, SEARCH_DELAY_MS) };
+  const appliedFilter = { ...filter, query: useDebouncedValue(filter.query, SEARCH_DELAY_MILLISECONDS) };
   const { query, days, moveWindow } = useJournalDays(appliedFilter);
 
   const isFiltered = isFilterActive(appliedFilter);

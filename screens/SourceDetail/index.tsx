@@ -53,7 +53,9 @@ export const SourceDetailScreen = ({ route }: ScreenProps<'SourceDetail'>) => {
       hero={data && <SourceHero summary={data.summary} today={data.context.today} />}
     >
       <QueryView query={query}>
-        {(detail) => (detail ? <DetailContent {...detail} opensStopSheet={opensStopSheet} /> : <MissingSource />)}
+        {(detail) =>
+          detail ? <DetailContent {...detail} opensStopSheet={opensStopSheet} /> : <MissingSource />
+        }
       </QueryView>
     </Screen>
   );

@@ -1,6 +1,10 @@
 import { REVIEW_TOLERANCE_DAYS } from '../../constants/cycle';
 import { deleteCycleDays, insertCycleDays, listCycleDays, readCycleDay } from '../../database/cycleDays';
-import { deleteCycleStartOverride, listCycleStartOverrides, writeCycleStartOverride } from '../../database/cycleStartOverrides';
+import {
+  deleteCycleStartOverride,
+  listCycleStartOverrides,
+  writeCycleStartOverride,
+} from '../../database/cycleStartOverrides';
 import { listObsoleteOverrides } from '../../domain/cycle/listObsoleteOverrides';
 import type { BleedingLevel, CompletedCycle, CycleDay, CycleStartOverride } from '../../types/cycle';
 import type { SqlExecutor } from '../../types/sql';
@@ -29,7 +33,11 @@ export const loadCycleDays = (services: Services, range: DateRange): Promise<Cyc
   services.database.read((sql) => listCycleDays(sql, range));
 
 /** Replaces `dates` with `days`. Deletes and returns the corrected starts that lose their bleeding. */
-const replaceCycleDays = async (sql: SqlExecutor, dates: LocalDate[], days: CycleDay[]): Promise<CycleStartOverride[]> => {
+const replaceCycleDays = async (
+  sql: SqlExecutor,
+  dates: LocalDate[],
+  days: CycleDay[],
+): Promise<CycleStartOverride[]> => {
   const sortedDates = [...dates].sort();
   const [firstDate, lastDate] = [sortedDates[0], sortedDates.at(-1)];
   if (firstDate === undefined || lastDate === undefined) return [];
@@ -42,7 +50,11 @@ const replaceCycleDays = async (sql: SqlExecutor, dates: LocalDate[], days: Cycl
   const daysBeforeEdit = await listCycleDays(sql, dayRange);
   await deleteCycleDays(sql, dates);
   await insertCycleDays(sql, days);
-  const obsoleteOverrides = listObsoleteOverrides(overrides, daysBeforeEdit, await listCycleDays(sql, dayRange));
+  const obsoleteOverrides = listObsoleteOverrides(
+    overrides,
+    daysBeforeEdit,
+    await listCycleDays(sql, dayRange),
+  );
   for (const { date } of obsoleteOverrides) await deleteCycleStartOverride(sql, date);
   return obsoleteOverrides;
 };
@@ -70,7 +82,12 @@ export const saveBleeding = (services: Services, edits: BleedingEdit[]): Promise
     const dates = edits.map((edit) => edit.date);
     const deletedOverrides = await replaceCycleDays(sql, dates, days);
     const gap = (await readCycleOverview(sql, today)).suspectedGap;
-    return { dates, previousDays, deletedOverrides, newGap: gap?.startDate === previousGap?.startDate ? null : gap };
+    return {
+      dates,
+      previousDays,
+      deletedOverrides,
+      newGap: gap?.startDate === previousGap?.startDate ? null : gap,
+    };
   });
 
 export const undoBleedingChange = (services: Services, change: BleedingChange): Promise<void> =>

@@ -272,7 +272,10 @@ describe('interruptions', () => {
     await pickDateTime('Stop from', '2027-01-14');
     await press('Stop reminders');
 
-    expect(await listDueDates(services, '2027-01-13', '2027-01-20')).toEqual(['2027-01-13 dose', '2027-01-19 replace']);
+    expect(await listDueDates(services, '2027-01-13', '2027-01-20')).toEqual([
+      '2027-01-13 dose',
+      '2027-01-19 replace',
+    ]);
     expect(screen.getByText('A stop is planned')).toBeOnTheScreen();
   });
 

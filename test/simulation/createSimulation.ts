@@ -111,7 +111,10 @@ export const createSimulation = (homeZone: string, seed: number) => {
 
   const checkAndRecordTodaysItems = async () => {
     const today = getToday();
-    const doses = listDoses().filter(({ day, expiresAt }) => day <= today && clock.getNow() < expiresAt);
+    const [now, deviceZone] = [clock.getNow(), clock.getTimeZone()];
+    const isOffered = ({ dueAt }: Dose) =>
+      getDayAt(dueAt, deviceZone) <= getDayAt(now, deviceZone) || dueAt - now <= 6 * HOUR;
+    const doses = listDoses().filter((dose) => dose.day <= today && now < dose.expiresAt && isOffered(dose));
     const items = (await loadDoseOverview(services)).upNext.filter(({ status }) => status === 'due');
     const itemNames = items.map(({ sourceId, dueDate, dueTime }) => describeItem(sourceId, dueDate, dueTime));
     const doseNames = doses.map(({ model, day, time }) => describeItem(model.id, toDate(day), time));

@@ -155,30 +155,33 @@ describe('privacy', () => {
 });
 
 describe('timeline', () => {
-  test.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])('in %s, the items of any instant are those that Today lists as due then', async (timeZone) => {
-    const services = await setUpWidgets({ sources: ALL_SOURCES });
-    services.clock.setTimeZone(timeZone);
-    await synchronize(services);
-    const timeline = services.widgetHost.getTimeline();
-    const instants = fc.integer({
-      min: services.clock.getNow(),
-      max: timeline.snapshots.at(-1).startsAt - 1,
-    });
+  test.each(['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Auckland'])(
+    'in %s, the items of any instant are those that Today lists as due then',
+    async (timeZone) => {
+      const services = await setUpWidgets({ sources: ALL_SOURCES });
+      services.clock.setTimeZone(timeZone);
+      await synchronize(services);
+      const timeline = services.widgetHost.getTimeline();
+      const instants = fc.integer({
+        min: services.clock.getNow(),
+        max: timeline.snapshots.at(-1).startsAt - 1,
+      });
 
-    await fc.assert(
-      fc.asyncProperty(instants, async (instant) => {
-        services.clock.setNow(instant);
-        const expectedIds = (await loadDoseOverview(services)).upNext
-          .filter(({ status }) => status === 'due')
-          .map(({ id }) => id);
+      await fc.assert(
+        fc.asyncProperty(instants, async (instant) => {
+          services.clock.setNow(instant);
+          const expectedIds = (await loadDoseOverview(services)).upNext
+            .filter(({ status }) => status === 'due')
+            .map(({ id }) => id);
 
-        expect(
-          resolveWidgetView(timeline, instant).snapshot.items.map(({ occurrenceId }) => occurrenceId),
-        ).toEqual(expectedIds);
-      }),
-      { numRuns: 40 },
-    );
-  });
+          expect(
+            resolveWidgetView(timeline, instant).snapshot.items.map(({ occurrenceId }) => occurrenceId),
+          ).toEqual(expectedIds);
+        }),
+        { numRuns: 40 },
+      );
+    },
+  );
 
   test('it covers 28 days and is out of date after them', async () => {
     const services = await setUpWidgets();

@@ -198,7 +198,8 @@ export const care: Translation<typeof english> = {
     sectionsHint: 'Leere Abschnitte entfallen.',
     sources: 'Aus deiner Routine',
     sourcesHint: 'Was du weglässt, wird nirgends genannt, außer in deinem eigenen Text.',
-    privateSourcesHint: '2-1-1-PrEP und Doxy-PEP sagen etwas über Sex und sind daher zunächst weggelassen. Wähle eine, um sie ohne Datumsangaben aufzuführen.',
+    privateSourcesHint:
+      '2-1-1-PrEP und Doxy-PEP sagen etwas über Sex und sind daher zunächst weggelassen. Wähle eine, um sie ohne Datumsangaben aufzuführen.',
     preview: 'Vorschau',
     previewLabel: 'Vorschau des PDFs',
     preparing: 'Deine Übersicht wird erstellt',

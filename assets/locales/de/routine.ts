@@ -147,7 +147,11 @@ export const routine: Translation<typeof english> = {
     ringRemoval: 'Ring entfernen am',
     patchRemoval: 'Pflaster abnehmen am',
     removalHint: 'An ein künftiges Datum wirst du erinnert.',
-    planned: { pause: 'Aussetzen ist geplant', break: 'Eine Pause ist geplant', stop: 'Das Ende ist geplant' },
+    planned: {
+      pause: 'Aussetzen ist geplant',
+      break: 'Eine Pause ist geplant',
+      stop: 'Das Ende ist geplant',
+    },
     cancelPlan: 'Plan verwerfen',
     restartsOn: 'Am {{date}} beginnst du wieder.',
     changeRestart: 'Datum ändern',
@@ -159,7 +163,8 @@ export const routine: Translation<typeof english> = {
   },
   methodSwitch: {
     title: 'Wechselst du von „{{name}}“?',
-    message: 'Die bisherigen Erinnerungen laufen weiter, bis du sie beendest. Wann du aufhörst, sagt dir die Packungsbeilage oder deine Praxis.',
+    message:
+      'Die bisherigen Erinnerungen laufen weiter, bis du sie beendest. Wann du aufhörst, sagt dir die Packungsbeilage oder deine Praxis.',
     confirm: 'Ende festlegen',
     keepBoth: 'Vorerst beide behalten',
   },

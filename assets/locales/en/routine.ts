@@ -157,7 +157,8 @@ export const routine = {
   },
   methodSwitch: {
     title: 'Are you switching from {{name}}?',
-    message: 'Its reminders carry on until you end them. Your leaflet or clinician can tell you when to stop.',
+    message:
+      'Its reminders carry on until you end them. Your leaflet or clinician can tell you when to stop.',
     confirm: 'Choose when it ends',
     keepBoth: 'Keep both for now',
   },

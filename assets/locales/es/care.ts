@@ -198,7 +198,8 @@ export const care: Translation<typeof english> = {
     sectionsHint: 'Las secciones vacías se omiten.',
     sources: 'De tu rutina',
     sourcesHint: 'Lo que dejes fuera no se nombra, salvo que lo nombre tu propio texto.',
-    privateSourcesHint: 'La PrEP 2-1-1 y la Doxy-PEP dicen algo sobre el sexo, así que empiezan excluidas. Elige una para incluirla sin sus fechas.',
+    privateSourcesHint:
+      'La PrEP 2-1-1 y la Doxy-PEP dicen algo sobre el sexo, así que empiezan excluidas. Elige una para incluirla sin sus fechas.',
     preview: 'Vista previa',
     previewLabel: 'Vista previa del PDF',
     preparing: 'Preparando tu resumen',

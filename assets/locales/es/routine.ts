@@ -144,7 +144,11 @@ export const routine: Translation<typeof english> = {
     ringRemoval: 'Retirada del anillo',
     patchRemoval: 'Retirada del parche',
     removalHint: 'Si la fecha es futura, tendrás un recordatorio.',
-    planned: { pause: 'Hay una pausa prevista', break: 'Hay un descanso previsto', stop: 'Hay una suspensión prevista' },
+    planned: {
+      pause: 'Hay una pausa prevista',
+      break: 'Hay un descanso previsto',
+      stop: 'Hay una suspensión prevista',
+    },
     cancelPlan: 'Cancelar el plan',
     restartsOn: 'Retomas el {{date}}.',
     changeRestart: 'Cambiar la fecha',
@@ -156,7 +160,8 @@ export const routine: Translation<typeof english> = {
   },
   methodSwitch: {
     title: '¿Vas a dejar «{{name}}»?',
-    message: 'Sus recordatorios siguen hasta que los detengas. El prospecto o tu centro de salud pueden decirte cuándo parar.',
+    message:
+      'Sus recordatorios siguen hasta que los detengas. El prospecto o tu centro de salud pueden decirte cuándo parar.',
     confirm: 'Elegir cuándo termina',
     keepBoth: 'Mantener ambos por ahora',
   },

@@ -20,7 +20,15 @@ export const InclusionCard = <Value extends string>({
 }: Props<Value>) => (
   <Card title={title}>
     <ChipGroup>
-      {choices.map(({ value, label }) => (<Chip key={value} role="checkbox" label={label} isSelected={isIncluded(value)} onPress={() => onChange(value, !isIncluded(value))} />))}
+      {choices.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="checkbox"
+          label={label}
+          isSelected={isIncluded(value)}
+          onPress={() => onChange(value, !isIncluded(value))}
+        />
+      ))}
     </ChipGroup>
     <Text variant="secondary">{hint}</Text>
   </Card>

@@ -6,7 +6,11 @@ import { setMembership } from '../../../utils/setMembership';
 import { getSourceName } from '../../../utils/sourceName';
 import { InclusionCard } from './InclusionCard';
 
-type Props = { sources: Source[]; options: ExportOptions; onChange: (changes: Partial<ExportOptions>) => void };
+type Props = {
+  sources: Source[];
+  options: ExportOptions;
+  onChange: (changes: Partial<ExportOptions>) => void;
+};
 
 export const SourcesCard = ({ sources, options, onChange }: Props) => {
   const { t } = useTranslation();

@@ -14,7 +14,11 @@ import { getSourceName } from '../../../utils/sourceName';
 import type { SummaryProps } from '../types';
 import { PauseSheet } from './PauseSheet';
 
-export const EndActions = ({ summary, today, opensStopSheet }: SummaryProps & { opensStopSheet: boolean }) => {
+export const EndActions = ({
+  summary,
+  today,
+  opensStopSheet,
+}: SummaryProps & { opensStopSheet: boolean }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -24,7 +28,9 @@ export const EndActions = ({ summary, today, opensStopSheet }: SummaryProps & { 
   // An implant or an IUD ends with its recorded removal.
   const canStop = status !== 'stopped' && status !== 'finished' && !isDeviceType(source.type);
   const canPause = status === 'active' && source.type !== 'pep' && phase.schedule.kind !== 'onDemand';
-  const [sheetKind, setSheetKind] = useState<'pause' | 'stop' | null>(opensStopSheet && canStop ? 'stop' : null);
+  const [sheetKind, setSheetKind] = useState<'pause' | 'stop' | null>(
+    opensStopSheet && canStop ? 'stop' : null,
+  );
 
   const confirmDeletion = () =>
     runAction(async (services) => {

@@ -49,26 +49,24 @@ export const PauseSheet = ({
   return (
     <Sheet title={t(`routine.pause.${kind}.title`)} onClose={onClose}>
       <Text color="secondaryText">{t(`routine.pause.${kind}.message`)}</Text>
-<DateTimeField
-            mode="date"
-            label={t(`routine.pause.${kind}.startDate`)}
-            value={startDate}
-            onChange={setStartDate}
-          />
+      <DateTimeField
+        mode="date"
+        label={t(`routine.pause.${kind}.startDate`)}
+        value={startDate}
+        onChange={setStartDate}
+      />
       {kind !== 'stop' && (
-          <DateTimeField
-            mode="date"
-            label={t(kind === 'break' ? 'routine.pause.restartDate' : 'routine.pause.optionalRestartDate')}
-            value={restartDate}
-            minimumDate={startDate}
-            onChange={setRestartDate}
-            onClear={kind === 'pause' ? () => setRestartDate(null) : undefined}
-            error={
-              isRestartMissing && !restartDate
-                ? t('routine.form.errors.date')
-                : getError('restartBeforeStart')
-            }
-          />
+        <DateTimeField
+          mode="date"
+          label={t(kind === 'break' ? 'routine.pause.restartDate' : 'routine.pause.optionalRestartDate')}
+          value={restartDate}
+          minimumDate={startDate}
+          onChange={setRestartDate}
+          onClear={kind === 'pause' ? () => setRestartDate(null) : undefined}
+          error={
+            isRestartMissing && !restartDate ? t('routine.form.errors.date') : getError('restartBeforeStart')
+          }
+        />
       )}
       {removalDate !== undefined && (
         <DateTimeField
