@@ -13,8 +13,6 @@ import {
   listScheduleWeekdays,
 } from './scheduleShape';
 
-export { joinParts };
-
 const sortWeekdays = (weekdays: readonly Weekday[], firstWeekday: Weekday): Weekday[] => {
   const getPosition = (weekday: Weekday) => (weekday - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return [...weekdays].sort((first, second) => getPosition(first) - getPosition(second));
