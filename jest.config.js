@@ -28,12 +28,14 @@ const createAppProject = (platform) => ({
   setupFiles: ['<rootDir>/test/support/setupNode.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.js'],
   transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: { '^lucide-react-native/icons/': '<rootDir>/test/support/IconStub.js' },
   transformIgnorePatterns: [`/node_modules/(?!${NATIVE_PACKAGES}|${ESM_PACKAGES})`],
 });
 
 // JEST_PLATFORM=android runs the UI tests under the Android preset.
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,

@@ -1,0 +1,2 @@
+/** Replaces each Lucide icon in UI tests. Icons are decorative, and their SVG trees dominate rendering time. */
+module.exports = () => null;
