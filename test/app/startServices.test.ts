@@ -7,10 +7,10 @@ test('a write causes one synchronization after the app was mounted twice', async
   await startServices(services);
   await startServices(services);
   await waitForSynchronization(services);
-  const listActions = jest.spyOn(services.actionQueue, 'list');
+  const listPending = jest.spyOn(services.reminderScheduler, 'listPending');
 
   await updateProfile(services, { pronouns: 'they/them' });
   await waitForSynchronization(services);
 
-  expect(listActions).toHaveBeenCalledTimes(1);
+  expect(listPending).toHaveBeenCalledTimes(1);
 });
