@@ -8,7 +8,7 @@ const CYCLE_ROUTE_NAMES = ['BleedingEditor', 'CycleHistory', 'FertilityChart'];
 const PROFILE_ROUTE_NAMES = ['Onboarding', 'ProfileSettings'];
 const CYCLE_PATTERN = /cycle (day|length|history)|estimat|fertile/i;
 const STATE_BY_ROLE = { radio: 'checked', checkbox: 'checked', switch: 'checked', tab: 'selected' };
-const WALK_TIMEOUT_MS = 300_000;
+const WALK_TIMEOUT_MILLISECONDS = 300_000;
 
 const listUnvisitedRoutes = (contents: VisibleContent[]) =>
   ROUTE_NAMES.filter((name) => !contents.some(({ routeName }) => routeName === name));
@@ -38,7 +38,7 @@ describe('with cycle features and an unusual word for bleeding', () => {
     contents = await walkApp({ cycleFeatures: true, bleedingTerm: 'Shark week <3' });
     consoleErrors = consoleError.mock.calls.map(([message]) => message);
     consoleError.mockRestore();
-  }, WALK_TIMEOUT_MS);
+  }, WALK_TIMEOUT_MILLISECONDS);
 
   test('the walk visits every route', () => {
     expect(listUnvisitedRoutes(contents)).toEqual([]);
@@ -88,7 +88,7 @@ describe('without cycle features', () => {
 
   beforeAll(async () => {
     contents = await walkApp({ cycleFeatures: false });
-  }, WALK_TIMEOUT_MS);
+  }, WALK_TIMEOUT_MILLISECONDS);
 
   test('the walk visits every route except the cycle screens', () => {
     expect(listUnvisitedRoutes(contents).sort()).toEqual(CYCLE_ROUTE_NAMES);

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { openApp } from './support/openApp';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
-const RENDER_DELAY_MS = 400;
+const RENDER_DELAY_MILLISECONDS = 400;
 
 /** The presses that lead from each checked screen or sheet to the next. */
 const STEPS = [
@@ -39,7 +39,7 @@ test('axe-core finds no serious or critical violation on the main screens, in li
     await press(...names);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(RENDER_DELAY_MS);
+      await page.waitForTimeout(RENDER_DELAY_MILLISECONDS);
       const location = `${names.at(-1)} (${colorScheme})`;
       violations.push(...(await findViolations(page)).map((violation) => `${location} ${violation}`));
     }

@@ -1,9 +1,12 @@
 import { readDataset } from '../../database/dataset';
+import { createDefaultExportOptions } from '../../domain/export/options';
 import { isPremiumActive } from '../../domain/premium/premiumStatus';
+import { createReport } from '../../services/export/createReport';
 import { loadPremiumStatus } from '../../services/premium/loadPremiumStatus';
 import { purchasePremium, refreshPremiumStatus } from '../../services/premium/subscription';
 import { addSource } from '../../services/sources/addSource';
 import { synchronize } from '../../services/synchronize';
+import { addPublicRecords } from '../export/markedRecords';
 import { activatePremium } from '../support/activatePremium';
 import { createTestServices, waitForSynchronization } from '../support/createTestServices';
 
@@ -68,4 +71,17 @@ test('a lapse leaves the scheduled reminders as they are', async () => {
   expect(await refreshAndCheck(services)).toBe(false);
   expect(reminders).not.toHaveLength(0);
   expect(services.reminderScheduler.getPending()).toEqual(reminders);
+});
+
+test('a lapse leaves the PDF export as it is', async () => {
+  const services = await createSubscribedServices();
+  await addPublicRecords(services);
+  const options = createDefaultExportOptions('2027-01-12');
+  const expectedReport = await createReport(services, options);
+
+  services.billing.setState('lapsed');
+
+  expect(await refreshAndCheck(services)).toBe(false);
+  expect(expectedReport.html).toContain('my-question');
+  expect(await createReport(services, options)).toEqual(expectedReport);
 });

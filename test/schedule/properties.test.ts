@@ -71,7 +71,7 @@ const scheduleArbitrary = fc.oneof(
   },
 );
 
-test("a pack follows the spec's formula, and no dose is due on a break day", () => {
+test('the pack day wraps at the pack length, and no dose is due on a break day', () => {
   fc.assert(
     fc.property(packArbitrary, fc.nat(4000), (schedule, dayIndex) => {
       const history = createHistory(schedule);

@@ -1,2 +1,4 @@
 /** Replaces each Lucide icon in UI tests. Icons are decorative, and their SVG trees dominate rendering time. */
-module.exports = () => null;
+const IconStub = () => null;
+
+module.exports = IconStub;
