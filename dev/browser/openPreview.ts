@@ -9,6 +9,7 @@ export type PreviewOptions = {
   /** Above 820, the panel is shown beside the phone. */
   width?: number;
   height?: number;
+  deviceScaleFactor?: number;
 };
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
@@ -46,11 +47,17 @@ export type PreviewDriver = ReturnType<typeof createDriver>;
 export const openPreview = async (
   browser: Browser,
   url: string,
-  { width = 390, height = 844, now = '2027-01-12T09:41', ...parameters }: PreviewOptions = {},
+  {
+    width = 390,
+    height = 844,
+    deviceScaleFactor = 1,
+    now = '2027-01-12T09:41',
+    ...parameters
+  }: PreviewOptions = {},
 ): Promise<PreviewDriver> => {
   const page = await browser.newPage({
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     reducedMotion: 'reduce',

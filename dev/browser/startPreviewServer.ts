@@ -16,7 +16,7 @@ const findFreePort = async (): Promise<number> => {
 };
 
 /** Waits for the page, then requests its script so that the first page load does not wait for Metro. */
-const waitForBundle = async (url: string): Promise<void> => {
+export const waitForBundle = async (url: string): Promise<void> => {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
     const page = await fetch(url).catch(() => null);
     const scriptPath = (await page?.text())?.match(/<script src="([^"]+)"/)?.[1];
@@ -31,7 +31,7 @@ const waitForBundle = async (url: string): Promise<void> => {
   throw new Error(`The preview at url=${url} did not start`);
 };
 
-/** Runs `npm run dev` on a free port. With PREVIEW_URL set, it uses that running preview instead. */
+/** Starts `npm run dev` on a free port, without waiting for it. With PREVIEW_URL set, it uses that running preview instead. */
 export const startPreviewServer = async (): Promise<{ url: string; stop: () => void }> => {
   if (process.env.PREVIEW_URL) return { url: process.env.PREVIEW_URL, stop: () => undefined };
 
@@ -40,11 +40,5 @@ export const startPreviewServer = async (): Promise<{ url: string; stop: () => v
     stdio: 'ignore',
     env: { ...process.env, CI: '1', BROWSER: 'none', NODE_ENV: 'development' },
   });
-  const url = `http://localhost:${port}`;
-  const stop = () => void server.kill();
-  await waitForBundle(url).catch((error: unknown) => {
-    stop();
-    throw error;
-  });
-  return { url, stop };
+  return { url: `http://localhost:${port}`, stop: () => void server.kill() };
 };

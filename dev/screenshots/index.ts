@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from '../browser/launchChromium';
 import { openPreview } from '../browser/openPreview';
-import { startPreviewServer } from '../browser/startPreviewServer';
+import { startPreviewServer, waitForBundle } from '../browser/startPreviewServer';
 import { createTranslatedScenes } from './createTranslatedScenes';
 import { SCENES } from './scenes';
 import type { Scene } from './types';
@@ -34,6 +34,7 @@ const captureScene = async (
 ): Promise<void> => {
   const driver = await openPreview(browser, url, {
     ...scene,
+    deviceScaleFactor: 2,
     width: scene.width ?? (Number(options.width) || undefined),
     height: Number(options.height) || scene.height,
     language: options.language,
@@ -66,6 +67,8 @@ const captureScenes = async (): Promise<void> => {
   );
   const browser = await launchChromium();
   const server = await startPreviewServer();
+  process.once('exit', server.stop);
+  await waitForBundle(server.url);
   for (const scene of scenes) {
     await captureScene(browser, server.url, scene).catch((error: unknown) => {
       console.error(`${scene.name} failed: ${String(error).slice(0, 600)}`);
