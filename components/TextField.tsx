@@ -8,11 +8,13 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { useTheme } from '../theme/useTheme';
+import { useTextScale, useTheme } from '../theme/useTheme';
 import { FieldError } from './FieldError';
 import { Icon, type IconComponent } from './Icon';
 import { Text, useScaledFont } from './Text';
 import { useFieldStyles } from './useFieldStyles';
+
+const MULTILINE_HEIGHT = 112;
 
 type Props = Omit<TextInputProps, 'value' | 'onChangeText' | 'style' | 'onBlur' | 'onFocus'> & {
   label: string;
@@ -46,6 +48,7 @@ export const TextField = ({
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
   const { fontStyle, maxFontSizeMultiplier } = useScaledFont('body');
+  const textScale = useTextScale();
   const [isFocused, setIsFocused] = useState(false);
   const Input = useBottomSheetInternal(true) ? BottomSheetTextInput : TextInput;
 
@@ -89,7 +92,7 @@ export const TextField = ({
             fontStyle,
             fieldStyles.content,
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * textScale }],
             { color: colors.text },
           ]}
           {...inputProps}
@@ -105,5 +108,5 @@ export const TextField = ({
 const styles = StyleSheet.create({
   // The surrounding box shows the focus.
   input: { outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });
