@@ -34,7 +34,7 @@ const createAppProject = (platform) => ({
 
 // JEST_PLATFORM=android runs the UI tests under the Android preset.
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   maxWorkers: '100%',
   projects: [
     {

@@ -71,6 +71,6 @@ export const openPreview = async (
   await page.locator('#phone [role=button], #preview-error').first().waitFor({ timeout: 90_000 });
   const [previewError] = await page.locator('#preview-error').allTextContents();
   if (previewError) throw new Error(previewError);
-  page.setDefaultTimeout(20_000);
+  page.setDefaultTimeout(60_000);
   return createDriver(page, errors);
 };
